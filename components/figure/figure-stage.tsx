@@ -1,0 +1,69 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Rect } from 'react-native-svg';
+
+import { createScene, createStill } from '@/lib/figure/scene';
+import type { FigureOptions } from '@/lib/figure/types';
+import { layOutViewport, type ViewportOptions } from '@/lib/figure/viewport-layout';
+
+import { AnimatedFigure } from './animated-figure';
+import { FigureDrawing } from './figure-drawing';
+import { PottedPlant } from './potted-plant';
+
+export type StageColors = { background: string; circle: string; floor: string };
+export type Playback = { running: boolean; tempoMultiplier: number; sessionElapsedMs?: number };
+
+type FigureStageProps = {
+  figure: FigureOptions;
+  viewport: ViewportOptions;
+  colors: StageColors;
+  mirrored: boolean;
+  /** Without it, the stage shows the key pose. */
+  playback?: Playback;
+};
+
+export function FigureStage({
+  figure,
+  viewport,
+  colors,
+  mirrored,
+  playback,
+}: FigureStageProps): ReactElement {
+  const isAnimated = playback !== undefined;
+  const { scene, drawing } = useMemo(() => {
+    const animatedScene = isAnimated ? createScene(figure) : undefined;
+    return { scene: animatedScene, drawing: animatedScene ?? createStill(figure) };
+  }, [figure, isAnimated]);
+  const { figure: box, circle, floorY, plant } = layOutViewport(drawing, viewport);
+  const { width, height } = viewport;
+
+  return (
+    <>
+      <Svg width={width} height={height}>
+        <Rect width={width} height={height} fill={colors.background} />
+        <Circle cx={circle.x} cy={circle.y} r={circle.radius} fill={colors.circle} />
+        <Rect y={floorY} width={width} height={height} fill={colors.floor} />
+        {viewport.hasPlant && <PottedPlant box={plant} />}
+      </Svg>
+      <View
+        style={[
+          styles.figure,
+          { left: box.x, top: box.y, width: box.width, height: box.height },
+          drawing.closeUp && { borderRadius: circle.radius, backgroundColor: colors.circle },
+          mirrored && styles.mirrored,
+        ]}
+      >
+        {scene && playback ? (
+          <AnimatedFigure scene={scene} {...playback} />
+        ) : (
+          <FigureDrawing drawing={drawing} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { position: 'absolute', overflow: 'hidden' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

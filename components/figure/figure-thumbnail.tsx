@@ -1,0 +1,51 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePreferences } from '@/hooks/use-preferences';
+import { useTheme } from '@/hooks/use-theme';
+import type { ExerciseId } from '@/lib/catalog/types';
+import { createThumbnail } from '@/lib/figure/scene';
+import type { AppearanceName } from '@/lib/figure/types';
+
+import { FigureDrawing } from './figure-drawing';
+
+type FigureThumbnailProps = {
+  exerciseId: ExerciseId;
+  size: number;
+  easier?: boolean;
+  /** Defaults to the appearance chosen in Settings. */
+  appearance?: AppearanceName;
+};
+
+const MAX_CORNER_RADIUS = 16;
+
+export const FigureThumbnail = memo(function FigureThumbnail({
+  exerciseId,
+  size,
+  easier = false,
+  appearance,
+}: FigureThumbnailProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const { figureAppearance } = usePreferences();
+  const appearanceName = appearance ?? figureAppearance;
+  const drawing = useMemo(
+    () => createThumbnail({ exerciseId, easier, appearance: appearanceName, scheme }),
+    [exerciseId, easier, appearanceName, scheme],
+  );
+  const tileStyle = {
+    width: size,
+    height: size,
+    borderRadius: Math.min(MAX_CORNER_RADIUS, size / 4),
+    backgroundColor: colors.figureBackground,
+  };
+
+  return (
+    <View aria-hidden style={[styles.tile, tileStyle]}>
+      <FigureDrawing drawing={drawing} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { overflow: 'hidden', pointerEvents: 'none' },
+});

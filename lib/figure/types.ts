@@ -1,0 +1,43 @@
+import type { ExerciseId } from '@/lib/catalog/types';
+
+export type AppearanceName = 'medium' | 'full' | 'senior';
+export type ColorScheme = 'light' | 'dark';
+
+/** Start and end, as fractions of one cycle. */
+export type PhaseRange = [start: number, end: number];
+
+/** A rectangle with y pointing down. */
+export type Box = { x: number; y: number; width: number; height: number };
+
+export type Paint = { fill: string; stroke?: string; strokeWidth?: number; opacity?: number };
+
+/** One SVG path. */
+export type Layer = {
+  paint: Paint;
+  /** Path data at the key pose. */
+  path: string;
+  /** Index into the result of `computeFrame`. Absent when `path` never changes. */
+  frameIndex?: number;
+  /** The layer fades out outside this range. */
+  phaseRange?: PhaseRange;
+};
+
+export type Drawing = {
+  /** Back to front. */
+  layers: Layer[];
+  /** In path units. Contains everything drawn, unless `closeUp` is set. */
+  bounds: Box;
+  /** The y, in path units, at which the floor meets the background. */
+  horizonY: number;
+  /** `bounds` is a square crop that cuts through the figure. */
+  closeUp: boolean;
+};
+
+export type FigureOptions = {
+  exerciseId: ExerciseId;
+  easier: boolean;
+  appearance: AppearanceName;
+  scheme: ColorScheme;
+  /** Adds the arrows and the highlight in this colour, and selects the exercise's close-up. */
+  guideColor?: string;
+};
