@@ -1,0 +1,24 @@
+import { getExercise } from '@/lib/catalog/exercises';
+import type { Joint } from '@/lib/catalog/types';
+import type { PlannedSession, Questionnaire } from '@/lib/records';
+
+import { isEligible } from './eligibility';
+import { generateSessionsWithMinutes } from './generate';
+
+/** The answers that apply today: a sore joint counts as a painful one. */
+export function addSoreJoints(questionnaire: Questionnaire, soreJoints: Joint[]): Questionnaire {
+  const painfulJoints = [...new Set([...questionnaire.painfulJoints, ...soreJoints])];
+  return { ...questionnaire, painfulJoints };
+}
+
+/** Returns `session` if `answers` allow all its items, else a session of its length built for them. */
+export function restrictSession<Session extends PlannedSession>(
+  session: Session,
+  answers: Questionnaire,
+): Session {
+  if (session.items.every((item) => isEligible(getExercise(item.exerciseId), answers))) {
+    return session;
+  }
+  const replacements = generateSessionsWithMinutes(answers, () => session.estMinutes);
+  return { ...session, ...replacements[session.index - 1] };
+}
