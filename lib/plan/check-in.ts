@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { Workout } from '@/lib/records';
+import type { CheckIn } from '@/lib/records';
 
 import type { SessionWorkout } from './history';
 
@@ -8,7 +8,7 @@ const WINDOW_START_MS = 20 * millisecondsInHour;
 const FOLLOW_UP_START_MS = 48 * millisecondsInHour;
 const WINDOW_END_MS = 72 * millisecondsInHour;
 
-export type CheckInAnswer = NonNullable<Workout['checkIns']>[number]['answer'];
+export type CheckInAnswer = CheckIn['answer'];
 
 /** One tap on the check-in card. `sessionIndex` is the latest session that it was stored on. */
 export type CheckInResponse = { answer: CheckInAnswer; answeredAtMs: number; sessionIndex: number };

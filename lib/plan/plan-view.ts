@@ -1,4 +1,4 @@
-import { toLocalDate } from '@/lib/local-date';
+import type { LocalDate } from '@/lib/dates';
 import type { Plan, PlannedSession, Questionnaire, Workout } from '@/lib/records';
 
 import { adaptPlan, type SessionAdaptation } from './adaptation';
@@ -8,11 +8,13 @@ import { MIN_SESSION_MINUTES, SESSION_COUNT } from './ramp';
 import { rebuildRemainingSessions } from './rebuild';
 import { isDoneToday, listPendingDates } from './schedule';
 
+export type PlanRecords = { plan: Plan; questionnaire: Questionnaire; workouts: Workout[] };
+
 export type ScheduledSession = PlannedSession & {
   /** `skipped` is a session before the next one that has no workout, such as a deleted one. */
   status: 'done' | 'pending' | 'skipped';
-  /** A local date. Null for a skipped session, and for a pending one while the plan is paused. */
-  scheduledDate: string | null;
+  /** Null for a skipped session, and for a pending one while the plan is paused. */
+  scheduledDate: LocalDate | null;
 };
 
 export type PlanView = {
@@ -25,23 +27,20 @@ export type PlanView = {
   sessions: ScheduledSession[];
   /** Null once the plan is finished. */
   nextSession: ScheduledSession | null;
-  today: string;
+  today: LocalDate;
 };
 
 export type DayState =
   | { kind: 'finished' }
   | { kind: 'paused'; session: ScheduledSession }
   /** `session` is the next pending one and `sessionDate` its date, which is the day itself if due. */
-  | { kind: 'due' | 'rest' | 'done'; session: ScheduledSession; sessionDate: string };
+  | { kind: 'due' | 'rest' | 'done'; session: ScheduledSession; sessionDate: LocalDate };
 
 /** Everything that derives from the synced records and the date. Nothing here is stored. */
 export function derivePlanView(
-  storedPlan: Plan,
-  questionnaire: Questionnaire,
-  workouts: Workout[],
-  now: Date,
+  { plan: storedPlan, questionnaire, workouts }: PlanRecords,
+  today: LocalDate,
 ): PlanView {
-  const today = toLocalDate(now);
   const history = getPlanHistory(storedPlan, workouts);
   const nextIndex = getNextSessionIndex(history);
   const plan = rebuildRemainingSessions(storedPlan, questionnaire, nextIndex);
@@ -75,7 +74,7 @@ export function derivePlanView(
 }
 
 /** The state of `date`, which is today or later, if no further session is done before it. */
-export function getDayState(view: PlanView, date: string = view.today): DayState {
+export function getDayState(view: PlanView, date: LocalDate = view.today): DayState {
   const { plan, history, nextSession: session } = view;
   if (!session) return { kind: 'finished' };
   const [sessionDate] = listPendingDates(plan, history, date, 1);

@@ -1,6 +1,5 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
-
-import type { Plan } from '@/lib/records';
+import { addLocalDays } from '@/lib/dates';
+import type { PauseInterval, Plan } from '@/lib/records';
 
 import { listCheckInResponses } from './check-in';
 import { getNextSessionIndex, type SessionWorkout } from './history';
@@ -13,11 +12,8 @@ export type ReductionReason = 'worse' | 'veryHard' | 'longPause';
 /** An event that shortens the plan, from the first session that was still pending at the time. */
 export type Reduction = { reason: ReductionReason; fromSessionIndex: number };
 
-export function isLongPause({ startDate, endDate }: Plan['pauseIntervals'][number]): boolean {
-  return (
-    endDate !== undefined &&
-    differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) >= LONG_PAUSE_DAY_COUNT
-  );
+export function isLongPause({ startDate, endDate }: PauseInterval): boolean {
+  return endDate !== undefined && endDate >= addLocalDays(startDate, LONG_PAUSE_DAY_COUNT);
 }
 
 /** A session causes at most one reduction, however many of its ratings and answers call for one. */
