@@ -9,6 +9,8 @@ export type Focus = {
   /** The position that the session may use besides the chair. */
   position: Exercise['position'];
   includes: (exercise: Exercise) => boolean;
+  /** The regions that the opening exercise should prepare. */
+  warmUpRegions: BodyRegion[];
 };
 
 const MIN_FOCUS_EXERCISE_COUNT = 2;
@@ -25,12 +27,14 @@ function matchRegions(...regions: BodyRegion[]): Focus['includes'] {
 const MAT_FOCUS: Focus = {
   titleKey: 'onTheMat',
   position: 'floor',
+  warmUpRegions: [],
   includes: (exercise) => exercise.position === 'floor',
 };
 
 const BREATHING_FOCUS: Focus = {
   titleKey: 'breatheAndUnwind',
   position: 'seated',
+  warmUpRegions: ['head', 'shoulders'],
   includes: matchCategories('breathing'),
 };
 
@@ -39,27 +43,54 @@ const FOCUS_ROTATION: Focus[] = [
   {
     titleKey: 'easyMobility',
     position: 'seated',
+    warmUpRegions: ['shoulders'],
     includes: matchCategories('mobility', 'stretch'),
   },
   {
     titleKey: 'legsAndFeet',
     position: 'standing',
+    warmUpRegions: ['hips', 'feet'],
     includes: matchRegions('hips', 'thighs', 'feet'),
   },
-  { titleKey: 'upperBody', position: 'standing', includes: matchRegions('shoulders', 'arms') },
+  {
+    titleKey: 'upperBody',
+    position: 'standing',
+    warmUpRegions: ['shoulders', 'arms'],
+    includes: matchRegions('shoulders', 'arms'),
+  },
   MAT_FOCUS,
-  { titleKey: 'steadyRhythm', position: 'standing', includes: matchCategories('circulation') },
-  { titleKey: 'backAndPosture', position: 'seated', includes: matchRegions('trunk') },
-  { titleKey: 'gentleStrength', position: 'standing', includes: matchCategories('strength') },
+  {
+    titleKey: 'steadyRhythm',
+    position: 'standing',
+    warmUpRegions: ['arms', 'hips'],
+    includes: matchCategories('circulation'),
+  },
+  {
+    titleKey: 'backAndPosture',
+    position: 'seated',
+    warmUpRegions: ['head', 'shoulders'],
+    includes: matchRegions('trunk'),
+  },
+  {
+    titleKey: 'gentleStrength',
+    position: 'standing',
+    warmUpRegions: ['shoulders', 'trunk'],
+    includes: matchCategories('strength'),
+  },
   BREATHING_FOCUS,
-  { titleKey: 'steadyBalance', position: 'standing', includes: matchCategories('balance') },
+  {
+    titleKey: 'steadyBalance',
+    position: 'standing',
+    warmUpRegions: ['feet', 'hips'],
+    includes: matchCategories('balance'),
+  },
   MAT_FOCUS,
 ];
 
 /** Titles that are true of any pool, for pools that support too few of the specific ones. */
 const GENERAL_FOCUSES: Focus[] = [
-  { titleKey: 'calmAndSteady', position: 'seated', includes: () => true },
-  { titleKey: 'gentleMix', position: 'standing', includes: () => true },
+  { titleKey: 'calmAndSteady', position: 'seated', warmUpRegions: [], includes: () => true },
+  { titleKey: 'gentleMix', position: 'standing', warmUpRegions: [], includes: () => true },
 ];
 
 export function allowsPosition(focus: Focus, exercise: Exercise): boolean {

@@ -11,7 +11,13 @@ import { getWeekNumber, hasHalvedRamp, SESSION_COUNT } from './ramp';
 export type Selection = { focus: Focus; exercises: Exercise[] };
 
 type Role = 'opener' | 'closer' | 'main' | 'complement';
-type Candidate = { exercise: Exercise; useCount: number; lastSessionIndex: number };
+type Candidate = {
+  exercise: Exercise;
+  useCount: number;
+  useCountByRole: Record<Role, number>;
+  lastSessionIndex: number;
+};
+type Assignment = { candidate: Candidate; role: Role };
 type SessionContext = {
   sessionIndex: number;
   focus: Focus;
@@ -34,10 +40,20 @@ const SCORES = {
   extraBreathing: -400,
   inPreviousSession: -8,
   perSameRegion: -5,
-  perUse: -2,
+  perUse: -1,
+  perUseInRole: -2,
+  smallMovement: -5,
+  extraSmallMovement: -30,
+  warmUpRegion: 14,
+  gentleComplement: 4,
   preferredCategory: 4,
   focusPosition: 4,
 };
+
+/** Face, fingers, wrists and toes: several in one session would not feel like exercise. */
+function isSmallMovement({ id, category, jointsLoaded }: Exercise): boolean {
+  return id === 'wrist-bends' || (category === 'mobility' && jointsLoaded.length === 0);
+}
 
 function scoreRole(exercise: Exercise, role: Role, focus: Focus): number {
   const isBreathing = exercise.category === 'breathing';
@@ -47,7 +63,10 @@ function scoreRole(exercise: Exercise, role: Role, focus: Focus): number {
       const position = focus.position === 'floor' ? 'floor' : 'seated';
       if (isBreathing || exercise.position !== position) return -SCORES.roleMatch;
       if (!isGentle) return 0;
-      return exercise.category === 'mobility' ? SCORES.roleMatch : SCORES.partialRoleMatch;
+      return (
+        (exercise.category === 'mobility' ? SCORES.roleMatch : SCORES.partialRoleMatch) +
+        (focus.warmUpRegions.includes(BODY_REGIONS[exercise.id]) ? SCORES.warmUpRegion : 0)
+      );
     }
     case 'closer':
       if (exercise.position !== 'seated') return -SCORES.roleMatch;
@@ -56,18 +75,24 @@ function scoreRole(exercise: Exercise, role: Role, focus: Focus): number {
     case 'main':
       return focus.includes(exercise) ? SCORES.partialRoleMatch : 0;
     case 'complement':
-      return exercise.position === 'seated' ? SCORES.partialRoleMatch : 0;
+      if (exercise.position !== 'seated') return 0;
+      return SCORES.partialRoleMatch + (isGentle ? SCORES.gentleComplement : 0);
   }
 }
 
 /** Returns -Infinity for a candidate that cannot join `selected`. */
 function scoreCandidate(
-  { exercise, useCount, lastSessionIndex }: Candidate,
+  { exercise, useCount, useCountByRole, lastSessionIndex }: Candidate,
   role: Role,
   selected: Exercise[],
   context: SessionContext,
 ): number {
-  let score = scoreRole(exercise, role, context.focus) + useCount * SCORES.perUse;
+  const isSmall = isSmallMovement(exercise);
+  let score =
+    scoreRole(exercise, role, context.focus) +
+    useCount * SCORES.perUse +
+    useCountByRole[role] * SCORES.perUseInRole +
+    (isSmall ? SCORES.smallMovement : 0);
   let standingCount = exercise.position === 'standing' ? 1 : 0;
 
   for (const other of selected) {
@@ -75,6 +100,7 @@ function scoreCandidate(
     if ((other.seatedAltId ?? other.id) === (exercise.seatedAltId ?? exercise.id)) return -Infinity;
     if (other.intensity === 3 && exercise.intensity === 3) return -Infinity;
     if (other.position === 'standing') standingCount++;
+    if (isSmall && isSmallMovement(other)) score += SCORES.extraSmallMovement;
     if (BODY_REGIONS[other.id] === BODY_REGIONS[exercise.id]) {
       score += exercise.category === 'breathing' ? SCORES.extraBreathing : SCORES.perSameRegion;
     }
@@ -87,11 +113,11 @@ function scoreCandidate(
   return score;
 }
 
-function selectCandidates(candidates: Candidate[], context: SessionContext): Candidate[] {
+function assignRoles(candidates: Candidate[], context: SessionContext): Assignment[] {
   // Low-energy mode needs a different seated exercise for every item.
   const seatedCount = candidates.filter(({ exercise }) => exercise.position === 'seated').length;
   const roles = (context.focus.position === 'floor' ? FLOOR_ROLES : ROLES).slice(0, seatedCount);
-  const selectedCandidates: Candidate[] = [];
+  const assignments: Assignment[] = [];
   const selected: Exercise[] = [];
 
   for (const role of roles) {
@@ -105,10 +131,10 @@ function selectCandidates(candidates: Candidate[], context: SessionContext): Can
       }
     }
     if (!bestCandidate) break;
-    selectedCandidates.push(bestCandidate);
+    assignments.push({ candidate: bestCandidate, role });
     selected.push(bestCandidate.exercise);
   }
-  return selectedCandidates;
+  return assignments;
 }
 
 /** Selects the exercises of all 28 sessions. The result does not depend on their minutes. */
@@ -124,23 +150,29 @@ export function selectExercises(questionnaire: Questionnaire): Selection[] {
   const firstWeekWithIntensity3 =
     FIRST_WEEK_WITH_INTENSITY_3[hasHalvedRamp(questionnaire) ? 'halvedRamp' : 'standardRamp'];
   const maxStandingCount = MAX_STANDING_COUNT[questionnaire.standing];
-  const candidates = pool.map((exercise) => ({ exercise, useCount: 0, lastSessionIndex: -1 }));
+  const candidates = pool.map((exercise) => ({
+    exercise,
+    useCount: 0,
+    useCountByRole: { opener: 0, closer: 0, main: 0, complement: 0 },
+    lastSessionIndex: -1,
+  }));
 
   const focuses = Array.from({ length: SESSION_COUNT }, () => focusCycle).flat();
   return focuses.slice(0, SESSION_COUNT).map((focus, offset) => {
     const sessionIndex = offset + 1;
     const allowsIntensity3 = getWeekNumber(sessionIndex) >= firstWeekWithIntensity3;
-    const selected = selectCandidates(
+    const assignments = assignRoles(
       candidates.filter(
         ({ exercise }) =>
           allowsPosition(focus, exercise) && (allowsIntensity3 || exercise.intensity < 3),
       ),
       { sessionIndex, focus, maxStandingCount, preferredCategories },
     );
-    for (const candidate of selected.slice(0, COUNTED_ROLE_COUNT)) {
+    for (const { candidate, role } of assignments.slice(0, COUNTED_ROLE_COUNT)) {
+      candidate.useCountByRole[role]++;
       candidate.useCount++;
       candidate.lastSessionIndex = sessionIndex;
     }
-    return { focus, exercises: selected.map(({ exercise }) => exercise) };
+    return { focus, exercises: assignments.map(({ candidate }) => candidate.exercise) };
   });
 }
