@@ -1,4 +1,4 @@
-import { desc, inArray, sql } from 'drizzle-orm';
+import { and, desc, gte, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import type { Reader } from './database';
 import { listRecords, type StoredRecord } from './records';
@@ -19,4 +19,12 @@ export function listPlanWorkouts(
 ): Promise<StoredRecord<'workout'>[]> {
   const sessionIds = plan.sessions.map((session) => session.id);
   return listRecords(reader, 'workout', { where: inArray(workouts.plannedSessionId, sessionIds) });
+}
+
+/** The local dates, from `firstDate` on, on which a session of any plan was done. */
+export async function listSessionDates(reader: Reader, firstDate: string): Promise<string[]> {
+  const sessionWorkouts = await listRecords(reader, 'workout', {
+    where: and(gte(workouts.localDate, firstDate), isNotNull(workouts.plannedSessionId)),
+  });
+  return sessionWorkouts.map((workout) => workout.localDate);
 }
