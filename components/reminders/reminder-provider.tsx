@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+type Props = { children: ReactNode };
+
+export function ReminderProvider({ children }: Props): ReactNode {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function ReminderResponseRouter(): null {
+  return null;
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/design-tokens';
+
+import { Text } from './text';
+
+type Props = {
+  title: string;
+  detail?: string;
+  /** `largeTitle` for a tab's title, `heading` for a section, `label` for a field. */
+  variant?: 'largeTitle' | 'heading' | 'label';
+};
+
+export function HeadingRow({ title, detail, variant = 'heading' }: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text role="heading" variant={variant} style={styles.text}>
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="footnoteStrong" color="textSecondary" style={styles.text}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,104 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { createStylesHook } from '@/hooks/use-theme';
+
+type Props = {
+  children: ReactNode;
+  /** Fixed above the content. */
+  header?: ReactNode;
+  /** Scrolls with the content at full width, under the status bar: it applies the top inset. */
+  hero?: ReactNode;
+  /** The main actions, fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** A tab's screen: wider, and clear of the tab bar instead of the home indicator. */
+  isTab?: boolean;
+  /** False when `children` holds its own list. */
+  scrolls?: boolean;
+  maxWidth?: number;
+};
+
+/** Below these window heights, a fixed footer would leave too little room for the content. */
+const FIXED_FOOTER_MIN_HEIGHT = { regularText: 480, largeText: 700 };
+
+export function Screen({
+  children,
+  header,
+  hero,
+  footer,
+  isTab = false,
+  scrolls = true,
+  maxWidth = isTab ? SIZES.contentWidth : SIZES.formWidth,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height, isLargeText, isWide } = useLayout();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const bottomInset = isTab && !isWide ? 0 : insets.bottom;
+  const paddingBottom = Math.max(bottomInset, SPACING.sm);
+  const hasRoom = height >= FIXED_FOOTER_MIN_HEIGHT[isLargeText ? 'largeText' : 'regularText'];
+  const isFooterFixed = Boolean(footer) && (hasRoom || !scrolls);
+  const columnStyle = [styles.column, { maxWidth }];
+  const actions = <View style={[columnStyle, styles.actions, { paddingBottom }]}>{footer}</View>;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingTop: hero ? 0 : insets.top,
+          paddingLeft: isTab && isWide ? 0 : insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {header}
+      {scrolls ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(isFooterFixed ? footerHeight : 0) + SPACING.xl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          {hero}
+          <View
+            style={[
+              columnStyle,
+              styles.content,
+              !footer && { paddingBottom: bottomInset + SPACING.lg },
+            ]}
+          >
+            {children}
+          </View>
+          {Boolean(footer) && !isFooterFixed && actions}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.listContent, { maxWidth }]}>{children}</View>
+      )}
+      {isFooterFixed && (
+        <KeyboardStickyView offset={{ opened: paddingBottom - SPACING.sm }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={!isTab && styles.footer}
+          >
+            {actions}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1 },
+  column: { alignSelf: 'center', width: '100%', paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.xxs, paddingBottom: SPACING.sm },
+  listContent: { flex: 1, alignSelf: 'center', width: '100%' },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  actions: { gap: SPACING.xs, paddingTop: SPACING.sm },
+}));

@@ -1,0 +1,107 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/design-tokens';
+import { REPEAT_INTERVAL_MS } from '@/hooks/use-repeat-guard';
+import { useServices } from '@/hooks/use-services';
+import { createStylesHook } from '@/hooks/use-theme';
+
+import { ActionFailureBanner } from './action-failure-banner';
+import type { IconGlyph } from './icon';
+import { IconTile, type IconTileTone } from './icon-tile';
+import { Text } from './text';
+
+type Props = {
+  title: string;
+  /** Called for a tap on the scrim and for Android's Back. */
+  onClose: () => void;
+  message?: ReactNode;
+  icon?: IconGlyph;
+  tone?: IconTileTone;
+  /** Must include a visible control that closes the sheet. */
+  children: ReactNode;
+};
+
+const SLIDE_DISTANCE = 96;
+
+/** Open while mounted. iOS presents one modal at a time: to change sheets, change the content. */
+export function Sheet({ title, onClose, message, icon, tone, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) }));
+  }, [progress]);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+  const { clock } = useServices();
+  const [openedAtMs] = useState(() => clock.getMonotonicMs());
+  // A tremor's second tap lands on whatever has just opened under the finger.
+  const isSettling = (): boolean => clock.getMonotonicMs() - openedAtMs < REPEAT_INTERVAL_MS;
+
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View
+        onStartShouldSetResponderCapture={isSettling}
+        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Animated.View style={[styles.scrim, scrimStyle]} />
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrimTarget} />
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
+          <ScrollView
+            bounces={false}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+            ]}
+          >
+            <View style={styles.header}>
+              {icon && <IconTile large icon={icon} tone={tone} />}
+              <Text role="heading" variant="title" centered>
+                {title}
+              </Text>
+              {message !== undefined && <Text centered>{message}</Text>}
+            </View>
+            {children}
+          </ScrollView>
+        </Animated.View>
+        <ActionFailureBanner />
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  scrimTarget: { position: 'absolute', inset: 0 },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.formWidth,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxl },
+  header: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xs },
+}));

@@ -1,0 +1,3 @@
+import type { figure as english } from '../en/figure';
+
+export const figure: typeof english = {};

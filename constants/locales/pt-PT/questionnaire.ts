@@ -1,0 +1,3 @@
+import type { questionnaire as english } from '../en/questionnaire';
+
+export const questionnaire: typeof english = {};

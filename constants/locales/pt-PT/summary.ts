@@ -1,0 +1,3 @@
+import type { summary as english } from '../en/summary';
+
+export const summary: typeof english = {};

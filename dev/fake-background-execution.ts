@@ -1,0 +1,7 @@
+import type { BackgroundExecution } from '@/lib/player/background-execution';
+
+export type FakeBackgroundExecution = BackgroundExecution;
+
+export function createFakeBackgroundExecution(): FakeBackgroundExecution {
+  return {};
+}

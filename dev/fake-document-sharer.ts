@@ -1,0 +1,7 @@
+import type { DocumentSharer } from '@/lib/progress/document-sharer';
+
+export type FakeDocumentSharer = DocumentSharer;
+
+export function createFakeDocumentSharer(): FakeDocumentSharer {
+  return {};
+}

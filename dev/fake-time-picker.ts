@@ -1,0 +1,7 @@
+import type { TimePicker } from '@/lib/reminders/time-picker';
+
+export type FakeTimePicker = TimePicker;
+
+export function createFakeTimePicker(): FakeTimePicker {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { WidgetStore } from '@/lib/widget/widget-store';
+
+export type FakeWidgetStore = WidgetStore;
+
+export function createFakeWidgetStore(): FakeWidgetStore {
+  return {};
+}

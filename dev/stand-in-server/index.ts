@@ -1,0 +1,7 @@
+import type { Clock } from '@/lib/device';
+
+export type StandInServer = Record<never, never>;
+
+export function createStandInServer(_clock: Clock): StandInServer {
+  return {};
+}

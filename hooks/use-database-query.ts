@@ -1,0 +1,51 @@
+import {
+  keepPreviousData,
+  QueryClient,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/hooks/use-services';
+import type { Database, Reader } from '@/lib/database';
+
+/**
+ * Runs `query`, and again after each commit. `key` names the query and lists every value that it
+ * captures; components with an equal key share one result. The result must not be undefined, and
+ * keeps its identity while it is equal as JSON.
+ */
+export function useDatabaseQuery<Result>(
+  key: QueryKey,
+  query: (reader: Reader) => Promise<Result>,
+): UseQueryResult<Result> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: key,
+    queryFn: () => database.read(query),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** The query cache behind `useDatabaseQuery`, invalidated by each commit of `database`. */
+export function useDatabaseQueryClient(database: Database): QueryClient {
+  const [client] = useState(
+    () =>
+      new QueryClient({
+        defaultOptions: {
+          // The database is local, and only a commit makes a result stale.
+          queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
+        },
+      }),
+  );
+  useEffect(
+    () =>
+      database.subscribe(() => {
+        // A screen that mounts later must not start from a result older than this commit.
+        client.removeQueries({ type: 'inactive' });
+        void client.invalidateQueries();
+      }),
+    [client, database],
+  );
+  return client;
+}

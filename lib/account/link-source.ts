@@ -1,0 +1,1 @@
+export type LinkSource = Record<never, never>;

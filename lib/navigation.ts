@@ -1,0 +1,35 @@
+import type { ExerciseId } from '@/lib/catalog/types';
+import type { Questionnaire } from '@/lib/records';
+
+export type SessionRequest =
+  { kind: 'planned'; lowEnergy: boolean } | { kind: 'routine' } | { kind: 'resume' };
+
+/** `create` builds a new plan; `edit` rebuilds the remaining sessions of the current one. */
+export type QuestionnaireMode = 'create' | 'edit';
+
+export type TabParams = {
+  Today: undefined;
+  Exercises: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Authentication: undefined;
+  FirstSync: undefined;
+  Questionnaire: { mode: QuestionnaireMode };
+  /** With `draft`, previews answers that are not stored yet; without it, shows the current plan. */
+  PlanPreview: { draft: Questionnaire; mode: QuestionnaireMode } | undefined;
+  Tabs: { screen: keyof TabParams } | undefined;
+  Player: SessionRequest;
+  Summary: { workoutId: string };
+  Exercise: { exerciseId: ExerciseId };
+  Workout: { workoutId: string };
+  ShareSummary: undefined;
+  Reminders: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  WarningSigns: undefined;
+  Licences: undefined;
+  Privacy: undefined;
+};

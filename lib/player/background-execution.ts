@@ -1,0 +1,1 @@
+export type BackgroundExecution = Record<never, never>;

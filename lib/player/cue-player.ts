@@ -1,0 +1,1 @@
+export type CuePlayer = Record<never, never>;

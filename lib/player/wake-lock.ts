@@ -1,0 +1,1 @@
+export type WakeLock = Record<never, never>;

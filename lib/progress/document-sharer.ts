@@ -1,0 +1,1 @@
+export type DocumentSharer = Record<never, never>;

@@ -1,0 +1,1 @@
+export type NetworkMonitor = Record<never, never>;

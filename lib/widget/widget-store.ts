@@ -1,0 +1,1 @@
+export type WidgetStore = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { BackgroundExecution } from '@/lib/player/background-execution';
+
+export function createBackgroundExecution(): BackgroundExecution {
+  return {};
+}

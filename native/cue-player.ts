@@ -1,0 +1,5 @@
+import type { CuePlayer } from '@/lib/player/cue-player';
+
+export function createCuePlayer(): CuePlayer {
+  return {};
+}

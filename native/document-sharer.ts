@@ -1,0 +1,5 @@
+import type { DocumentSharer } from '@/lib/progress/document-sharer';
+
+export function createDocumentSharer(): DocumentSharer {
+  return {};
+}

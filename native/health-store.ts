@@ -1,0 +1,5 @@
+import type { HealthStore } from '@/lib/health/health-store';
+
+export function createHealthStore(): HealthStore {
+  return {};
+}

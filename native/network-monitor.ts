@@ -1,0 +1,5 @@
+import type { NetworkMonitor } from '@/lib/sync/network-monitor';
+
+export function createNetworkMonitor(): NetworkMonitor {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifier } from '@/lib/reminders/notifier';
+
+export function createNotifier(): Notifier {
+  return {};
+}

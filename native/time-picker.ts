@@ -1,0 +1,5 @@
+import type { TimePicker } from '@/lib/reminders/time-picker';
+
+export function createTimePicker(): TimePicker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TokenStore } from '@/lib/account/token-store';
+
+export function createTokenStore(): TokenStore {
+  return {};
+}

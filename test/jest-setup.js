@@ -1,0 +1,15 @@
+const { notifyManager } = require('@tanstack/react-query');
+const { configure } = require('@testing-library/react-native');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Query results then reach React inside the `act` scope of the step that caused them.
+notifyManager.setScheduler(queueMicrotask);
+configure({ asyncUtilTimeout: 10_000 });
