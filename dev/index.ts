@@ -9,14 +9,14 @@ import { createDevApiClient } from './api-client';
 import { createFakeDevice } from './fake-device';
 import { applyFontScale } from './font-scale';
 import { mountDevicePanel } from './panel/device-panel';
-import type { PreviewServices } from './preview';
+import type { PreviewOptions, PreviewServices } from './preview';
 import { applySeed } from './seed';
 import { createStandInServer } from './stand-in-server';
 
 const FIRST_LOAD_STORAGE_KEY = 'hasLoaded';
 
 async function startPreview(): Promise<void> {
-  const options = window.previewOptions ?? { apiUrl: process.env.EXPO_PUBLIC_API_URL };
+  const options: PreviewOptions = window.previewOptions ?? { apiUrl: process.env.EXPO_PUBLIC_API_URL };
   const clock = createAdjustableClock();
   const device = createFakeDevice(localStorage);
   const services: PreviewServices = {
