@@ -29,6 +29,7 @@ export function createDatabase(driver: SqliteDriver, writeContext: WriteContext)
       const rows = await driver.execute(sql, parameters);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
   const transaction: Transaction = Object.assign(orm, writeContext);
