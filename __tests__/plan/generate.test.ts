@@ -1,0 +1,67 @@
+import { EXERCISES } from '@/lib/catalog/exercises';
+import { JOINTS } from '@/lib/catalog/types';
+import { generateSessions } from '@/lib/plan/generate';
+import { getRampMinutes } from '@/lib/plan/ramp';
+import type { Questionnaire } from '@/lib/records';
+import { listExercises } from '@/test/plan-assertions';
+import { createAnswers } from '@/test/plan-builders';
+
+function listPlannedExercises(changes: Partial<Questionnaire>) {
+  return generateSessions(createAnswers(changes)).flatMap(listExercises);
+}
+
+describe('generateSessions', () => {
+  it.each([
+    [{ energy: 3 }, [10, 11, 12, 14, 15, 16, 17]],
+    [{ energy: 2 }, [10, 11, 11, 12, 12, 13, 13]],
+    [{ energy: 5, fixedDuration: true }, [10, 10, 10, 10, 10, 10, 10]],
+    [{ conditions: ['me-cfs' as const] }, [10, 11, 12, 14, 15, 16, 17]],
+  ])('with %j, plans weekly minutes of %j', (changes, weeklyMinutes) => {
+    const sessions = generateSessions(createAnswers(changes));
+    expect(sessions.map((session) => session.estMinutes)).toEqual(
+      weeklyMinutes.flatMap((minutes) => [minutes, minutes, minutes, minutes]),
+    );
+  });
+
+  it('uses the whole catalogue when nothing is excluded', () => {
+    expect(new Set(listPlannedExercises({}))).toEqual(new Set(EXERCISES));
+  });
+
+  it.each([
+    [3, 8],
+    [2, 16],
+  ])('at energy %i, keeps intensity 3 out of the first %i sessions', (energy, sessionCount) => {
+    const intensities = generateSessions(createAnswers({ energy })).map((session) =>
+      Math.max(...listExercises(session).map((exercise) => exercise.intensity)),
+    );
+    expect(intensities.slice(0, sessionCount)).not.toContain(3);
+    expect(intensities.slice(sessionCount)).toContain(3);
+  });
+
+  it('plans more of a category that a condition prefers', () => {
+    const countStrength = (changes: Partial<Questionnaire>) =>
+      listPlannedExercises(changes).filter((exercise) => exercise.category === 'strength').length;
+    expect(countStrength({ conditions: ['ms'] })).toBeGreaterThan(countStrength({}));
+  });
+
+  it('builds a relaxation routine from the smallest pool', () => {
+    const exercises = listPlannedExercises({ conditions: ['lupus'], painfulJoints: [...JOINTS] });
+    expect([...new Set(exercises.map((exercise) => exercise.id))].sort()).toEqual([
+      'belly-breathing',
+      'pursed-lip-breathing',
+      'rib-breathing',
+      'smile-and-brow-lifts',
+      'toe-lifts',
+    ]);
+  });
+
+  it('ignores the free text of another condition', () => {
+    expect(generateSessions(createAnswers({ otherCondition: 'osteoporosis' }))).toEqual(
+      generateSessions(createAnswers()),
+    );
+  });
+});
+
+it('rejects a session index beyond the plan', () => {
+  expect(() => getRampMinutes(createAnswers(), 29)).toThrow('sessionIndex 29 is outside 1 to 28');
+});
