@@ -1,10 +1,11 @@
 import { saveRecord } from '@/db/records';
-import type { Joint } from '@/lib/catalog/types';
+import { type Joint, JOINTS } from '@/lib/catalog/types';
 import type { Transaction } from '@/lib/database';
+import { toLocalDate } from '@/lib/dates';
 import type { DurationOverride, Plan } from '@/lib/records';
 
 import { type CheckInAnswer, getWorkoutsInWindow } from './check-in';
-import { readDayChoices, updateDayChoices } from './day-choices';
+import { getSoreJoints, readDayChoices, updateDayChoices } from './day-choices';
 import { getNextSessionIndex } from './history';
 import { requirePlanView } from './load-plan';
 import type { PlanView } from './plan-view';
@@ -102,8 +103,10 @@ export async function chooseLowEnergy(transaction: Transaction, isEnabled: boole
   });
 }
 
-export async function chooseSoreJoints(transaction: Transaction, joints: Joint[]): Promise<void> {
-  const { today } = await loadView(transaction);
+export async function toggleSoreJoint(transaction: Transaction, joint: Joint): Promise<void> {
+  const today = toLocalDate(transaction.getNow());
+  const current = getSoreJoints(await readDayChoices(transaction), today);
+  const joints = JOINTS.filter((other) => current.includes(other) !== (other === joint));
   await updateDayChoices(transaction, { soreJoints: { date: today, joints } });
 }
 

@@ -1,0 +1,85 @@
+import { ArrowDownRight, ArrowRight, ArrowUpRight, CirclePause, Undo2 } from 'lucide-react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useWriteAction } from '@/hooks/use-write-action';
+import { answerCheckIn, dismissCard, overrideMinutes, pausePlan } from '@/lib/plan/plan-actions';
+import type { TodayCard } from '@/lib/plan/today-card';
+
+import { PromptCard } from './prompt-card';
+
+const CHECK_IN_OPTIONS = [
+  { answer: 'better', icon: ArrowUpRight },
+  { answer: 'same', icon: ArrowRight },
+  { answer: 'worse', icon: ArrowDownRight },
+] as const;
+
+function CardButton(props: ComponentProps<typeof Button>): ReactElement {
+  return <Button variant="subtle" size="compact" style={styles.button} {...props} />;
+}
+
+type Props = { card: TodayCard; onAnsweredWorse: () => void };
+
+export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
+  const { t } = useTranslation('today');
+  const { isNarrow } = useLayout();
+  const dismiss = useWriteAction(dismissCard);
+  const override = useWriteAction(overrideMinutes);
+  const pause = useWriteAction(pausePlan);
+  const checkIn = useWriteAction(answerCheckIn, (answer) => {
+    if (answer === 'worse') onAnsweredWorse();
+  });
+  const handleDismiss = (): void => dismiss.run(card);
+
+  switch (card.kind) {
+    case 'checkIn':
+      return (
+        <PromptCard title={t('checkIn.question')} onDismiss={handleDismiss}>
+          {CHECK_IN_OPTIONS.map(({ answer, icon }) => (
+            <CardButton
+              key={answer}
+              icon={isNarrow ? undefined : icon}
+              label={t(`checkIn.${answer}`)}
+              onPress={() => checkIn.run(answer)}
+            />
+          ))}
+        </PromptCard>
+      );
+    case 'pauseSuggestion':
+      return (
+        <PromptCard title={t('pauseSuggestion.title')} message={t('pauseSuggestion.body')} onDismiss={handleDismiss}>
+          <CardButton icon={CirclePause} label={t('pauseSuggestion.pause')} onPress={() => pause.run()} />
+        </PromptCard>
+      );
+    case 'change':
+      return (
+        <PromptCard message={t(`change.reasons.${card.reason}`, { minutes: card.minutes })}>
+          <CardButton label={t('change.accept')} onPress={handleDismiss} />
+          <CardButton
+            icon={Undo2}
+            label={t('change.undo')}
+            accessibilityLabel={t('change.undoLabel', { minutes: card.undoMinutes })}
+            onPress={() => override.run(card.undoMinutes)}
+          />
+        </PromptCard>
+      );
+    case 'offer':
+      return (
+        <PromptCard title={t('offer.title')} message={t('offer.body', { minutes: card.currentMinutes })}>
+          <CardButton variant="secondary" label={t('offer.keep')} onPress={() => override.run(card.currentMinutes)} />
+          <CardButton
+            label={t('offer.accept', { minutes: card.offeredMinutes })}
+            onPress={() => override.run(card.offeredMinutes)}
+          />
+        </PromptCard>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs, paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,58 @@
+import { Bandage, Info } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/design-tokens';
+import { usePreferences } from '@/hooks/use-preferences';
+import { useWriteAction } from '@/hooks/use-write-action';
+import { getExercise } from '@/lib/catalog/exercises';
+import { type Joint, JOINTS } from '@/lib/catalog/types';
+import { formatList } from '@/lib/format';
+import { toggleSoreJoint } from '@/lib/plan/plan-actions';
+import type { TodaySession } from '@/lib/plan/today-session';
+
+type Props = { session: TodaySession; painfulJoints: Joint[]; onClose: () => void };
+
+export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['today', 'common', 'exercises']);
+  const { locale } = usePreferences();
+  const toggle = useWriteAction(toggleSoreJoint);
+  const painfulNames = painfulJoints.map((joint) => t(`common:joints.${joint}`).toLowerCase());
+  const restoredNames = session.restoredExerciseIds.map((id) => t(getExercise(id).nameKey));
+
+  return (
+    <Sheet icon={Bandage} title={t('options.sore')} message={t('sore.body')} onClose={onClose}>
+      <View style={styles.chips}>
+        {JOINTS.filter((joint) => !painfulJoints.includes(joint)).map((joint) => (
+          <Chip
+            key={joint}
+            label={t(`common:joints.${joint}`)}
+            selected={session.soreJoints.includes(joint)}
+            onPress={() => toggle.run(joint)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+      {painfulNames.length > 0 && (
+        <Text variant="footnote" centered>
+          {t('sore.alwaysLeftOut', { joints: painfulNames.join(', ') })}
+        </Text>
+      )}
+      {restoredNames.length > 0 && (
+        <Banner icon={Info} message={t('sore.restored', { exercises: formatList(restoredNames, locale) })} />
+      )}
+      <Button label={t('common:done')} onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingBottom: SPACING.xxs },
+  chip: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,0 +1,52 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useNow } from '@/hooks/use-now';
+import { usePlanView } from '@/hooks/use-plan-view';
+import { getWeekStart, toLocalDate } from '@/lib/dates';
+import { loadTodayRecords } from '@/lib/plan/load-today';
+import { type DayState, getDayState, type PlanView } from '@/lib/plan/plan-view';
+import { getTodayCard, type TodayCard } from '@/lib/plan/today-card';
+import { getTodaySession, type TodaySession } from '@/lib/plan/today-session';
+import { listWeekDays, type WeekDay } from '@/lib/plan/week';
+
+export type Today = {
+  view: PlanView;
+  day: DayState;
+  weekDays: WeekDay[];
+  /** Null unless the next session can be started today. */
+  session: TodaySession | null;
+  card: TodayCard | null;
+};
+
+export type TodayResult = {
+  today: Today | null;
+  /** The query that `today` is waiting for while it is null. */
+  query: Pick<UseQueryResult, 'isError' | 'refetch'>;
+};
+
+export function useToday(): TodayResult {
+  const now = useNow();
+  const weekStart = getWeekStart(toLocalDate(now));
+  const { view, query: planQuery } = usePlanView();
+  const todayQuery = useDatabaseQuery(['todayRecords', weekStart], (reader) =>
+    loadTodayRecords(reader, weekStart),
+  );
+  const records = todayQuery.data;
+
+  const today = useMemo(() => {
+    if (!view || !records) return null;
+    const day = getDayState(view);
+    const canStart = day.kind === 'due' || day.kind === 'rest';
+    return {
+      view,
+      day,
+      weekDays: listWeekDays(view, records.doneDates),
+      session: canStart ? getTodaySession(view, day.session, records.choices) : null,
+      card: getTodayCard(view, records.choices, now.getTime()),
+    };
+  }, [view, records, now]);
+
+  return { today, query: view ? todayQuery : planQuery };
+}
