@@ -1,12 +1,113 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { AdaptationCard } from '@/components/today/adaptation-card';
+import { ExercisesSheet } from '@/components/today/exercises-sheet';
+import { LowEnergyRow } from '@/components/today/low-energy-row';
+import { MainCard } from '@/components/today/main-card';
+import { PrimaryAction } from '@/components/today/primary-action';
+import { RestDayCard } from '@/components/today/rest-day-card';
+import { SessionExerciseList } from '@/components/today/session-exercise-list';
+import { SoreJointsSheet } from '@/components/today/sore-joints-sheet';
+import { TodayLayout } from '@/components/today/today-layout';
+import { TodayOptions } from '@/components/today/today-options';
+import { WeekStrip } from '@/components/today/week-strip';
+import { WorseSheet } from '@/components/today/worse-sheet';
+import { HeadingRow } from '@/components/ui/heading-row';
+import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
+import { QueryFallback } from '@/components/ui/query-fallback';
+import { useLayout } from '@/hooks/use-layout';
+import { usePreferences } from '@/hooks/use-preferences';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useToday } from '@/hooks/use-today';
+import { parseLocalDate } from '@/lib/dates';
+import { capitalize, formatDate } from '@/lib/format';
+
+type SheetName = 'exercises' | 'soreJoints' | 'worse';
 
 export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = usePreferences();
+  const { isWide } = useLayout();
+  const navigation = useRootNavigation();
+  const { today, query } = useToday();
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  if (!today) return <QueryFallback query={query} />;
+
+  const { view, day, weekDays, session, card } = today;
+  const lowEnergy = session?.lowEnergy ?? false;
+  const closeSheet = (): void => setSheet(null);
+  const showsWeek = isWide || (!card && day.kind !== 'finished');
+
+  function renderCard(): ReactElement | null {
+    if (card)
+      return (
+        <AdaptationCard key={card.kind} card={card} onAnsweredWorse={() => setSheet('worse')} />
+      );
+    if (day.kind !== 'rest') return null;
+    return (
+      <RestDayCard view={view} sessionIndex={day.session.index} sessionDate={day.sessionDate} />
+    );
+  }
+
   return (
-    <Screen>
-      <Text>TodayScreen</Text>
-    </Screen>
+    <>
+      <TodayLayout
+        heading={
+          <HeadingRow
+            variant="largeTitle"
+            title={t('tabs.Today')}
+            detail={capitalize(formatDate(parseLocalDate(view.today), 'full', locale))}
+          />
+        }
+        weekStrip={showsWeek && <WeekStrip days={weekDays} />}
+        card={renderCard()}
+        mainCard={
+          <LowEnergyTheme enabled={lowEnergy}>
+            <MainCard today={today} onOpenExercises={() => setSheet('exercises')} />
+          </LowEnergyTheme>
+        }
+        exerciseList={
+          session && (
+            <LowEnergyTheme enabled={lowEnergy}>
+              <SessionExerciseList
+                items={session.content.items}
+                onSelect={(exerciseId) => navigation.navigate('Exercise', { exerciseId })}
+              />
+            </LowEnergyTheme>
+          )
+        }
+        options={
+          <>
+            <LowEnergyTheme enabled={lowEnergy}>
+              {session && <LowEnergyRow session={session} />}
+            </LowEnergyTheme>
+            <TodayOptions
+              today={today}
+              canStartRoutine
+              onOpenSoreJoints={() => setSheet('soreJoints')}
+            />
+          </>
+        }
+        primaryAction={
+          day.kind !== 'done' && (
+            <LowEnergyTheme enabled={lowEnergy}>
+              <PrimaryAction today={today} />
+            </LowEnergyTheme>
+          )
+        }
+      />
+      {sheet === 'exercises' && session && (
+        <ExercisesSheet content={session.content} onClose={closeSheet} />
+      )}
+      {sheet === 'soreJoints' && session && (
+        <SoreJointsSheet
+          session={session}
+          painfulJoints={view.questionnaire.painfulJoints}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'worse' && <WorseSheet hasSession={session !== null} onClose={closeSheet} />}
+    </>
   );
 }

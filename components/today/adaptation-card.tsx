@@ -1,4 +1,8 @@
-import { ArrowDownRight, ArrowRight, ArrowUpRight, CirclePause, Undo2 } from 'lucide-react-native';
+import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -51,8 +55,16 @@ export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
       );
     case 'pauseSuggestion':
       return (
-        <PromptCard title={t('pauseSuggestion.title')} message={t('pauseSuggestion.body')} onDismiss={handleDismiss}>
-          <CardButton icon={CirclePause} label={t('pauseSuggestion.pause')} onPress={() => pause.run()} />
+        <PromptCard
+          title={t('pauseSuggestion.title')}
+          message={t('pauseSuggestion.body')}
+          onDismiss={handleDismiss}
+        >
+          <CardButton
+            icon={CirclePause}
+            label={t('pauseSuggestion.pause')}
+            onPress={() => pause.run()}
+          />
         </PromptCard>
       );
     case 'change':
@@ -69,8 +81,15 @@ export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
       );
     case 'offer':
       return (
-        <PromptCard title={t('offer.title')} message={t('offer.body', { minutes: card.currentMinutes })}>
-          <CardButton variant="secondary" label={t('offer.keep')} onPress={() => override.run(card.currentMinutes)} />
+        <PromptCard
+          title={t('offer.title')}
+          message={t('offer.body', { minutes: card.currentMinutes })}
+        >
+          <CardButton
+            variant="secondary"
+            label={t('offer.keep')}
+            onPress={() => override.run(card.currentMinutes)}
+          />
           <CardButton
             label={t('offer.accept', { minutes: card.offeredMinutes })}
             onPress={() => override.run(card.offeredMinutes)}

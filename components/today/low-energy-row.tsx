@@ -1,4 +1,4 @@
-import { Feather } from 'lucide-react-native';
+import Feather from 'lucide-react-native/icons/feather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,9 @@ export function LowEnergyRow({ session: { lowEnergy, lowEnergySuggestion } }: Pr
         tone={lowEnergy ? 'surface' : 'lowEnergy'}
         title={t('lowEnergy.title')}
         description={t(
-          lowEnergySuggestion ? `lowEnergy.suggestions.${lowEnergySuggestion}` : 'lowEnergy.description',
+          lowEnergySuggestion
+            ? `lowEnergy.suggestions.${lowEnergySuggestion}`
+            : 'lowEnergy.description',
         )}
         checked={lowEnergy}
         onPress={() => choose.run(!lowEnergy)}

@@ -24,12 +24,16 @@ export function MainCard({ today: { view, day, session }, onOpenExercises }: Pro
   if (day.kind === 'finished') return <FinishedCard view={view} />;
   const { index } = day.session;
   if (day.kind === 'paused') {
-    return <StatusCard tone="rest" title={t('paused.title')} message={t('paused.body', { index })} />;
+    return (
+      <StatusCard tone="rest" title={t('paused.title')} message={t('paused.body', { index })} />
+    );
   }
   if (!session) return <StatusCard title={t('done.title')} message={t('done.body', dayNames)} />;
 
   const caption =
-    day.kind === 'due' ? t('common:sessionOfTotal', { index, total: SESSION_COUNT }) : t('next', dayNames);
+    day.kind === 'due'
+      ? t('common:sessionOfTotal', { index, total: SESSION_COUNT })
+      : t('next', dayNames);
   return (
     <Card flush style={styles.card}>
       <SessionHero caption={caption} content={session.content} />

@@ -15,7 +15,11 @@ export function OptionTile({ icon, label, onPress, highlighted }: Props): ReactE
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.tile, isLargeText ? styles.row : styles.column, highlighted && styles.highlighted]}
+      style={[
+        styles.tile,
+        isLargeText ? styles.row : styles.column,
+        highlighted && styles.highlighted,
+      ]}
     >
       <Icon glyph={icon} color="accentText" size={SIZES.smallIcon} />
       <Text variant="tag" centered={!isLargeText} style={styles.label}>

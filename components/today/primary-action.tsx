@@ -1,4 +1,4 @@
-import { Play } from 'lucide-react-native';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,13 +21,23 @@ export function PrimaryAction({ today: { day, session } }: Props): ReactElement 
   switch (day.kind) {
     case 'finished':
       return (
-        <Button label={t('finished.newPlan')} onPress={() => navigation.navigate('Questionnaire', { mode: 'create' })} />
+        <Button
+          label={t('finished.newPlan')}
+          onPress={() => navigation.navigate('Questionnaire', { mode: 'create' })}
+        />
       );
     case 'paused':
       return <Button label={t('paused.resume')} onPress={() => resume.run()} />;
     case 'rest':
       return <Button variant="secondary" label={t('startInstead')} onPress={startSession} />;
     default:
-      return <Button icon={Play} iconFilled label={t(lowEnergy ? 'startLowEnergy' : 'start')} onPress={startSession} />;
+      return (
+        <Button
+          icon={Play}
+          iconFilled
+          label={t(lowEnergy ? 'startLowEnergy' : 'start')}
+          onPress={startSession}
+        />
+      );
   }
 }

@@ -1,4 +1,4 @@
-import { CalendarCheck } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,11 @@ import { hasNextSessionMoved } from '@/lib/plan/schedule';
 
 type Props = { view: PlanView; sessionIndex: number; sessionDate: LocalDate };
 
-export function RestDayCard({ view: { plan, history, today }, sessionIndex, sessionDate }: Props): ReactElement {
+export function RestDayCard({
+  view: { plan, history, today },
+  sessionIndex,
+  sessionDate,
+}: Props): ReactElement {
   const { t } = useTranslation('today');
   const dayNames = useDayNames(sessionDate, today);
   const isFirstDay = plan.createdOn === today;
@@ -21,7 +25,11 @@ export function RestDayCard({ view: { plan, history, today }, sessionIndex, sess
       <ListRow
         icon={CalendarCheck}
         title={t(isFirstDay ? 'rest.firstTitle' : 'rest.title')}
-        description={isFirstDay ? t('rest.first', dayNames) : t(messageKey, { index: sessionIndex, ...dayNames })}
+        description={
+          isFirstDay
+            ? t('rest.first', dayNames)
+            : t(messageKey, { index: sessionIndex, ...dayNames })
+        }
       />
     </Card>
   );

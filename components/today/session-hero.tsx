@@ -57,7 +57,9 @@ export function SessionHero({ caption, content }: Props): ReactElement {
           </Text>
         </View>
       </View>
-      {isLargeText && <FigureViewport decorative exerciseId={exerciseId} style={styles.smallFigure} />}
+      {isLargeText && (
+        <FigureViewport decorative exerciseId={exerciseId} style={styles.smallFigure} />
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { Bandage, Info } from 'lucide-react-native';
+import Bandage from 'lucide-react-native/icons/bandage';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,10 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
         </Text>
       )}
       {restoredNames.length > 0 && (
-        <Banner icon={Info} message={t('sore.restored', { exercises: formatList(restoredNames, locale) })} />
+        <Banner
+          icon={Info}
+          message={t('sore.restored', { exercises: formatList(restoredNames, locale) })}
+        />
       )}
       <Button label={t('common:done')} onPress={onClose} />
     </Sheet>

@@ -19,7 +19,14 @@ type Props = {
 export function StatusCard({ title, message, tone, badge, children }: Props): ReactElement {
   return (
     <Card flush style={styles.card}>
-      <FigureViewport decorative plant exerciseId="belly-breathing" tone={tone} insetTop={SPACING.md} style={styles.figure} />
+      <FigureViewport
+        decorative
+        plant
+        exerciseId="belly-breathing"
+        tone={tone}
+        insetTop={SPACING.md}
+        style={styles.figure}
+      />
       <View style={styles.badge}>{badge}</View>
       <View style={styles.texts}>
         <Text role="heading" variant="title" centered>

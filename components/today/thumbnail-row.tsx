@@ -1,4 +1,4 @@
-import { ChevronRight } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,11 +21,16 @@ type Props = { items: SessionItem[]; onPress: () => void };
 export function ThumbnailRow({ items, onPress }: Props): ReactElement {
   const { t } = useTranslation('today');
   const { width } = useLayout();
-  const fittingSize = Math.floor((width - RESERVED_WIDTH) / Math.max(items.length, 5)) - THUMBNAIL_GAP;
+  const fittingSize =
+    Math.floor((width - RESERVED_WIDTH) / Math.max(items.length, 5)) - THUMBNAIL_GAP;
   const size = Math.min(MAX_THUMBNAIL_SIZE, fittingSize);
 
   return (
-    <Touchable aria-label={t('exercises.open', { count: items.length })} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={t('exercises.open', { count: items.length })}
+      onPress={onPress}
+      style={styles.row}
+    >
       <View style={styles.thumbnails}>
         {items.map(({ exerciseId }) => (
           <FigureThumbnail key={exerciseId} exerciseId={getExercise(exerciseId).id} size={size} />

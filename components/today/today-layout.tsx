@@ -18,7 +18,15 @@ type Props = {
 };
 
 /** One column over a fixed action, or two columns on a tablet in landscape. */
-export function TodayLayout({ heading, weekStrip, card, mainCard, exerciseList, options, primaryAction }: Props): ReactElement {
+export function TodayLayout({
+  heading,
+  weekStrip,
+  card,
+  mainCard,
+  exerciseList,
+  options,
+  primaryAction,
+}: Props): ReactElement {
   const { isWide } = useLayout();
 
   if (!isWide) {

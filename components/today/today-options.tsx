@@ -1,4 +1,7 @@
-import { Bandage, CalendarDays, CirclePause, Wind } from 'lucide-react-native';
+import Bandage from 'lucide-react-native/icons/bandage';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +18,11 @@ import { OptionTile } from './option-tile';
 type Props = { today: Today; canStartRoutine: boolean; onOpenSoreJoints: () => void };
 
 /** The secondary actions, each one tap away. */
-export function TodayOptions({ today: { day, session }, canStartRoutine, onOpenSoreJoints }: Props): ReactElement {
+export function TodayOptions({
+  today: { day, session },
+  canStartRoutine,
+  onOpenSoreJoints,
+}: Props): ReactElement {
   const { t } = useTranslation('today');
   const { isLargeText } = useLayout();
   const navigation = useRootNavigation();
@@ -32,7 +39,11 @@ export function TodayOptions({ today: { day, session }, canStartRoutine, onOpenS
           onPress={onOpenSoreJoints}
         />
       ) : (
-        <OptionTile icon={CalendarDays} label={t('options.plan')} onPress={() => navigation.navigate('PlanPreview')} />
+        <OptionTile
+          icon={CalendarDays}
+          label={t('options.plan')}
+          onPress={() => navigation.navigate('PlanPreview')}
+        />
       )}
       {canStartRoutine && (
         <OptionTile

@@ -1,4 +1,4 @@
-import { Feather } from 'lucide-react-native';
+import Feather from 'lucide-react-native/icons/feather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,12 +19,22 @@ export function WorseSheet({ hasSession, onClose }: Props): ReactElement {
   const rest = useWriteAction(restToday, onClose);
   const choose = useWriteAction(chooseLowEnergy, onClose);
   return (
-    <Sheet icon={Feather} tone="lowEnergy" title={t('worse.title')} message={t('worse.body')} onClose={onClose}>
+    <Sheet
+      icon={Feather}
+      tone="lowEnergy"
+      title={t('worse.title')}
+      message={t('worse.body')}
+      onClose={onClose}
+    >
       {hasSession ? (
         <>
           <LowEnergyTheme>
             <Button label={t('worse.rest')} onPress={() => rest.run()} />
-            <Button variant="secondary" label={t('worse.lowEnergy')} onPress={() => choose.run(true)} />
+            <Button
+              variant="secondary"
+              label={t('worse.lowEnergy')}
+              onPress={() => choose.run(true)}
+            />
           </LowEnergyTheme>
           <Button variant="text" label={t('worse.keep')} onPress={() => choose.run(false)} />
         </>

@@ -11,6 +11,7 @@ function scoreProminence({ position, intensity, jointsLoaded }: Exercise): numbe
 export function getFeaturedExerciseId({ items }: Pick<SessionContent, 'items'>): ExerciseId {
   return items
     .map((item) => getExercise(item.exerciseId))
-    .reduce((best, exercise) => (scoreProminence(exercise) > scoreProminence(best) ? exercise : best))
-    .id;
+    .reduce((best, exercise) =>
+      scoreProminence(exercise) > scoreProminence(best) ? exercise : best,
+    ).id;
 }

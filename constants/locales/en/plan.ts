@@ -1,1 +1,29 @@
-export const plan = {};
+export const plan = {
+  titles: {
+    easyMobility: 'Easy mobility',
+    legsAndFeet: 'Legs and feet',
+    upperBody: 'Arms and shoulders',
+    onTheMat: 'On the mat',
+    steadyRhythm: 'Steady rhythm',
+    backAndPosture: 'Back and posture',
+    gentleStrength: 'Gentle strength',
+    breatheAndUnwind: 'Breathe and unwind',
+    steadyBalance: 'Steady balance',
+    calmAndSteady: 'Calm and easy',
+    gentleMix: 'Gentle movement',
+    twoMinuteRoutine: 'Two-minute routine',
+  },
+  conditionTips: {
+    'me-cfs': 'Stop while it still feels easy. Symptoms can arrive two days later.',
+    'long-covid': 'Judge a session by the next two days. Never push through.',
+    pots: 'Get up in stages. If you feel faint, lie down.',
+    fibromyalgia: 'Keep good days as gentle as ordinary ones.',
+    arthritis: 'Leave out any joint that is hot or swollen today.',
+    lupus: 'In a flare, rest inflamed joints and ask your care team.',
+    ms: 'Keep the room cool and the chair within reach.',
+    parkinsons: 'Pick a time when your medication works well.',
+    osteoporosis: 'Bend at your hips and keep your back long.',
+    hypermobility: 'Stop short of your full range. Keep knees and elbows unlocked.',
+    postpartum: 'Ask your midwife or doctor first, especially after a caesarean.',
+  },
+};

@@ -1,3 +1,113 @@
 import type { today as english } from '../en/today';
 
-export const today: typeof english = {};
+export const today: typeof english = {
+  start: 'Começar treino',
+  startLowEnergy: 'Começar com pouca energia',
+  startInstead: 'Fazer este treino hoje',
+  next: 'A seguir: {{day}}',
+  tomorrow: 'amanhã',
+  onWeekday: 'na {{day}}',
+  onWeekendDay: 'no {{day}}',
+  week: {
+    today: 'hoje',
+    done: 'treino feito',
+    planned: 'treino planeado',
+    rest: 'dia de descanso',
+  },
+  exercises: {
+    open_one: 'Ver {{count}} exercício',
+    open_other: 'Ver os {{count}} exercícios',
+  },
+  lowEnergy: {
+    title: 'Dia de pouca energia',
+    description: 'Mais leve e na cadeira',
+    suggestions: {
+      worse: 'Sugerido porque se sentiu pior',
+      veryHard: 'Sugerido após um treino muito difícil',
+      longPause: 'Sugerido após a sua pausa',
+      consecutiveDay: 'Sugerido no segundo dia seguido',
+    },
+  },
+  options: {
+    sore: 'Dores hoje?',
+    routine: 'Rotina de 2 min',
+    pause: 'Pausar plano',
+    soreCount_one: '{{count}} zona dorida',
+    soreCount_other: '{{count}} zonas doridas',
+    plan: 'O seu plano',
+    wholePlan: 'Ver todo o plano',
+  },
+  rest: {
+    title: 'Hoje é dia de descanso',
+    firstTitle: 'O seu plano está pronto',
+    first: 'Começa {{onDay}}.',
+    upcoming: 'O treino {{index}} é {{onDay}}.',
+    moved: 'O treino {{index}} passou para {{day}}.',
+  },
+  done: {
+    title: 'Por hoje está feito',
+    body: 'O descanso também faz parte do plano. O próximo treino é {{onDay}}.',
+  },
+  paused: {
+    title: 'Plano em pausa',
+    body: 'Leve o tempo de que precisar. Os lembretes param e as suas semanas seguidas mantêm-se. O treino {{index}} fica à sua espera.',
+    resume: 'Retomar plano',
+  },
+  finished: {
+    title: 'Plano concluído',
+    body: 'Chegou ao fim, ao seu ritmo. Descanse o tempo que quiser e depois recomece.',
+    sessions_one: 'treino',
+    sessions_other: 'treinos',
+    minutes_one: 'minuto',
+    minutes_other: 'minutos',
+    weeks_one: 'semana',
+    weeks_other: 'semanas',
+    newPlan: 'Criar um novo plano',
+  },
+  dismiss: 'Dispensar',
+  checkIn: {
+    question: 'Como se tem sentido desde o último treino?',
+    better: 'Melhor',
+    same: 'Igual',
+    worse: 'Pior',
+  },
+  worse: {
+    title: 'Vamos com calma',
+    body: 'Descansar é uma boa escolha e o seu plano espera por si. Se continuar a sentir-se pior, fale com um profissional de saúde.',
+    rest: 'Descansar hoje',
+    lowEnergy: 'Usar pouca energia',
+    keep: 'Manter o meu treino',
+  },
+  pauseSuggestion: {
+    pause: 'Pausar o meu plano',
+    title: 'Talvez seja altura de uma pausa',
+    body: 'Sentiu-se pior duas vezes seguidas. O plano pode esperar enquanto fala com um profissional de saúde.',
+  },
+  change: {
+    accept: 'Está bem',
+    undo: 'Anular',
+    undoLabel: 'Anular e mudar para {{minutes}} minutos',
+    reasons: {
+      worse: 'Como se sentiu pior, os treinos passam a durar {{minutes}} minutos.',
+      veryHard:
+        'O último treino foi muito difícil, por isso os próximos duram {{minutes}} minutos.',
+      longPause: 'Depois da pausa, os treinos recomeçam com {{minutes}} minutos.',
+      heldAfterReduction:
+        'Esta semana os treinos ficam nos {{minutes}} minutos, para lhe dar tempo após uns dias mais difíceis.',
+      heldAfterDemand:
+        'Esta semana os treinos ficam nos {{minutes}} minutos, porque os últimos custaram mais.',
+      accepted: 'Os treinos passam a durar {{minutes}} minutos, como escolheu.',
+    },
+  },
+  offer: {
+    title: 'Mais um minuto?',
+    body: 'Oito treinos de {{minutes}} minutos correram bem. Ficar assim é igualmente bom.',
+    keep: 'Manter como está',
+    accept: 'Experimentar {{minutes}} minutos',
+  },
+  sore: {
+    body: 'Escolha as articulações a poupar, só por hoje.',
+    alwaysLeftOut: 'O seu plano já poupa: {{joints}}.',
+    restored: 'Restariam poucos exercícios, por isso estes voltam só por hoje: {{exercises}}.',
+  },
+};
