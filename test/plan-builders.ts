@@ -6,31 +6,17 @@ import { derivePlanView, type PlanRecords, type PlanView } from '@/lib/plan/plan
 import { buildPlan } from '@/lib/plan/save-answers';
 import type { Plan, Questionnaire, Workout } from '@/lib/records';
 
+import { createQuestionnaire, createWorkout } from './fixtures';
+
 /** A Sunday, so that session 1 is on the following Monday. */
 export const PLAN_CREATED_ON = '2027-01-03';
 
-/** No restrictions, on Monday, Wednesday, Friday and Saturday. */
-export const UNRESTRICTED_ANSWERS: Questionnaire = {
-  conditions: [],
-  canUseFloor: true,
-  painfulJoints: [],
-  hasMat: true,
-  standing: 'ok',
-  weekdays: [1, 3, 5, 6],
-  energy: 3,
-  delayedSymptoms: 'no',
-  fixedDuration: false,
-  excludedExerciseIds: [],
-};
+const WEEKDAYS = [1, 3, 5, 6];
 
-export function createAnswers(changes: Partial<Questionnaire> = {}): Questionnaire {
-  return { ...UNRESTRICTED_ANSWERS, ...changes };
-}
-
-/** The date of a session when none before it moves. */
+/** The date of a session on Monday, Wednesday, Friday and Saturday when none before it moves. */
 export function getOnTimeDate(sessionIndex: number): LocalDate {
   const weekOffset = Math.floor((sessionIndex - 1) / 4);
-  const weekday = UNRESTRICTED_ANSWERS.weekdays[(sessionIndex - 1) % 4] ?? 0;
+  const weekday = WEEKDAYS[(sessionIndex - 1) % 4] ?? 0;
   return addLocalDays(PLAN_CREATED_ON, weekOffset * 7 + weekday);
 }
 
@@ -39,28 +25,19 @@ export type SessionFeedback = Partial<Workout> & {
   answers?: Record<number, CheckInAnswer>;
 };
 
-/** A workout of plan 1 that ends at 10:10 local time. */
 export function createSessionWorkout(
   sessionIndex: number,
   { answers = {}, ...changes }: SessionFeedback = {},
 ): Workout {
-  const localDate = changes.localDate ?? getOnTimeDate(sessionIndex);
-  const endedAt = new Date(`${localDate}T10:10`);
-  return {
-    id: `workout-${sessionIndex}`,
+  const workout = createWorkout(changes.localDate ?? getOnTimeDate(sessionIndex), {
     plannedSessionId: `1:${sessionIndex}`,
-    startedAt: new Date(`${localDate}T10:00`).toISOString(),
-    endedAt: endedAt.toISOString(),
-    localDate,
-    activeSec: 600,
-    lowEnergy: false,
-    completedFully: true,
-    checkIns: Object.entries(answers).map(([hours, answer]) => ({
-      answer,
-      answeredAt: addHours(endedAt, Number(hours)).toISOString(),
-    })),
     ...changes,
-  };
+  });
+  const checkIns = Object.entries(answers).map(([hours, answer]) => ({
+    answer,
+    answeredAt: addHours(workout.endedAt, Number(hours)).toISOString(),
+  }));
+  return { ...workout, checkIns };
 }
 
 export type PlanScenario = {
@@ -80,7 +57,7 @@ export function createPlanRecords({
   doneCount = 0,
   feedback = {},
 }: PlanScenario): PlanRecords {
-  const questionnaire = createAnswers(answers);
+  const questionnaire = createQuestionnaire({ weekdays: WEEKDAYS, ...answers });
   return {
     plan: { ...buildPlan('1', questionnaire, new Date(`${PLAN_CREATED_ON}T12:00`)), ...plan },
     questionnaire,

@@ -12,9 +12,9 @@ import {
   getRestoredExerciseIds,
 } from '@/lib/plan/eligibility';
 import type { Questionnaire } from '@/lib/records';
+import { createQuestionnaire } from '@/test/fixtures';
 import { PROPERTY_SEED, questionnaireArbitrary } from '@/test/plan-arbitraries';
 import { listViolations } from '@/test/plan-assertions';
-import { createAnswers } from '@/test/plan-builders';
 
 const PARAMETERS = { seed: PROPERTY_SEED, numRuns: 300 };
 
@@ -37,7 +37,9 @@ describe('getExclusionReason', () => {
       { kind: 'condition', condition: 'arthritis' },
     ],
   ])('of %s with %j is %j', (exerciseId, changes, expected) => {
-    expect(getExclusionReason(getExercise(exerciseId), createAnswers(changes))).toEqual(expected);
+    expect(getExclusionReason(getExercise(exerciseId), createQuestionnaire(changes))).toEqual(
+      expected,
+    );
   });
 });
 
@@ -65,14 +67,14 @@ describe('condition rules', () => {
     ['hypermobility', [...INTENSITY_3, 'chest-opener', 'seated-hamstring-stretch']],
     ['postpartum', INTENSITY_3],
   ])('%s excludes exactly its exercises', (condition, expectedIds) => {
-    const pool = getEligibleExercises(createAnswers({ conditions: [condition] }));
+    const pool = getEligibleExercises(createQuestionnaire({ conditions: [condition] }));
     const excluded = EXERCISES.filter((exercise) => !pool.includes(exercise));
     expect(new Set(excluded.map((exercise) => exercise.id))).toEqual(new Set(expectedIds));
   });
 });
 
 describe('left-out exercises', () => {
-  const sixExerciseAnswers = createAnswers({ painfulJoints: [...JOINTS] });
+  const sixExerciseAnswers = createQuestionnaire({ painfulJoints: [...JOINTS] });
 
   it('can be left out down to 5 seated exercises, and no further', () => {
     expect(canLeaveOutExercise('toe-lifts', sixExerciseAnswers)).toBe(true);
@@ -90,8 +92,8 @@ describe('left-out exercises', () => {
 
   it('hide the easier exercise that they name', () => {
     const row = getExercise('seated-row');
-    expect(getEligibleEasierExercise(row, createAnswers())?.id).toBe('elbow-bends');
-    const answers = createAnswers({ excludedExerciseIds: ['elbow-bends'] });
+    expect(getEligibleEasierExercise(row, createQuestionnaire())?.id).toBe('elbow-bends');
+    const answers = createQuestionnaire({ excludedExerciseIds: ['elbow-bends'] });
     expect(getEligibleEasierExercise(row, answers)).toBeNull();
   });
 });

@@ -3,11 +3,11 @@ import { JOINTS } from '@/lib/catalog/types';
 import { generateSessions } from '@/lib/plan/generate';
 import { getRampMinutes } from '@/lib/plan/ramp';
 import type { Questionnaire } from '@/lib/records';
+import { createQuestionnaire } from '@/test/fixtures';
 import { listExercises } from '@/test/plan-assertions';
-import { createAnswers } from '@/test/plan-builders';
 
 function listPlannedExercises(changes: Partial<Questionnaire>) {
-  return generateSessions(createAnswers(changes)).flatMap(listExercises);
+  return generateSessions(createQuestionnaire(changes)).flatMap(listExercises);
 }
 
 describe('generateSessions', () => {
@@ -17,7 +17,7 @@ describe('generateSessions', () => {
     [{ energy: 5, fixedDuration: true }, [10, 10, 10, 10, 10, 10, 10]],
     [{ conditions: ['me-cfs' as const] }, [10, 11, 12, 14, 15, 16, 17]],
   ])('with %j, plans weekly minutes of %j', (changes, weeklyMinutes) => {
-    const sessions = generateSessions(createAnswers(changes));
+    const sessions = generateSessions(createQuestionnaire(changes));
     expect(sessions.map((session) => session.estMinutes)).toEqual(
       weeklyMinutes.flatMap((minutes) => [minutes, minutes, minutes, minutes]),
     );
@@ -31,7 +31,7 @@ describe('generateSessions', () => {
     [3, 8],
     [2, 16],
   ])('at energy %i, keeps intensity 3 out of the first %i sessions', (energy, sessionCount) => {
-    const intensities = generateSessions(createAnswers({ energy })).map((session) =>
+    const intensities = generateSessions(createQuestionnaire({ energy })).map((session) =>
       Math.max(...listExercises(session).map((exercise) => exercise.intensity)),
     );
     expect(intensities.slice(0, sessionCount)).not.toContain(3);
@@ -56,12 +56,14 @@ describe('generateSessions', () => {
   });
 
   it('ignores the free text of another condition', () => {
-    expect(generateSessions(createAnswers({ otherCondition: 'osteoporosis' }))).toEqual(
-      generateSessions(createAnswers()),
+    expect(generateSessions(createQuestionnaire({ otherCondition: 'osteoporosis' }))).toEqual(
+      generateSessions(createQuestionnaire()),
     );
   });
 });
 
 it('rejects a session index beyond the plan', () => {
-  expect(() => getRampMinutes(createAnswers(), 29)).toThrow('sessionIndex 29 is outside 1 to 28');
+  expect(() => getRampMinutes(createQuestionnaire(), 29)).toThrow(
+    'sessionIndex 29 is outside 1 to 28',
+  );
 });

@@ -4,9 +4,9 @@ import { getExercise } from '@/lib/catalog/exercises';
 import { getCycleSec, getDurationSec, isSeatedSession } from '@/lib/plan/duration';
 import { generateSessions } from '@/lib/plan/generate';
 import { applyLowEnergyMode } from '@/lib/plan/low-energy';
+import { createQuestionnaire } from '@/test/fixtures';
 import { PROPERTY_SEED, questionnaireArbitrary } from '@/test/plan-arbitraries';
 import { listExercises, listViolations } from '@/test/plan-assertions';
-import { createAnswers } from '@/test/plan-builders';
 
 function createSession(exerciseIds: string[], rounds = 3) {
   const items = exerciseIds.map((exerciseId) => ({ exerciseId, workSec: 30 }));
@@ -16,7 +16,7 @@ function createSession(exerciseIds: string[], rounds = 3) {
 describe('applyLowEnergyMode', () => {
   it('takes one round off, lengthens the rest, slows the tempo and seats every item', () => {
     const session = createSession(['shoulder-rolls', 'sit-to-stand']);
-    expect(applyLowEnergyMode(session, createAnswers())).toEqual({
+    expect(applyLowEnergyMode(session, createQuestionnaire())).toEqual({
       titleKey: 'gentleMix',
       items: [
         { exerciseId: 'shoulder-rolls', workSec: 31.2, reps: 6 },
@@ -30,18 +30,20 @@ describe('applyLowEnergyMode', () => {
   });
 
   it('keeps at least one round', () => {
-    expect(applyLowEnergyMode(createSession(['sit-tall'], 1), createAnswers()).rounds).toBe(1);
+    expect(applyLowEnergyMode(createSession(['sit-tall'], 1), createQuestionnaire()).rounds).toBe(
+      1,
+    );
   });
 
   it('replaces a seated alternative that is not eligible with a gentle one of the same region', () => {
-    const answers = createAnswers({ excludedExerciseIds: ['seated-march'] });
+    const answers = createQuestionnaire({ excludedExerciseIds: ['seated-march'] });
     const { items } = applyLowEnergyMode(createSession(['side-steps']), answers);
     expect(items.map((item) => item.exerciseId)).toEqual(['seated-knee-openers']);
   });
 
   it('does not name the mat in the title', () => {
     const session = { ...createSession(['bridge']), titleKey: 'onTheMat' };
-    expect(applyLowEnergyMode(session, createAnswers()).titleKey).toBe('calmAndSteady');
+    expect(applyLowEnergyMode(session, createQuestionnaire()).titleKey).toBe('calmAndSteady');
   });
 
   it('gives any session distinct, eligible, seated items of whole slow cycles', () => {

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { getDurationSec, isSeatedSession } from '@/lib/plan/duration';
 import { createTwoMinuteRoutine } from '@/lib/plan/routine';
 import type { Questionnaire } from '@/lib/records';
+import { createQuestionnaire } from '@/test/fixtures';
 import { PROPERTY_SEED, questionnaireArbitrary } from '@/test/plan-arbitraries';
 import { listExercises, listViolations } from '@/test/plan-assertions';
-import { createAnswers } from '@/test/plan-builders';
 
 describe('createTwoMinuteRoutine', () => {
   it.each<[Partial<Questionnaire>, string[]]>([
@@ -16,7 +16,7 @@ describe('createTwoMinuteRoutine', () => {
       ['finger-fans', 'toe-lifts'],
     ],
   ])('with %j, holds %j', (changes, expectedIds) => {
-    const { items } = createTwoMinuteRoutine(createAnswers(changes));
+    const { items } = createTwoMinuteRoutine(createQuestionnaire(changes));
     expect(items.map((item) => item.exerciseId)).toEqual(expectedIds);
   });
 

@@ -1,6 +1,7 @@
 import { derivePlanView, getDayState, type PlanView } from '@/lib/plan/plan-view';
 import { hasNextSessionMoved } from '@/lib/plan/schedule';
 import { listWeekDays } from '@/lib/plan/week';
+import type { Workout } from '@/lib/records';
 import {
   createPlanRecords,
   createPlanView,
@@ -100,7 +101,7 @@ describe('session dates', () => {
 });
 
 describe('session status', () => {
-  function listStatuses(workouts: ReturnType<typeof createSessionWorkout>[]) {
+  function listStatuses(workouts: Workout[]) {
     const view = derivePlanView({ ...createPlanRecords({}), workouts }, FRIDAY);
     return view.sessions.slice(0, 3).map((session) => session.status);
   }
@@ -115,7 +116,7 @@ describe('session status', () => {
   });
 
   it('counts a session once when two devices finished it', () => {
-    const workouts = [createSessionWorkout(1), createSessionWorkout(1, { id: 'from-tablet' })];
+    const workouts = [createSessionWorkout(1), createSessionWorkout(1)];
     expect(listStatuses(workouts)).toEqual(['done', 'pending', 'pending']);
   });
 

@@ -1,0 +1,94 @@
+import { expect } from '@playwright/test';
+
+import { JOINTS } from '@/lib/catalog/types';
+import { createSeed } from '@/test/fixtures';
+import {
+  changeLastWorkouts,
+  changePlan,
+  createCheckInSeed,
+  createOfferSeed,
+  createRepeatedWorseSeed,
+} from '@/test/today-seeds';
+
+import { tap } from '../device';
+import { defineScenario } from './scenario';
+
+const FRIDAY = '2027-01-29T09:41:00Z';
+
+defineScenario('today: session due', async ({ page, texts, open, capture }) => {
+  await open({ seed: createSeed({ doneCount: 10, answers: { painfulJoints: ['neck'] } }) });
+  await capture('today-due');
+  await tap(page, texts.today.exercises.open_other.replace('{{count}}', '5'));
+  await capture('today-exercises');
+  await tap(page, texts.common.close);
+  await tap(page, texts.today.options.sore);
+  await tap(page, texts.common.joints.knees, 'checkbox');
+  await capture('today-sore-joints');
+  await tap(page, texts.common.done);
+  await tap(page, new RegExp(texts.today.lowEnergy.title), 'switch');
+  await capture('today-low-energy');
+});
+
+defineScenario('today: check-in', async ({ page, texts, open, capture }) => {
+  await open({ seed: createCheckInSeed() });
+  await capture('today-check-in');
+  await tap(page, texts.today.checkIn.worse);
+  await expect(page.getByText(texts.today.worse.title)).toBeVisible();
+  await capture('today-worse');
+  await tap(page, texts.today.worse.lowEnergy);
+  await capture('today-shortened');
+});
+
+defineScenario('today: pause', async ({ page, texts, open, capture }) => {
+  await open({ seed: createRepeatedWorseSeed() });
+  await capture('today-pause-suggestion');
+  await tap(page, texts.today.pauseSuggestion.pause);
+  await capture('today-paused');
+});
+
+defineScenario('today: resumed', async ({ page, texts, open, capture }) => {
+  const seed = createSeed({ doneCount: 18, now: new Date('2027-01-15T09:41:00Z') });
+  await open({ seed: changePlan(seed, { pauseIntervals: [{ startDate: '2027-01-15' }] }) });
+  await tap(page, texts.today.paused.resume);
+  await capture('today-resumed');
+});
+
+defineScenario('today: held', async ({ open, capture }) => {
+  await open({ seed: changeLastWorkouts(createSeed({ doneCount: 12 }), 2, () => ({ effort: 4 })) });
+  await capture('today-held');
+});
+
+defineScenario('today: offer', async ({ open, capture }) => {
+  await open({ seed: createOfferSeed() });
+  await capture('today-offer');
+});
+
+defineScenario('today: first day', async ({ open, capture }) => {
+  await open({ seed: changePlan(createSeed(), { createdOn: '2027-01-28' }) });
+  await capture('today-first-day');
+});
+
+defineScenario('today: session moved', async ({ open, capture }) => {
+  await open({ seed: createSeed({ doneCount: 9 }), now: FRIDAY });
+  await capture('today-moved');
+});
+
+defineScenario('today: done', async ({ open, capture }) => {
+  const seed = createSeed({ doneCount: 11, now: new Date(FRIDAY) });
+  await open({ seed, now: '2027-01-28T12:00:00Z' });
+  await capture('today-done');
+});
+
+defineScenario('today: plan finished', async ({ open, capture }) => {
+  await open({ seed: createSeed({ doneCount: 28 }) });
+  await capture('today-finished');
+});
+
+defineScenario('today: exercises restored', async ({ page, texts, open, capture }) => {
+  const painfulJoints = JOINTS.filter((joint) => joint !== 'shoulders');
+  const excludedExerciseIds = ['finger-fans', 'toe-lifts'];
+  await open({ seed: createSeed({ answers: { painfulJoints, excludedExerciseIds } }) });
+  await tap(page, texts.today.options.sore);
+  await tap(page, texts.common.joints.shoulders, 'checkbox');
+  await capture('today-sore-restored');
+});
