@@ -1,0 +1,71 @@
+import type { trunkExercises as english } from '../../en/exercises/trunk';
+
+export const trunkExercises: typeof english = {
+  'sit-tall': {
+    name: 'Endireitar as costas',
+    setup: 'Sente-se com os pés assentes no chão.',
+    steps: [
+      'Sente-se com as costas direitas, sem tensão, e os pés no chão.',
+      'Erga o peito e alongue as costas.',
+      'Fique assim cerca de 2 segundos.',
+      'Relaxe um pouco, sem se curvar.',
+    ],
+    breathing: 'Inspire ao alongar as costas e expire ao relaxar.',
+    inhale: 'enquanto alonga as costas.',
+    exhale: 'enquanto relaxa, sem se curvar.',
+    steady: 'e mantenha o queixo nivelado.',
+    mistakes: ['Arquear a zona lombar.', 'Levantar o queixo ou os ombros.'],
+    easier: 'Mantenha as costas no encosto e não faça a pausa.',
+  },
+  'seated-cat-cow': {
+    name: 'Arredondar e arquear as costas',
+    setup: 'Afaste-se do encosto, com as mãos nas coxas.',
+    steps: [
+      'Sente-se sem se encostar, com as mãos nas coxas.',
+      'Rode a bacia para trás e deixe as costas arredondar.',
+      'Rode a bacia para a frente e erga o peito, num arco pequeno.',
+      'Deixe a cabeça acompanhar as costas.',
+    ],
+    breathing: 'Expire ao arredondar as costas e inspire ao arquear.',
+    inhale: 'enquanto arqueia um pouco as costas.',
+    exhale: 'enquanto arredonda as costas.',
+    steady: 'e mova-se devagar.',
+    mistakes: ['Atirar a cabeça para trás.', 'Puxar os joelhos para ir mais longe.'],
+    easier: 'Arredonde e arqueie só até meio.',
+  },
+  'seated-twist': {
+    name: 'Rotação suave do tronco',
+    setup: 'Endireite as costas, com as mãos no colo.',
+    steps: [
+      'Sente-se com as costas direitas, os pés no chão e as mãos no colo.',
+      'Rode o peito e a cabeça ao mesmo tempo, um pouco para um lado.',
+      'Volte ao centro.',
+      'Rode para o outro lado, sem mexer as ancas.',
+    ],
+    breathing: 'Expire ao rodar e inspire ao voltar ao centro.',
+    inhale: 'enquanto volta ao centro.',
+    exhale: 'enquanto roda com suavidade.',
+    steady: 'e mantenha as ancas quietas.',
+    mistakes: ['Puxar pela cadeira para rodar mais.', 'Rodar mais a cabeça do que o peito.'],
+    easier: 'Rode só até meio.',
+  },
+  'seated-weight-shifts': {
+    name: 'Balanço lateral na cadeira',
+    setup: 'Endireite as costas e afaste os pés.',
+    steps: [
+      'Sente-se a meio do assento, com os pés afastados e assentes no chão.',
+      'Incline-se um pouco para um lado, com as costas direitas.',
+      'Volte ao centro.',
+      'Incline-se para o outro lado e vá alternando.',
+    ],
+    breathing: 'Expire ao inclinar-se e inspire ao voltar ao centro.',
+    inhale: 'enquanto volta ao centro.',
+    exhale: 'enquanto se inclina um pouco.',
+    steady: 'e mantenha as costas direitas.',
+    mistakes: [
+      'Dobrar a cintura em vez de inclinar o tronco todo.',
+      'Inclinar-se tanto que um pé sai do chão.',
+    ],
+    easier: 'Incline-se só até meio.',
+  },
+};
