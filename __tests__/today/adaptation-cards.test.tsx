@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '@/test/render-app';
+import { createCheckInSeed, createOfferSeed, createRepeatedWorseSeed } from '@/test/today-seeds';
+
+const QUESTION = 'How have you felt since your last session?';
+const TODAY_IN_WEEK = /^Thursday 28 January, today/;
+
+async function answerWorse() {
+  const app = await renderApp({ seed: createCheckInSeed() });
+  await app.press('Worse');
+  return app;
+}
+
+describe('check-in', () => {
+  it.each(['Same', 'Dismiss'])('replaces the week strip until %s is pressed', async (name) => {
+    const app = await renderApp({ seed: createCheckInSeed() });
+    await screen.findByText(QUESTION);
+    expect(screen.queryByLabelText(TODAY_IN_WEEK)).toBeNull();
+    await app.press(name);
+    await app.restart();
+    expect(await screen.findByLabelText(TODAY_IN_WEEK)).toBeOnTheScreen();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+    expect(screen.getByLabelText('12 minutes, 3 rounds')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Rest today', 'Start it today instead'],
+    ['Use low energy', 'Start low-energy session'],
+    ['Keep my session', 'Start session'],
+  ])('after Worse, %s leads to %s', async (choice, name) => {
+    const app = await answerWorse();
+    await app.press(choice);
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    expect(screen.queryByText('Let’s go gently')).toBeNull();
+  });
+
+  it('explains the shorter session and can undo it', async () => {
+    const app = await answerWorse();
+    await app.press('Keep my session');
+    expect(
+      await screen.findByText('You felt worse, so sessions now last 11 minutes.'),
+    ).toBeOnTheScreen();
+    await app.press('Undo and change to 12 minutes');
+    expect(await screen.findByLabelText('12 minutes, 3 rounds')).toBeOnTheScreen();
+  });
+
+  it('offers no session choices while the plan is paused', async () => {
+    const app = await renderApp({ seed: createCheckInSeed() });
+    await app.press('Pause plan');
+    await screen.findByText('Plan paused');
+    await app.press('Worse');
+    expect(await screen.findByText('Let’s go gently')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Rest today' })).toBeNull();
+  });
+});
+
+it('suggests a pause after two worse answers', async () => {
+  const app = await renderApp({ seed: createRepeatedWorseSeed() });
+  await app.press('Pause my plan');
+  expect(await screen.findByText('Plan paused')).toBeOnTheScreen();
+});
+
+describe('offer of one more minute', () => {
+  it('lengthens the session when accepted', async () => {
+    const app = await renderApp({ seed: createOfferSeed() });
+    await app.press('Try 11 minutes');
+    expect(await screen.findByLabelText('11 minutes, 3 rounds')).toBeOnTheScreen();
+  });
+
+  it('changes nothing when declined', async () => {
+    const app = await renderApp({ seed: createOfferSeed() });
+    await app.press('Keep it as it is');
+    expect(await screen.findByLabelText(TODAY_IN_WEEK)).toBeOnTheScreen();
+    expect(screen.getByLabelText('10 minutes, 3 rounds')).toBeOnTheScreen();
+  });
+});
