@@ -19,7 +19,7 @@ async function getAccess(): Promise<HealthAccess> {
   return status === AuthorizationStatus.sharingAuthorized ? 'granted' : 'denied';
 }
 
-export function createHealthKitStore(): HealthStore {
+export function createHealthStore(): HealthStore {
   return {
     provider: 'appleHealth',
     getAccess,

@@ -29,7 +29,7 @@ async function getAccess(): Promise<HealthAccess> {
   return isGranted ? 'granted' : 'denied';
 }
 
-export function createHealthConnectStore(): HealthStore {
+export function createHealthStore(): HealthStore {
   return {
     provider: 'healthConnect',
     getAccess,
@@ -48,7 +48,6 @@ export function createHealthConnectStore(): HealthStore {
           metadata: {
             clientRecordId: id,
             clientRecordVersion: version,
-            // With an unknown recording method, the library discards `clientRecordId`.
             recordingMethod: RecordingMethod.RECORDING_METHOD_ACTIVELY_RECORDED,
           },
         },
