@@ -9,10 +9,10 @@ import (
 	"strings"
 	"time"
 
-	"github.com/caarlos0/env/v11"
-
 	"brando/server/internal/mail"
 	"brando/server/internal/server"
+
+	"github.com/caarlos0/env/v11"
 )
 
 const (

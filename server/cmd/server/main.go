@@ -10,9 +10,9 @@ import (
 	"os/signal"
 	"syscall"
 
-	"github.com/caarlos0/env/v11"
-
 	"brando/server/internal/server"
+
+	"github.com/caarlos0/env/v11"
 )
 
 func main() {

@@ -7,9 +7,9 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/google/uuid"
-
 	"brando/server/internal/store"
+
+	"github.com/google/uuid"
 )
 
 // The expected failures of a Service.

@@ -8,6 +8,15 @@ import (
 	"github.com/riverqueue/river/rivertype"
 )
 
+// warningHandler drops records below slog.LevelWarn: River logs its job counts at info level every few seconds.
+type warningHandler struct {
+	slog.Handler
+}
+
+func (h warningHandler) Enabled(ctx context.Context, level slog.Level) bool {
+	return level >= slog.LevelWarn && h.Handler.Enabled(ctx, level)
+}
+
 // errorLogger logs failed attempts at a level that operators alert on.
 type errorLogger struct {
 	logger *slog.Logger

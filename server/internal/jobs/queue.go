@@ -8,15 +8,15 @@ import (
 	"log/slog"
 	"time"
 
+	"brando/server/internal/auth"
+	"brando/server/internal/mail"
+	"brando/server/internal/store"
+
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
-
-	"brando/server/internal/auth"
-	"brando/server/internal/mail"
-	"brando/server/internal/store"
 )
 
 const (
@@ -44,7 +44,7 @@ func NewQueue(pool *pgxpool.Pool, sender *mail.Sender, secrets auth.Secrets, log
 	river.AddWorker(workers, &storageCheckWorker{store: db})
 
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
-		Logger:                      logger,
+		Logger:                      slog.New(warningHandler{logger.Handler()}),
 		Workers:                     workers,
 		Queues:                      map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxWorkerCount}},
 		PeriodicJobs:                []*river.PeriodicJob{newPeriodicJob(purgeInterval, purgeArgs{}), newPeriodicJob(storageCheckInterval, storageCheckArgs{})},

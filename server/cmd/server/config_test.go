@@ -1,0 +1,69 @@
+package main
+
+import (
+	"maps"
+	"strings"
+	"testing"
+
+	"brando/server/internal/mail"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func createVariables(overrides map[string]string) map[string]string {
+	variables := map[string]string{
+		"DATABASE_URL": "postgres://localhost/brando",
+		"PUBLIC_URL":   "https://brando.example",
+		"TOKEN_SECRET": strings.Repeat("s", 32),
+		"SMTP_HOST":    "smtp.brando.example",
+		"MAIL_FROM":    "Brando <no-reply@brando.example>",
+	}
+	maps.Copy(variables, overrides)
+	return variables
+}
+
+func TestDefaultsAreRestrictive(t *testing.T) {
+	t.Parallel()
+
+	listenAddress, config, err := parseConfig(createVariables(nil))
+
+	require.NoError(t, err)
+	assert.Equal(t, "127.0.0.1:8080", listenAddress)
+	assert.Equal(t, mail.TLSModeStartTLS, config.Mail.TLSMode)
+	assert.Equal(t, 12, config.BcryptCost)
+	assert.Empty(t, config.CORSOrigins)
+	assert.Empty(t, config.TrustedProxies)
+}
+
+func TestListsAcceptSpaces(t *testing.T) {
+	t.Parallel()
+
+	_, config, err := parseConfig(createVariables(map[string]string{"TRUSTED_PROXIES": "10.0.0.0/8, ::1/128"}))
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"10.0.0.0/8", "::1/128"}, config.TrustedProxies)
+}
+
+func TestInvalidVariableIsNamed(t *testing.T) {
+	t.Parallel()
+	for _, c := range [][2]string{
+		{"DATABASE_URL", ""},
+		{"DATABASE_POOL_SIZE", "1"},
+		{"PUBLIC_URL", "brando.example"},
+		{"TOKEN_SECRET", ""},
+		{"TOKEN_SECRET", "short secret"},
+		{"PREVIOUS_TOKEN_SECRETS", "short secret"},
+		{"SMTP_HOST", ""},
+		{"SMTP_USERNAME", "brando"},
+		{"MAIL_FROM", "Brando"},
+		{"TRUSTED_PROXIES", "10.0.0.1"},
+	} {
+		name, value := c[0], c[1]
+
+		_, _, err := parseConfig(createVariables(map[string]string{name: value}))
+
+		require.ErrorContains(t, err, name)
+		assert.NotContains(t, err.Error(), "short secret")
+	}
+}

@@ -1,0 +1,64 @@
+package store_test
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"log/slog"
+	"sync"
+	"testing"
+	"time"
+
+	"brando/server/internal/store"
+	"brando/server/internal/testdb"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func TestConcurrentMigrationsSucceed(t *testing.T) {
+	t.Parallel()
+	database := testdb.New(t)
+	db := store.New(database.Pool)
+
+	var group sync.WaitGroup
+	for range 3 {
+		group.Go(func() { assert.NoError(t, db.Migrate(t.Context(), slog.New(slog.DiscardHandler))) })
+	}
+	group.Wait()
+
+	assert.Zero(t, database.CountRows(`users, river_job`))
+	assert.Equal(t, 1, database.CountRows(`goose_db_version WHERE version_id = 1`))
+}
+
+func TestNotifyChangesSplitsIDsThatExceedOnePayload(t *testing.T) {
+	t.Parallel()
+	db := store.New(testdb.New(t).Pool)
+	userIDs := make([]uuid.UUID, 450)
+	for i := range userIDs {
+		userIDs[i] = uuid.New()
+	}
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
+	defer cancel()
+
+	var receivedIDs []uuid.UUID
+	err := db.ListenForChanges(ctx, func() { require.NoError(t, db.NotifyChanges(ctx, userIDs)) }, func(userID uuid.UUID) {
+		if receivedIDs = append(receivedIDs, userID); len(receivedIDs) == len(userIDs) {
+			cancel()
+		}
+	})
+
+	require.ErrorIs(t, err, context.Canceled)
+	assert.Equal(t, userIDs, receivedIDs)
+}
+
+func TestIsUnavailableSeparatesOutagesFromDefects(t *testing.T) {
+	t.Parallel()
+	assert.True(t, store.IsUnavailable(fmt.Errorf("query: %w", &pgconn.PgError{Code: "57P01"})))
+	assert.True(t, store.IsUnavailable(&pgconn.PgError{Code: "53300"}))
+	assert.True(t, store.IsUnavailable(io.ErrUnexpectedEOF))
+	assert.False(t, store.IsUnavailable(&pgconn.PgError{Code: "42601"}))
+	assert.False(t, store.IsUnavailable(store.ErrNotFound))
+}

@@ -1,0 +1,81 @@
+// Package testproxy simulates the outage of a TCP service.
+package testproxy
+
+import (
+	"context"
+	"io"
+	"net"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+)
+
+// Proxy forwards the connections that it accepts on a loopback port.
+type Proxy struct {
+	Address *net.TCPAddr
+
+	mutex sync.Mutex
+	// Canceling online closes the open connections and refuses new ones.
+	online       context.Context
+	cancelOnline context.CancelFunc
+}
+
+// Start forwards to targetAddress until the test's cleanup.
+func Start(t *testing.T, targetAddress string) *Proxy {
+	t.Helper()
+	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	require.NoError(t, err)
+	proxy := &Proxy{Address: listener.Addr().(*net.TCPAddr)}
+	proxy.EndOutage()
+	t.Cleanup(func() {
+		proxy.StartOutage()
+		require.NoError(t, listener.Close())
+	})
+
+	go func() {
+		for {
+			conn, err := listener.Accept()
+			if err != nil {
+				return
+			}
+			go proxy.forward(conn, targetAddress)
+		}
+	}()
+	return proxy
+}
+
+// StartOutage closes all connections, and closes new ones on arrival.
+func (p *Proxy) StartOutage() {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.cancelOnline()
+}
+
+// EndOutage resumes forwarding.
+func (p *Proxy) EndOutage() {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.online, p.cancelOnline = context.WithCancel(context.Background())
+}
+
+func (p *Proxy) forward(client net.Conn, targetAddress string) {
+	defer client.Close()
+	p.mutex.Lock()
+	ctx, cancel := context.WithCancel(p.online)
+	p.mutex.Unlock()
+	defer cancel()
+
+	target, err := new(net.Dialer).DialContext(ctx, "tcp", targetAddress)
+	if err != nil {
+		return
+	}
+	defer target.Close()
+	copyAndCancel := func(destination, source net.Conn) {
+		_, _ = io.Copy(destination, source)
+		cancel()
+	}
+	go copyAndCancel(client, target)
+	go copyAndCancel(target, client)
+	<-ctx.Done()
+}
