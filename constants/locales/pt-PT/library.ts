@@ -1,3 +1,61 @@
 import type { library as english } from '../en/library';
 
-export const library: typeof english = {};
+export const library: typeof english = {
+  total: '{{count}} no total',
+  matches: '{{count}} de {{total}}',
+  matchesAnnouncement_one: '{{count}} exercício encontrado',
+  matchesAnnouncement_other: '{{count}} exercícios encontrados',
+  search: 'Procurar exercícios',
+  clearSearch: 'Limpar a pesquisa',
+  filters: {
+    all: 'Todos',
+    joint: 'Articulação',
+    chosenJoint: 'Articulação: {{joint}}',
+    jointTitle: 'Que articulação?',
+    jointBody: 'Veja os exercícios que a movem ou esforçam.',
+    anyJoint: 'Qualquer articulação',
+  },
+  noResults: {
+    title: 'Nenhum exercício encontrado',
+    body: 'Experimente outra palavra ou veja todos os {{count}}.',
+    clear: 'Limpar pesquisa e filtros',
+  },
+  categories: {
+    breathing: 'Respiração',
+    mobility: 'Mobilidade',
+    stretch: 'Alongamento',
+    strength: 'Força',
+    balance: 'Equilíbrio',
+    circulation: 'Circulação',
+  },
+  jointCount: '{{count}} articulações',
+  notInPlan: 'Fora do seu plano',
+  exclusions: {
+    painfulJoints: 'Esforça o que pediu para poupar: {{joints}}.',
+    condition: 'De fora pela sua resposta «{{condition}}».',
+    delayedSymptoms: 'De fora porque piora depois de pequenos esforços.',
+    noFloor: 'Obriga a descer ao chão.',
+    noMat: 'Precisa de um tapete.',
+    seatedOnly: 'Escolheu só exercícios na cadeira.',
+    leftOut: 'Deixou este exercício de fora.',
+  },
+  detail: {
+    pause: 'Pausar a demonstração',
+    play: 'Retomar a demonstração',
+    mat: 'Tapete',
+    steps: 'Como fazer',
+    breathing: 'Respiração',
+    mistakes: 'Erros comuns',
+    easier: 'Versão mais fácil',
+    easierExercise: 'Um exercício mais suave',
+  },
+  leaveOut: {
+    title: 'Deixar fora do meu plano',
+    hint: 'É trocado por outro exercício. Pode repô-lo quando quiser.',
+    activeHint: 'Não entra nos treinos que faltam. Desligue esta opção para o repor.',
+    tag: 'De fora',
+    refusedTitle: 'O seu plano precisa deste',
+    refusedBody:
+      'Os treinos precisam de pelo menos {{count}} exercícios na cadeira, e sem este ficariam menos. Pode sempre saltá-lo durante um treino.',
+  },
+};

@@ -1,0 +1,86 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureThumbnail } from '@/components/figure/figure-thumbnail';
+import { Icon } from '@/components/ui/icon';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SIZES, SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { getExercise } from '@/lib/catalog/exercises';
+import type { ExerciseId } from '@/lib/catalog/types';
+
+const THUMBNAIL_SIZES = { regular: 72, compact: 56 };
+const MAX_JOINT_TAG_COUNT = 2;
+
+type Props = {
+  exerciseId: ExerciseId;
+  onPress: () => void;
+  /** A tag in place of the joints, such as a duration. It makes the row compact. */
+  detail?: string;
+  /** A sentence in place of all tags. */
+  note?: string;
+};
+
+/** A row without a border, for a `ListGroup` or a flush `Card`. */
+export function ExerciseRow({ exerciseId, onPress, detail, note }: Props): ReactElement {
+  const { t } = useTranslation(['common', 'exercises', 'library']);
+  const { isLargeText, isNarrow } = useLayout();
+  const { nameKey, position, category, jointsLoaded } = getExercise(exerciseId);
+  const isCompact = detail !== undefined || isNarrow || isLargeText;
+
+  function listTagLabels(): string[] {
+    if (detail !== undefined) return [detail];
+    if (jointsLoaded.length === 0) return [t(`library:categories.${category}`)];
+    if (jointsLoaded.length <= MAX_JOINT_TAG_COUNT) {
+      return jointsLoaded.map((joint) => t(`joints.${joint}`));
+    }
+    return [t('library:jointCount', { count: jointsLoaded.length })];
+  }
+
+  const positionLabel = t(`positions.${position}`);
+  const tagLabels = listTagLabels();
+  return (
+    <Touchable
+      aria-label={[t(nameKey), ...(note ? [note] : [positionLabel, ...tagLabels])].join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <FigureThumbnail
+        exerciseId={exerciseId}
+        size={THUMBNAIL_SIZES[isCompact ? 'compact' : 'regular']}
+      />
+      <View style={styles.texts}>
+        <Text variant="label">{t(nameKey)}</Text>
+        {note ? (
+          <Text variant="footnote">{note}</Text>
+        ) : (
+          <View style={styles.tags}>
+            <Tag tone="accent" label={positionLabel} />
+            {tagLabels.map((label) => (
+              <Tag key={label} label={label} />
+            ))}
+          </View>
+        )}
+      </View>
+      {!isLargeText && <Icon glyph={ChevronRight} color="textSecondary" size={SIZES.smallIcon} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
+  },
+  texts: { flex: 1, gap: SPACING.xxs },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xxs },
+});
