@@ -21,6 +21,7 @@ import { createWakeLock } from '@/native/wake-lock';
 import { createWidgetStore } from '@/native/widget-store';
 
 const clock = createClock();
+const deviceLocale = createDeviceLocale();
 
 registerApp({
   api: createNativeApiClient(getApiUrl()),
@@ -29,7 +30,7 @@ registerApp({
   clock,
   cuePlayer: createCuePlayer(),
   database: createDeviceDatabase(clock, excludeDatabaseFromBackup),
-  deviceLocale: createDeviceLocale(),
+  deviceLocale,
   documentSharer: createDocumentSharer(),
   healthStore: createHealthStore(),
   linkSource: createLinkSource(),
@@ -40,5 +41,5 @@ registerApp({
   timePicker: createTimePicker(),
   tokenStore: createTokenStore(),
   wakeLock: createWakeLock(),
-  widgetStore: createWidgetStore(),
+  widgetStore: createWidgetStore({ clock, deviceLocale }),
 });

@@ -1,3 +1,14 @@
 import type { widget as english } from '../en/widget';
 
-export const widget: typeof english = {};
+export const widget: typeof english = {
+  today: 'Hoje',
+  todayWithDate: 'Hoje, {{date}}',
+  restDay: 'Dia de descanso',
+  doneToday: 'Feito por hoje',
+  next: 'A seguir: {{day}}',
+  noPlan: 'Abra a aplicação para criar o seu plano',
+  paused: 'O seu plano está em pausa. Sem pressa.',
+  finished: 'Plano concluído. Recomece quando quiser.',
+  outdated: 'Abra a aplicação para ver o próximo treino',
+  galleryDescription: 'O treino de hoje num relance',
+};
