@@ -16,7 +16,9 @@ import { createStandInServer } from './stand-in-server';
 const FIRST_LOAD_STORAGE_KEY = 'hasLoaded';
 
 async function startPreview(): Promise<void> {
-  const options: PreviewOptions = window.previewOptions ?? { apiUrl: process.env.EXPO_PUBLIC_API_URL };
+  const options: PreviewOptions = window.previewOptions ?? {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  };
   const clock = createAdjustableClock();
   const device = createFakeDevice(localStorage);
   const services: PreviewServices = {
@@ -40,5 +42,11 @@ async function startPreview(): Promise<void> {
   if (!options.hidePanel) mountDevicePanel(services);
   registerApp(services);
 }
+
+// expo-audio's web player drops the promise of `play()`, which rejects when a clip is stopped while
+// it loads, or plays before the first tap.
+window.addEventListener('unhandledrejection', (event) => {
+  if (['AbortError', 'NotAllowedError'].includes(event.reason?.name)) event.preventDefault();
+});
 
 void startPreview();

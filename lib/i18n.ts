@@ -33,6 +33,6 @@ export const I18N_BY_LOCALE: Record<Locale, i18n> = {
 export function getTranslator<Namespace extends FlatNamespace>(
   locale: Locale,
   namespace: Namespace,
-): TFunction<Namespace> {
-  return I18N_BY_LOCALE[locale].getFixedT(locale, namespace);
+): TFunction<[Namespace]> {
+  return I18N_BY_LOCALE[locale].getFixedT<[Namespace]>(locale, [namespace]);
 }

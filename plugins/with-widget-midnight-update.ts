@@ -44,7 +44,7 @@ public class ${widgetName} extends RNWidgetProvider {
 
 /**
  * Replaces the empty provider that react-native-android-widget generates with one that also
- * redraws at midnight. List it before that plugin: mods run in reverse order.
+ * redraws at midnight. Apply it before that plugin: mods run in reverse order.
  */
 export const withWidgetMidnightUpdate: ConfigPlugin<{ widgetName: string }> = (
   config,

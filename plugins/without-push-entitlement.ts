@@ -2,7 +2,7 @@ import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
 
 /**
  * expo-notifications and expo-widgets request remote notifications, and Brando's are all local.
- * List it before them: mods run in reverse order.
+ * Apply it before them: mods run in reverse order.
  */
 export const withoutPushEntitlement: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (modConfig) => {

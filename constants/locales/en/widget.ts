@@ -8,5 +8,4 @@ export const widget = {
   paused: 'Your plan is paused. Take your time.',
   finished: 'Plan finished. Begin again when you like.',
   outdated: 'Open the app to see your next session',
-  galleryDescription: 'Today’s session at a glance',
 };

@@ -10,5 +10,4 @@ export const widget: typeof english = {
   paused: 'O seu plano está em pausa. Sem pressa.',
   finished: 'Plano concluído. Recomece quando quiser.',
   outdated: 'Abra a aplicação para ver o próximo treino',
-  galleryDescription: 'O treino de hoje num relance',
 };

@@ -1,0 +1,179 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { COLORS } from './constants/design-tokens';
+import nativeTexts from './constants/locales/en/native.json';
+import { withPlaybackService } from './plugins/with-playback-service';
+import { withWidgetMidnightUpdate } from './plugins/with-widget-midnight-update';
+import { withoutPushEntitlement } from './plugins/without-push-entitlement';
+
+const APP_ID = 'app.brando';
+const WIDGET_NAME = 'TodayWidget';
+const FONT_DIRECTORY = './node_modules/@expo-google-fonts/figtree';
+
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+const apiUrl = process.env.API_URL;
+if (!isDevelopmentBuild && !apiUrl?.startsWith('https://')) {
+  throw new Error(
+    'A release build needs API_URL=https://…; set APP_VARIANT=development for a local server.',
+  );
+}
+
+const COLLECTED_DATA_TYPES = ['EmailAddress', 'UserID', 'Health', 'Fitness', 'OtherUserContent'];
+const ACCESSED_API_REASONS = {
+  DiskSpace: ['E174.1'],
+  FileTimestamp: ['C617.1'],
+  SystemBootTime: ['35F9.1'],
+  // The app's own defaults, and the app group's for the widget.
+  UserDefaults: ['CA92.1', '1C8F.1'],
+};
+
+const config: ExpoConfig = {
+  name: 'Brando',
+  slug: 'brando',
+  version: '1.0.0',
+  scheme: 'brando',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  extra: { apiUrl },
+  locales: {
+    en: './constants/locales/en/native.json',
+    'pt-PT': './constants/locales/pt-PT/native.json',
+    pt: './constants/locales/pt-PT/native.json',
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      UIBackgroundModes: ['audio'],
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: isDevelopmentBuild,
+      },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((type) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(
+        ([category, reasons]) => ({
+          NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+          NSPrivacyAccessedAPITypeReasons: reasons,
+        }),
+      ),
+    },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: COLORS.light.accent,
+    },
+    permissions: [
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'POST_NOTIFICATIONS',
+      'WAKE_LOCK',
+      'health.WRITE_EXERCISE',
+    ].map((name) => `android.permission.${name}`),
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26, usesCleartextTraffic: isDevelopmentBuild } },
+    ],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
+    ['expo-localization', { supportedLocales: ['en', 'pt-PT'] }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 112,
+        backgroundColor: COLORS.light.background,
+        dark: { image: './assets/images/splash.png', backgroundColor: COLORS.dark.background },
+      },
+    ],
+    // The plugin's background playback adds a media-controls service, which would stop the music.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/images/notification-icon.png',
+        color: COLORS.light.accent,
+        sounds: ['./assets/audio/transition_tone.wav'],
+      },
+    ],
+    ['@kingstinct/react-native-healthkit', { ...nativeTexts.ios, background: false }],
+    'react-native-health-connect',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            name: WIDGET_NAME,
+            displayName: 'Brando',
+            description: nativeTexts.android.widget_todaywidget_description,
+            ios: {
+              supportedFamilies: ['systemSmall', 'systemMedium'],
+              contentMarginsDisabled: true,
+            },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: [
+          `${FONT_DIRECTORY}/600SemiBold/Figtree_600SemiBold.ttf`,
+          `${FONT_DIRECTORY}/700Bold/Figtree_700Bold.ttf`,
+        ],
+        widgets: [
+          {
+            name: WIDGET_NAME,
+            label: 'Brando',
+            description: nativeTexts.android.widget_todaywidget_description,
+            previewImage: './assets/widget/figure-medium-light.png',
+            minWidth: '110dp',
+            minHeight: '110dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            // Also sets the midnight alarm again after a reboot or a change of time zone.
+            updatePeriodMillis: 60 * 60 * 1000,
+          },
+        ],
+      },
+    ],
+  ],
+};
+
+export default withWidgetMidnightUpdate(withPlaybackService(withoutPushEntitlement(config)), {
+  widgetName: WIDGET_NAME,
+});
