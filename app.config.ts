@@ -11,7 +11,6 @@ import { withoutPushEntitlement } from './plugins/without-push-entitlement';
 
 const APP_ID = 'app.brando';
 const WIDGET_NAME = 'TodayWidget';
-const FONT_DIRECTORY = './node_modules/@expo-google-fonts/figtree';
 
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const apiUrl = process.env.API_URL;
@@ -151,8 +150,8 @@ const config: ExpoConfig = {
       'react-native-android-widget',
       {
         fonts: [
-          `${FONT_DIRECTORY}/600SemiBold/Figtree_600SemiBold.ttf`,
-          `${FONT_DIRECTORY}/700Bold/Figtree_700Bold.ttf`,
+          require.resolve('@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf'),
+          require.resolve('@expo-google-fonts/figtree/700Bold/Figtree_700Bold.ttf'),
         ],
         widgets: [
           {

@@ -125,5 +125,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright requires a destructuring pattern as a fixture's first parameter.
+  { files: ['e2e/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
 ]);

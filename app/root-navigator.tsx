@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { HealthPrivacyRouter } from '@/components/health/health-privacy-router';
 import { ReminderResponseRouter } from '@/components/reminders/reminder-response-router';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { useAccountStatus } from '@/hooks/use-account-status';
@@ -95,6 +96,7 @@ export function RootNavigator(): ReactElement | null {
         )}
         <Stack.Screen name="Privacy" component={PrivacyScreen} navigationKey={stage} />
       </Stack.Navigator>
+      <HealthPrivacyRouter />
       {hasTabs && <ReminderResponseRouter />}
     </NavigationContainer>
   );

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/use-services';
 
@@ -14,4 +14,14 @@ export function useRepeatGuard(handler: () => void): () => void {
     lastCallMs.current = nowMs;
     handler();
   };
+}
+
+/**
+ * Returns a function that is true for `REPEAT_INTERVAL_MS` after mounting, since a tremor's second
+ * tap lands on whatever has just opened under the finger.
+ */
+export function useIsSettling(): () => boolean {
+  const { clock } = useServices();
+  const [mountedAtMs] = useState(() => clock.getMonotonicMs());
+  return () => clock.getMonotonicMs() - mountedAtMs < REPEAT_INTERVAL_MS;
 }

@@ -23,7 +23,8 @@ export type RootStackParams = {
   Tabs: { screen: keyof TabParams } | undefined;
   Player: SessionRequest;
   Summary: { workoutId: string };
-  Exercise: { exerciseId: ExerciseId };
+  /** With `draft`, eligibility follows answers that are not stored yet. */
+  Exercise: { exerciseId: ExerciseId; draft?: Questionnaire };
   Workout: { workoutId: string };
   ShareSummary: undefined;
   Reminders: undefined;

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import Animated, {
   Easing,
@@ -9,8 +9,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/design-tokens';
-import { REPEAT_INTERVAL_MS } from '@/hooks/use-repeat-guard';
-import { useServices } from '@/hooks/use-services';
+import { useIsSettling } from '@/hooks/use-repeat-guard';
 import { createStylesHook } from '@/hooks/use-theme';
 
 import { ActionFailureBanner } from './action-failure-banner';
@@ -44,10 +43,7 @@ export function Sheet({ title, onClose, message, icon, tone, children }: Props):
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
-  const { clock } = useServices();
-  const [openedAtMs] = useState(() => clock.getMonotonicMs());
-  // A tremor's second tap lands on whatever has just opened under the finger.
-  const isSettling = (): boolean => clock.getMonotonicMs() - openedAtMs < REPEAT_INTERVAL_MS;
+  const isSettling = useIsSettling();
 
   return (
     <Modal

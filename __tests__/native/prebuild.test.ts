@@ -1,0 +1,201 @@
+/** @jest-environment node */
+import { execFileSync, spawnSync } from 'node:child_process';
+import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
+
+// A copy, so that a developer's own android/ and ios/ directories stay as they are.
+const PROJECT = path.resolve('build/prebuild');
+const INPUTS = ['app.config.ts', 'assets', 'constants', 'package.json', 'plugins', 'tsconfig.json'];
+const environment = {
+  ...process.env,
+  API_URL: 'https://api.example.com',
+  APP_VARIANT: '',
+  CI: '1',
+  EXPO_NO_DOTENV: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+};
+
+const runPackageBinary = (name, args, cwd) =>
+  execFileSync(path.resolve('node_modules/.bin', name), args, {
+    cwd,
+    env: environment,
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+const readOutput = (file) => readFileSync(path.join(PROJECT, file), 'utf8');
+const listLinkedPackages = (platform) =>
+  JSON.parse(
+    runPackageBinary(
+      'expo-modules-autolinking',
+      ['resolve', '--platform', platform, '--json'],
+      '.',
+    ),
+  ).modules.map(({ packageName }) => packageName);
+
+let manifest, application, infoPlist, entitlements;
+
+beforeAll(async () => {
+  rmSync(PROJECT, { recursive: true, force: true });
+  for (const input of INPUTS) cpSync(input, path.join(PROJECT, input), { recursive: true });
+  runPackageBinary('expo', ['prebuild', '--no-install'], PROJECT);
+  ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    path.join(PROJECT, 'android/app/src/main/AndroidManifest.xml'),
+  ));
+  [application] = manifest.application;
+  infoPlist = plist.parse(readOutput('ios/Brando/Info.plist'));
+  entitlements = plist.parse(readOutput('ios/Brando/Brando.entitlements'));
+}, 300_000);
+
+describe('Android', () => {
+  test('requests only the permissions in use', () => {
+    const permissions = manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+
+    expect(permissions).toEqual([
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'VIBRATE',
+      'WAKE_LOCK',
+      'health.WRITE_EXERCISE',
+    ]);
+  });
+
+  test('declares one foreground service, for media playback', () => {
+    const services = application.service
+      .map(({ $ }) => $)
+      .filter((service) => service['android:foregroundServiceType']);
+
+    expect(services).toEqual([
+      {
+        'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+        'android:exported': 'false',
+        'android:foregroundServiceType': 'mediaPlayback',
+      },
+    ]);
+  });
+
+  test('excludes the database from backups and device transfers', () => {
+    const rules = readFileSync(
+      'node_modules/expo-secure-store/android/src/main/res/xml/secure_store_data_extraction_rules.xml',
+      'utf8',
+    );
+
+    expect(application.$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
+    expect(rules.match(/<include domain="\w+"/g)).toEqual(
+      Array(2).fill('<include domain="sharedpref"'),
+    );
+  });
+
+  test('refuses plain HTTP', () => {
+    expect(application.$['android:usesCleartextTraffic']).toBe('false');
+  });
+
+  test('has the minimum SDK that Health Connect needs', () => {
+    expect(readOutput('android/gradle.properties')).toContain('android.minSdkVersion=26');
+  });
+
+  test('bundles the transition sound', () => {
+    expect(existsSync(path.join(PROJECT, 'android/app/src/main/res/raw/transition_tone.wav'))).toBe(
+      true,
+    );
+  });
+
+  test('registers a widget provider that redraws at midnight', () => {
+    expect(application.receiver.map(({ $ }) => $['android:name'])).toEqual(['.widget.TodayWidget']);
+    expect(readOutput('android/app/src/main/java/app/brando/widget/TodayWidget.java')).toContain(
+      'AlarmManager.RTC, midnightMs',
+    );
+  });
+
+  test('links the local module, and not the iOS widget packages', () => {
+    const packages = listLinkedPackages('android');
+
+    expect(packages).toContain('brando-device');
+    expect(packages).not.toContain('expo-widgets');
+  });
+});
+
+describe('iOS', () => {
+  test('has audio as its only background mode', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
+  });
+
+  test('has only the entitlements in use', () => {
+    expect(entitlements).toEqual({
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      'com.apple.security.application-groups': ['group.app.brando'],
+    });
+  });
+
+  test('asks for neither the microphone nor Face ID', () => {
+    expect(infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
+    expect(infoPlist).not.toHaveProperty('NSFaceIDUsageDescription');
+  });
+
+  test('translates the health usage description', () => {
+    expect(infoPlist.NSHealthUpdateUsageDescription).toContain('your sessions');
+    expect(readOutput('ios/Brando/Supporting/pt-PT.lproj/InfoPlist.strings')).toMatch(
+      /NSHealthUpdateUsageDescription.*seus treinos/,
+    );
+  });
+
+  test('refuses plain HTTP', () => {
+    expect(infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: false,
+    });
+  });
+
+  test('opens brando:// links', () => {
+    expect(infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(
+      'brando',
+    );
+  });
+
+  test('bundles the transition sound', () => {
+    expect(readOutput('ios/Brando.xcodeproj/project.pbxproj')).toContain(
+      'transition_tone.wav in Resources',
+    );
+  });
+
+  test('has a small and medium widget in the app group', () => {
+    expect(readOutput('ios/ExpoWidgetsTarget/TodayWidget.swift')).toContain(
+      '.supportedFamilies([.systemSmall, .systemMedium])',
+    );
+    expect(plist.parse(readOutput('ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements'))).toEqual(
+      { 'com.apple.security.application-groups': ['group.app.brando'] },
+    );
+  });
+
+  test('declares no tracking in its privacy manifest', () => {
+    expect(plist.parse(readOutput('ios/Brando/PrivacyInfo.xcprivacy')).NSPrivacyTracking).toBe(
+      false,
+    );
+  });
+
+  test('links the local module', () => {
+    expect(listLinkedPackages('apple')).toContain('brando-device');
+  });
+});
+
+test('a release build refuses a plain HTTP server address', () => {
+  const { status, stderr } = spawnSync(path.resolve('node_modules/.bin/expo'), ['config'], {
+    env: { ...environment, API_URL: 'http://api.example.com' },
+    encoding: 'utf8',
+  });
+
+  expect(status).not.toBe(0);
+  expect(stderr).toContain('A release build needs API_URL=https://');
+});
