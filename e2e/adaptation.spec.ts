@@ -26,7 +26,9 @@ test('a check-in, a pause and a resume adapt the plan as the date moves', async 
   await expect(page.getByLabel('15 minutes, 3 rounds')).toBeVisible();
   await tap(page, 'Worse');
   await tap(page, 'Rest today');
-  await expect(page.getByText('You felt worse, so sessions now last 14 minutes.')).toBeVisible();
+  await expect(
+    page.getByText('You felt worse, so a full session now lasts 14 minutes.'),
+  ).toBeVisible();
   await tap(page, 'OK');
   await expect(page.getByText('Session 19 has moved to Saturday.')).toBeVisible();
 
@@ -37,7 +39,7 @@ test('a check-in, a pause and a resume adapt the plan as the date moves', async 
   await tap(page, 'Resume plan');
 
   await expect(
-    page.getByText('After your pause, sessions start again at 12 minutes.'),
+    page.getByText('After your pause, a full session now lasts 12 minutes.'),
   ).toBeVisible();
   await expect(page.getByText('Session 19 of 28')).toBeVisible();
   await expect(findControl(page, 'Start low-energy session')).toBeVisible();

@@ -96,6 +96,15 @@ describe('prepareSession', () => {
     expect(await listLoadedJoints(device)).toContain('shoulders');
   });
 
+  it('keeps the session’s focus where enough exercises remain', async () => {
+    const device = await createDeviceAfter(10);
+    await device.run(toggleSoreJoint, 'knees');
+    expect(await device.prepare()).toMatchObject({
+      index: 11,
+      content: { titleKey: 'legsAndFeet' },
+    });
+  });
+
   it('keeps a session that does not load the sore joint', async () => {
     const device = await createDeviceAfter(0);
     const original = await device.prepare();

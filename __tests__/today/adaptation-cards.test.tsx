@@ -39,7 +39,7 @@ describe('check-in', () => {
     const app = await answerWorse();
     await app.press('Keep my session');
     expect(
-      await screen.findByText('You felt worse, so sessions now last 11 minutes.'),
+      await screen.findByText('You felt worse, so a full session now lasts 11 minutes.'),
     ).toBeOnTheScreen();
     await app.press('Undo and change to 12 minutes');
     expect(await screen.findByLabelText('12 minutes, 3 rounds')).toBeOnTheScreen();

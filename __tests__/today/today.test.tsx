@@ -133,6 +133,6 @@ describe('Sore today?', () => {
     });
     await app.press('Sore today?');
     await app.press('Shoulders', 'checkbox');
-    expect(await screen.findByText(/back for today: Toe lifts\.$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/brings back: Toe lifts\.$/)).toBeOnTheScreen();
   });
 });

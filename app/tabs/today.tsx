@@ -11,6 +11,7 @@ import { SessionExerciseList } from '@/components/today/session-exercise-list';
 import { SoreJointsSheet } from '@/components/today/sore-joints-sheet';
 import { TodayLayout } from '@/components/today/today-layout';
 import { TodayOptions } from '@/components/today/today-options';
+import { useIsTablet } from '@/components/today/use-is-tablet';
 import { WeekStrip } from '@/components/today/week-strip';
 import { WorseSheet } from '@/components/today/worse-sheet';
 import { HeadingRow } from '@/components/ui/heading-row';
@@ -29,6 +30,7 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { locale } = usePreferences();
   const { isWide } = useLayout();
+  const isTablet = useIsTablet();
   const navigation = useRootNavigation();
   const { today, query } = useToday();
   const [sheet, setSheet] = useState<SheetName | null>(null);
@@ -37,7 +39,7 @@ export function TodayScreen(): ReactElement {
   const { view, day, weekDays, session, card } = today;
   const lowEnergy = session?.lowEnergy ?? false;
   const closeSheet = (): void => setSheet(null);
-  const showsWeek = isWide || (!card && day.kind !== 'finished');
+  const listsExercises = isTablet || isWide;
 
   function renderCard(): ReactElement | null {
     if (card)
@@ -60,15 +62,20 @@ export function TodayScreen(): ReactElement {
             detail={capitalize(formatDate(parseLocalDate(view.today), 'full', locale))}
           />
         }
-        weekStrip={showsWeek && <WeekStrip days={weekDays} />}
+        weekStrip={day.kind !== 'finished' && <WeekStrip days={weekDays} />}
+        cardReplacesWeek={card !== null}
         card={renderCard()}
         mainCard={
           <LowEnergyTheme enabled={lowEnergy}>
-            <MainCard today={today} onOpenExercises={() => setSheet('exercises')} />
+            <MainCard
+              today={today}
+              onOpenExercises={listsExercises ? undefined : () => setSheet('exercises')}
+            />
           </LowEnergyTheme>
         }
         exerciseList={
-          session && (
+          session &&
+          listsExercises && (
             <LowEnergyTheme enabled={lowEnergy}>
               <SessionExerciseList
                 items={session.content.items}

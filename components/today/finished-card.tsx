@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/progress/badge';
 import { StatRow } from '@/components/ui/stat-row';
 import { createStylesHook } from '@/hooks/use-theme';
 import { getPlanTotals } from '@/lib/plan/plan-totals';
@@ -16,7 +17,11 @@ export function FinishedCard({ view }: Props): ReactElement {
   const styles = useStyles();
   const { sessionCount, minutes, weekCount } = getPlanTotals(view);
   return (
-    <StatusCard title={t('finished.title')} message={t('finished.body')}>
+    <StatusCard
+      title={t('finished.title')}
+      message={t('finished.body')}
+      badge={<Badge code="plan-complete" size="medium" />}
+    >
       <View style={styles.totals}>
         <StatRow
           stats={[

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { RADII } from '@/constants/design-tokens';
 import { useDayNames } from '@/hooks/use-day-names';
-import { useLayout } from '@/hooks/use-layout';
 import type { Today } from '@/hooks/use-today';
 import { SESSION_COUNT } from '@/lib/plan/ramp';
 
@@ -14,11 +13,14 @@ import { SessionHero } from './session-hero';
 import { StatusCard } from './status-card';
 import { ThumbnailRow } from './thumbnail-row';
 
-type Props = { today: Today; onOpenExercises: () => void };
+type Props = {
+  today: Today;
+  /** Without it, the thumbnails are left out, because the screen lists the exercises itself. */
+  onOpenExercises?: () => void;
+};
 
 export function MainCard({ today: { view, day, session }, onOpenExercises }: Props): ReactElement {
   const { t } = useTranslation(['today', 'common']);
-  const { isWide } = useLayout();
   const dayNames = useDayNames(view.nextSession?.scheduledDate ?? view.today, view.today);
 
   if (day.kind === 'finished') return <FinishedCard view={view} />;
@@ -37,7 +39,7 @@ export function MainCard({ today: { view, day, session }, onOpenExercises }: Pro
   return (
     <Card flush style={styles.card}>
       <SessionHero caption={caption} content={session.content} />
-      {!isWide && <ThumbnailRow items={session.content.items} onPress={onOpenExercises} />}
+      {onOpenExercises && <ThumbnailRow items={session.content.items} onPress={onOpenExercises} />}
     </Card>
   );
 }

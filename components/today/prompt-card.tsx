@@ -23,7 +23,7 @@ export function PromptCard({ title, message, onDismiss, children }: Props): Reac
       <View style={styles.header}>
         <View style={styles.texts}>
           {title !== undefined && (
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="button">
               {title}
             </Text>
           )}

@@ -4,77 +4,100 @@ import { StyleSheet, View } from 'react-native';
 
 import { FigureViewport } from '@/components/figure/figure-viewport';
 import { Text } from '@/components/ui/text';
-import { SIZES, SPACING } from '@/constants/design-tokens';
+import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { createStylesHook } from '@/hooks/use-theme';
 import type { SessionContent } from '@/lib/plan/duration';
 import { getFeaturedExerciseId } from '@/lib/plan/featured-exercise';
 import { getSessionTitleKey } from '@/lib/plan/session-title';
 
+import { useIsTablet } from './use-is-tablet';
+
+/** Keeps the text above the figure's floor band. */
+const FLOOR_CLEARANCE = 40;
+
+type LengthProps = { content: SessionContent };
+
+function SessionLength({ content: { estMinutes, rounds } }: LengthProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const roundsText = t('rounds', { count: rounds });
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${t('minutes', { count: estMinutes })}, ${roundsText}`}
+    >
+      <View style={styles.minutes}>
+        <Text variant="metric">{estMinutes}</Text>
+        <Text variant="button">{t('minutesUnit')}</Text>
+      </View>
+      <Text variant="footnoteStrong" color="textBody">
+        {roundsText}
+      </Text>
+    </View>
+  );
+}
+
 type Props = { caption: string; content: SessionContent };
 
-/** The session's title and length over its figure. Large text moves the figure below the text. */
+/** The figure is beside the text on a phone, and below it on a tablet or with large text. */
 export function SessionHero({ caption, content }: Props): ReactElement {
-  const { t } = useTranslation(['common', 'plan']);
-  const { isLargeText, isNarrow, width } = useLayout();
+  const { t } = useTranslation('plan');
+  const { isLargeText, isNarrow } = useLayout();
+  const isTablet = useIsTablet();
   const styles = useStyles();
   const exerciseId = getFeaturedExerciseId(content);
-  const isRoomy = width > SIZES.formWidth;
+  const isStacked = isTablet || isLargeText;
+  const phoneTitleVariant = isNarrow ? 'heading' : 'subtitle';
 
   return (
     <View style={styles.hero}>
-      {!isLargeText && (
+      {!isStacked && (
         <FigureViewport
           decorative
           exerciseId={exerciseId}
           align="right"
-          insetTop={isRoomy ? 88 : SPACING.lg}
+          insetTop={SPACING.md}
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View style={[styles.texts, isRoomy && styles.roomyTexts]}>
-        <View style={[styles.heading, !isLargeText && !isRoomy && styles.besideFigure]}>
+      <View style={[styles.texts, isStacked ? styles.textsAboveFigure : styles.textsBesideFigure]}>
+        <View style={styles.heading}>
           <Text variant="footnoteStrong" color="accentText">
             {caption}
           </Text>
-          <Text role="heading" variant={isRoomy ? 'largeTitle' : isNarrow ? 'heading' : 'subtitle'}>
+          <Text role="heading" variant={isTablet ? 'largeTitle' : phoneTitleVariant}>
             {t(getSessionTitleKey(content.titleKey))}
           </Text>
         </View>
-        <View
-          accessible
-          role="img"
-          aria-label={`${t('minutes', { count: content.estMinutes })}, ${t('rounds', { count: content.rounds })}`}
-        >
-          <View style={styles.minutes}>
-            <Text variant="metric" tabular>
-              {content.estMinutes}
-            </Text>
-            <Text variant="button">{t('minutesUnit')}</Text>
-          </View>
-          <Text variant="footnoteStrong" color="textBody">
-            {t('rounds', { count: content.rounds })}
-          </Text>
-        </View>
+        <SessionLength content={content} />
       </View>
-      {isLargeText && (
-        <FigureViewport decorative exerciseId={exerciseId} style={styles.smallFigure} />
+      {isStacked && (
+        <FigureViewport decorative exerciseId={exerciseId} style={styles.stackedFigure} />
       )}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  hero: { flexGrow: 1, minHeight: 196, backgroundColor: colors.figureBackground },
-  texts: {
+  hero: { flexGrow: 1, backgroundColor: colors.figureBackground },
+  texts: { justifyContent: 'space-between', gap: SPACING.xxs },
+  textsBesideFigure: {
     flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    padding: SPACING.lg,
+    width: '56%',
+    paddingTop: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingBottom: FLOOR_CLEARANCE,
   },
-  roomyTexts: { padding: SPACING.xl },
-  heading: { gap: SPACING.xxs },
-  besideFigure: { width: '56%' },
+  textsAboveFigure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xl,
+    paddingTop: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+  },
+  heading: { flexShrink: 1, gap: SPACING.xxs },
   minutes: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xxs },
-  smallFigure: { minHeight: 140 },
+  stackedFigure: { minHeight: 160 },
 }));

@@ -1,4 +1,4 @@
-import Bandage from 'lucide-react-native/icons/bandage';
+import Bone from 'lucide-react-native/icons/bone';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { Chip } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { getExercise } from '@/lib/catalog/exercises';
@@ -23,12 +24,13 @@ type Props = { session: TodaySession; painfulJoints: Joint[]; onClose: () => voi
 export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): ReactElement {
   const { t } = useTranslation(['today', 'common', 'exercises']);
   const { locale } = usePreferences();
+  const { isLargeText } = useLayout();
   const toggle = useWriteAction(toggleSoreJoint);
   const painfulNames = painfulJoints.map((joint) => t(`common:joints.${joint}`).toLowerCase());
   const restoredNames = session.restoredExerciseIds.map((id) => t(getExercise(id).nameKey));
 
   return (
-    <Sheet icon={Bandage} title={t('options.sore')} message={t('sore.body')} onClose={onClose}>
+    <Sheet icon={Bone} title={t('options.sore')} message={t('sore.body')} onClose={onClose}>
       <View style={styles.chips}>
         {JOINTS.filter((joint) => !painfulJoints.includes(joint)).map((joint) => (
           <Chip
@@ -36,7 +38,7 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
             label={t(`common:joints.${joint}`)}
             selected={session.soreJoints.includes(joint)}
             onPress={() => toggle.run(joint)}
-            style={styles.chip}
+            style={isLargeText ? styles.fullWidthChip : styles.chip}
           />
         ))}
       </View>
@@ -58,5 +60,6 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingBottom: SPACING.xxs },
-  chip: { flexGrow: 1, minWidth: '40%' },
+  chip: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthChip: { flexBasis: '100%' },
 });

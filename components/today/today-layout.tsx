@@ -6,22 +6,27 @@ import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 
+const SINGLE_COLUMN_WIDTH = 720;
+const SIDE_COLUMN_MIN_WIDTH = 320;
+
 type Props = {
   heading: ReactNode;
   weekStrip: ReactNode;
   card: ReactNode;
+  /** In a single column, the card takes the week strip's place. */
+  cardReplacesWeek: boolean;
   mainCard: ReactNode;
-  /** Shown only in the wide layout. The narrow one opens it from `mainCard`. */
   exerciseList: ReactNode;
   options: ReactNode;
   primaryAction: ReactNode;
 };
 
-/** One column over a fixed action, or two columns on a tablet in landscape. */
+/** One column over a fixed action. A wide window with an exercise list gets two columns. */
 export function TodayLayout({
   heading,
   weekStrip,
   card,
+  cardReplacesWeek,
   mainCard,
   exerciseList,
   options,
@@ -29,13 +34,14 @@ export function TodayLayout({
 }: Props): ReactElement {
   const { isWide } = useLayout();
 
-  if (!isWide) {
+  if (!isWide || !exerciseList) {
     return (
-      <Screen isTab footer={primaryAction}>
+      <Screen isTab maxWidth={SINGLE_COLUMN_WIDTH} footer={primaryAction}>
         {heading}
-        {weekStrip}
+        {!cardReplacesWeek && weekStrip}
         {card}
         {mainCard}
+        {exerciseList}
         {options}
       </Screen>
     );
@@ -50,7 +56,7 @@ export function TodayLayout({
           {primaryAction}
         </View>
         <View style={styles.sideColumn}>
-          {Boolean(weekStrip) && <Card>{weekStrip}</Card>}
+          <Card>{weekStrip}</Card>
           {exerciseList}
           {options}
         </View>
@@ -62,5 +68,5 @@ export function TodayLayout({
 const styles = StyleSheet.create({
   columns: { flexGrow: 1, flexDirection: 'row', gap: SPACING.lg },
   mainColumn: { flex: 4, gap: SPACING.sm },
-  sideColumn: { flex: 3, minWidth: 320, gap: SPACING.sm },
+  sideColumn: { flex: 3, minWidth: SIDE_COLUMN_MIN_WIDTH, gap: SPACING.sm },
 });

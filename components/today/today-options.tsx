@@ -1,4 +1,4 @@
-import Bandage from 'lucide-react-native/icons/bandage';
+import Bone from 'lucide-react-native/icons/bone';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Wind from 'lucide-react-native/icons/wind';
@@ -33,7 +33,7 @@ export function TodayOptions({
     <View style={[styles.options, !isLargeText && styles.horizontal]}>
       {session ? (
         <OptionTile
-          icon={Bandage}
+          icon={Bone}
           label={soreCount > 0 ? t('options.soreCount', { count: soreCount }) : t('options.sore')}
           highlighted={soreCount > 0}
           onPress={onOpenSoreJoints}

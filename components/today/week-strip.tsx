@@ -30,7 +30,7 @@ function Day({ day: { date, status, isToday } }: DayProps): ReactElement {
   const restColor = status === 'rest' ? 'textSecondary' : 'textPrimary';
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.day}>
+    <View accessible role="group" aria-label={label} style={styles.day}>
       <Text
         variant="caption"
         color={isToday ? 'accentText' : 'textSecondary'}

@@ -2,6 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { parseLocalDate } from '@/lib/dates';
+import { roundToMinutes } from '@/lib/progress/minutes';
 
 import type { PlanView } from './plan-view';
 
@@ -16,7 +17,7 @@ export function getPlanTotals({ history, sessions, today }: PlanView): PlanTotal
   );
   return {
     sessionCount: sessions.filter((session) => session.status === 'done').length,
-    minutes: Math.round(activeSec / 60),
+    minutes: roundToMinutes(activeSec),
     weekCount: Math.floor(dayCount / daysInWeek) + 1,
   };
 }

@@ -11,7 +11,10 @@ export function addSoreJoints(questionnaire: Questionnaire, soreJoints: Joint[])
   return { ...questionnaire, painfulJoints };
 }
 
-/** Returns `session` if `answers` allow all its items, else a session of its length built for them. */
+/**
+ * Returns `session` if `answers` allow all its items. Otherwise returns a session of the same length
+ * built for `answers`, with the same focus where their pool supports it.
+ */
 export function restrictSession<Session extends PlannedSession>(
   session: Session,
   answers: Questionnaire,
@@ -20,5 +23,9 @@ export function restrictSession<Session extends PlannedSession>(
     return session;
   }
   const replacements = generateSessionsWithMinutes(answers, () => session.estMinutes);
-  return { ...session, ...replacements[session.index - 1] };
+  // A later session could hold harder exercises than this week allows.
+  const candidates = replacements.slice(0, session.index);
+  const replacement =
+    candidates.findLast(({ titleKey }) => titleKey === session.titleKey) ?? candidates.at(-1);
+  return { ...session, ...replacement, index: session.index };
 }

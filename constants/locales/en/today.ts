@@ -21,7 +21,7 @@ export const today = {
     title: 'Low-energy day',
     description: 'Shorter, slower, all seated',
     suggestions: {
-      worse: 'Suggested because you felt worse',
+      worse: 'Suggested as you felt worse',
       veryHard: 'Suggested after a very hard session',
       longPause: 'Suggested after your pause',
       consecutiveDay: 'Suggested for a second day in a row',
@@ -87,9 +87,10 @@ export const today = {
     undo: 'Undo',
     undoLabel: 'Undo and change to {{minutes}} minutes',
     reasons: {
-      worse: 'You felt worse, so sessions now last {{minutes}} minutes.',
-      veryHard: 'Your last session felt very hard, so sessions now last {{minutes}} minutes.',
-      longPause: 'After your pause, sessions start again at {{minutes}} minutes.',
+      worse: 'You felt worse, so a full session now lasts {{minutes}} minutes.',
+      veryHard:
+        'Your last session felt very hard, so a full session now lasts {{minutes}} minutes.',
+      longPause: 'After your pause, a full session now lasts {{minutes}} minutes.',
       heldAfterReduction:
         'Sessions stay at {{minutes}} minutes this week, to give you time after a harder spell.',
       heldAfterDemand:
@@ -106,6 +107,6 @@ export const today = {
   sore: {
     body: 'Choose the joints to leave out, for today only.',
     alwaysLeftOut: 'Your plan already leaves out: {{joints}}.',
-    restored: 'Too few exercises would remain, so these are back for today: {{exercises}}.',
+    restored: 'Too few exercises would remain, so today brings back: {{exercises}}.',
   },
 };

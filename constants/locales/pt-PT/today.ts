@@ -88,10 +88,10 @@ export const today: typeof english = {
     undo: 'Anular',
     undoLabel: 'Anular e mudar para {{minutes}} minutos',
     reasons: {
-      worse: 'Como se sentiu pior, os treinos passam a durar {{minutes}} minutos.',
+      worse: 'Como se sentiu pior, o treino completo passa a durar {{minutes}} minutos.',
       veryHard:
-        'O último treino foi muito difícil, por isso os próximos duram {{minutes}} minutos.',
-      longPause: 'Depois da pausa, os treinos recomeçam com {{minutes}} minutos.',
+        'O último treino foi muito difícil, por isso o treino completo passa a durar {{minutes}} minutos.',
+      longPause: 'Depois da pausa, o treino completo passa a durar {{minutes}} minutos.',
       heldAfterReduction:
         'Esta semana os treinos ficam nos {{minutes}} minutos, para lhe dar tempo após uns dias mais difíceis.',
       heldAfterDemand:
@@ -108,6 +108,6 @@ export const today: typeof english = {
   sore: {
     body: 'Escolha as articulações a poupar, só por hoje.',
     alwaysLeftOut: 'O seu plano já poupa: {{joints}}.',
-    restored: 'Restariam poucos exercícios, por isso estes voltam só por hoje: {{exercises}}.',
+    restored: 'Restariam poucos exercícios, por isso hoje o treino volta a incluir: {{exercises}}.',
   },
 };
