@@ -43,7 +43,7 @@ type Props = { caption: string; content: SessionContent };
 
 /** The figure is beside the text on a phone, and below it on a tablet or with large text. */
 export function SessionHero({ caption, content }: Props): ReactElement {
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation(['plan']);
   const { isLargeText, isNarrow } = useLayout();
   const isTablet = useIsTablet();
   const styles = useStyles();

@@ -1,8 +1,8 @@
 import { CONDITION_RULES } from '@/lib/catalog/condition-rules';
-import type { Category, Exercise } from '@/lib/catalog/types';
+import type { Category, Exercise, ExerciseId } from '@/lib/catalog/types';
 import type { Questionnaire } from '@/lib/records';
 
-import { BODY_REGIONS } from './body-regions';
+import { BODY_REGIONS, type BodyRegion } from './body-regions';
 import { getEligibleExercises, getRuleConditions } from './eligibility';
 import { allowsPosition, getFocusCycle, type Focus } from './focus';
 import { getWeekNumber, hasHalvedRamp, SESSION_COUNT } from './ramp';
@@ -13,6 +13,10 @@ export type Selection = { focus: Focus; exercises: Exercise[] };
 type Role = 'opener' | 'closer' | 'main' | 'complement';
 type Candidate = {
   exercise: Exercise;
+  region: BodyRegion;
+  seatedId: ExerciseId;
+  isSmall: boolean;
+  baseScore: number;
   useCount: number;
   useCountByRole: Record<Role, number>;
   lastSessionIndex: number;
@@ -22,7 +26,6 @@ type SessionContext = {
   sessionIndex: number;
   focus: Focus;
   maxStandingCount: number;
-  preferredCategories: Category[];
 };
 
 const ROLES: Role[] = ['opener', 'closer', 'main', 'main', 'complement', 'main'];
@@ -55,7 +58,22 @@ function isSmallMovement({ id, category, jointsLoaded }: Exercise): boolean {
   return id === 'wrist-bends' || (category === 'mobility' && jointsLoaded.length === 0);
 }
 
-function scoreRole(exercise: Exercise, role: Role, focus: Focus): number {
+function createCandidate(exercise: Exercise, preferredCategories: Category[]): Candidate {
+  const isSmall = isSmallMovement(exercise);
+  const isPreferred = preferredCategories.includes(exercise.category);
+  return {
+    exercise,
+    region: BODY_REGIONS[exercise.id],
+    seatedId: exercise.seatedAltId ?? exercise.id,
+    isSmall,
+    baseScore: (isSmall ? SCORES.smallMovement : 0) + (isPreferred ? SCORES.preferredCategory : 0),
+    useCount: 0,
+    useCountByRole: { opener: 0, closer: 0, main: 0, complement: 0 },
+    lastSessionIndex: -1,
+  };
+}
+
+function scoreRole({ exercise, region }: Candidate, role: Role, focus: Focus): number {
   const isBreathing = exercise.category === 'breathing';
   const isGentle = exercise.intensity === 1;
   switch (role) {
@@ -65,7 +83,7 @@ function scoreRole(exercise: Exercise, role: Role, focus: Focus): number {
       if (!isGentle) return 0;
       return (
         (exercise.category === 'mobility' ? SCORES.roleMatch : SCORES.partialRoleMatch) +
-        (focus.warmUpRegions.includes(BODY_REGIONS[exercise.id]) ? SCORES.warmUpRegion : 0)
+        (focus.warmUpRegions.includes(region) ? SCORES.warmUpRegion : 0)
       );
     }
     case 'closer':
@@ -80,59 +98,58 @@ function scoreRole(exercise: Exercise, role: Role, focus: Focus): number {
   }
 }
 
-/** Returns -Infinity for a candidate that cannot join `selected`. */
-function scoreCandidate(
-  { exercise, useCount, useCountByRole, lastSessionIndex }: Candidate,
-  role: Role,
-  selected: Exercise[],
-  context: SessionContext,
-): number {
-  const isSmall = isSmallMovement(exercise);
-  let score =
-    scoreRole(exercise, role, context.focus) +
-    useCount * SCORES.perUse +
-    useCountByRole[role] * SCORES.perUseInRole +
-    (isSmall ? SCORES.smallMovement : 0);
-  let standingCount = exercise.position === 'standing' ? 1 : 0;
+/** The part of a candidate's score that holds for every role of the session. */
+function scoreForSession(candidate: Candidate, context: SessionContext): number {
+  return (
+    candidate.baseScore +
+    candidate.useCount * SCORES.perUse +
+    (candidate.lastSessionIndex === context.sessionIndex - 1 ? SCORES.inPreviousSession : 0) +
+    (candidate.exercise.position === context.focus.position ? SCORES.focusPosition : 0)
+  );
+}
 
-  for (const other of selected) {
-    // Two items with the same seated alternative would be duplicates in low-energy mode.
-    if ((other.seatedAltId ?? other.id) === (exercise.seatedAltId ?? exercise.id)) return -Infinity;
-    if (other.intensity === 3 && exercise.intensity === 3) return -Infinity;
-    if (other.position === 'standing') standingCount++;
-    if (isSmall && isSmallMovement(other)) score += SCORES.extraSmallMovement;
-    if (BODY_REGIONS[other.id] === BODY_REGIONS[exercise.id]) {
-      score += exercise.category === 'breathing' ? SCORES.extraBreathing : SCORES.perSameRegion;
-    }
-  }
-  if (standingCount > context.maxStandingCount) return -Infinity;
-
-  if (lastSessionIndex === context.sessionIndex - 1) score += SCORES.inPreviousSession;
-  if (context.preferredCategories.includes(exercise.category)) score += SCORES.preferredCategory;
-  if (exercise.position === context.focus.position) score += SCORES.focusPosition;
-  return score;
+/** What selecting `selected` adds to the score of `candidate`. -Infinity rules it out. */
+function scorePair(candidate: Candidate, selected: Candidate): number {
+  // Two items with the same seated alternative would be duplicates in low-energy mode.
+  if (candidate.seatedId === selected.seatedId) return -Infinity;
+  if (candidate.exercise.intensity === 3 && selected.exercise.intensity === 3) return -Infinity;
+  const score = candidate.isSmall && selected.isSmall ? SCORES.extraSmallMovement : 0;
+  if (candidate.region !== selected.region) return score;
+  return score + (candidate.region === 'breath' ? SCORES.extraBreathing : SCORES.perSameRegion);
 }
 
 function assignRoles(candidates: Candidate[], context: SessionContext): Assignment[] {
   // Low-energy mode needs a different seated exercise for every item.
   const seatedCount = candidates.filter(({ exercise }) => exercise.position === 'seated').length;
   const roles = (context.focus.position === 'floor' ? FLOOR_ROLES : ROLES).slice(0, seatedCount);
+  const entries = candidates.map((candidate) => ({
+    candidate,
+    score: scoreForSession(candidate, context),
+  }));
   const assignments: Assignment[] = [];
-  const selected: Exercise[] = [];
+  let standingCount = 0;
 
   for (const role of roles) {
-    let bestCandidate: Candidate | undefined;
+    const previous = assignments.at(-1)?.candidate;
+    const canStand = standingCount < context.maxStandingCount;
+    let best: Candidate | undefined;
     let bestScore = -Infinity;
-    for (const candidate of candidates) {
-      const score = scoreCandidate(candidate, role, selected, context);
+    for (const entry of entries) {
+      const { candidate } = entry;
+      if (previous) entry.score += scorePair(candidate, previous);
+      if (!canStand && candidate.exercise.position === 'standing') continue;
+      const score =
+        entry.score +
+        scoreRole(candidate, role, context.focus) +
+        candidate.useCountByRole[role] * SCORES.perUseInRole;
       if (score > bestScore) {
-        bestCandidate = candidate;
+        best = candidate;
         bestScore = score;
       }
     }
-    if (!bestCandidate) break;
-    assignments.push({ candidate: bestCandidate, role });
-    selected.push(bestCandidate.exercise);
+    if (!best) break;
+    assignments.push({ candidate: best, role });
+    if (best.exercise.position === 'standing') standingCount++;
   }
   return assignments;
 }
@@ -150,12 +167,7 @@ export function selectExercises(questionnaire: Questionnaire): Selection[] {
   const firstWeekWithIntensity3 =
     FIRST_WEEK_WITH_INTENSITY_3[hasHalvedRamp(questionnaire) ? 'halvedRamp' : 'standardRamp'];
   const maxStandingCount = MAX_STANDING_COUNT[questionnaire.standing];
-  const candidates = pool.map((exercise) => ({
-    exercise,
-    useCount: 0,
-    useCountByRole: { opener: 0, closer: 0, main: 0, complement: 0 },
-    lastSessionIndex: -1,
-  }));
+  const candidates = pool.map((exercise) => createCandidate(exercise, preferredCategories));
 
   const focuses = Array.from({ length: SESSION_COUNT }, () => focusCycle).flat();
   return focuses.slice(0, SESSION_COUNT).map((focus, offset) => {
@@ -166,7 +178,7 @@ export function selectExercises(questionnaire: Questionnaire): Selection[] {
         ({ exercise }) =>
           allowsPosition(focus, exercise) && (allowsIntensity3 || exercise.intensity < 3),
       ),
-      { sessionIndex, focus, maxStandingCount, preferredCategories },
+      { sessionIndex, focus, maxStandingCount },
     );
     for (const { candidate, role } of assignments.slice(0, COUNTED_ROLE_COUNT)) {
       candidate.useCountByRole[role]++;
