@@ -11,20 +11,39 @@ const UNTRANSPILED_PACKAGES = [
   'lucide-react-native',
   '@formatjs',
   '@kingstinct',
+  'get-port',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
-  roots: ['__tests__', 'api', 'app', 'components', 'db', 'hooks', 'lib', 'native'],
+const babelTransform = preset.transform['\\.[jt]sx?$'];
+const sharedOptions = {
   testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
-  testTimeout: 60_000,
-  setupFilesAfterEnv: ['<rootDir>/test/jest-setup.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
     ...preset.transformIgnorePatterns.slice(1),
   ],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: 'jest-expo',
+      roots: ['__tests__', 'api', 'app', 'components', 'db', 'hooks', 'lib', 'native'],
+      testPathIgnorePatterns: ['/__tests__/contract/'],
+      setupFilesAfterEnv: ['<rootDir>/test/jest-setup.js'],
+      transform: { '\\.mjs$': babelTransform },
+    },
+    // Talks to the Go server, so it needs Node's fetch, which jest-expo replaces.
+    {
+      ...sharedOptions,
+      displayName: 'contract',
+      roots: ['__tests__/contract'],
+      transform: { '\\.[jt]sx?$': babelTransform },
+    },
+  ],
+  testTimeout: 60_000,
   collectCoverageFrom: ['{api,app,components,db,hooks,lib,native}/**/*.{ts,tsx}', '!**/*.d.ts'],
   coverageReporters: ['text-summary', 'json-summary'],
   coverageThreshold: { global: { statements: 90, lines: 91, functions: 88, branches: 86 } },

@@ -14,7 +14,7 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
