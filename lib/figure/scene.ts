@@ -1,60 +1,89 @@
-// @ts-nocheck
-import { getExercise } from '@/lib/catalog/exercises';
-import { APPEARANCES } from './draft/appearance';
-import { EXERCISES } from './draft/exercises';
-import { computeFigurePaths } from './draft/figure';
-import { createScene as createDraft } from './draft/scene';
-import type { Drawing, FigureOptions } from './types';
+import type { Shot } from './animations/types';
+import { createCycle, type Cycle } from './cycle';
+import type { PartLayer } from './drawing/body-layers';
+import { composeDrawing, type Composition } from './drawing/composition';
+import { tracePart, type FigureModel, type Part } from './frame';
+import type { Box, Drawing, FigureOptions, Layer } from './types';
 
-export type Scene = Drawing & { model: object; cycleMs: number; keyPhase: number };
+/** A drawing at its key pose, with the data that animates it. */
+export type Scene = Drawing & { model: FigureModel; cycleMs: number; keyPhase: number };
 
-const NEAREST = {
-  'seated-march': 'seated-march',
-  'seated-knee-extensions': 'seated-knee-extension',
-  'shoulder-rolls': 'seated-shoulder-rolls',
-  'seated-twist': 'seated-trunk-rotation',
-  'seated-weight-shifts': 'seated-side-bend',
-  'seated-heel-toe-rocks': 'ankle-pumps',
-  'sit-to-stand': 'sit-to-stand',
-  'side-leg-raises': 'side-leg-raise',
-  'bird-dog': 'cat-cow',
-};
-const BY_POSITION = { seated: 'belly-breathing', standing: 'heel-raise', floor: 'glute-bridge' };
+/** Space around the figure in a thumbnail, as a fraction of its size. */
+const THUMBNAIL_MARGIN = 0.04;
 
-export function createScene(options: FigureOptions): Scene {
-  const exercise = getExercise(options.exerciseId);
-  const draft = EXERCISES.find(
-    ({ id }) => id === (NEAREST[exercise.id] ?? BY_POSITION[exercise.position]),
-  );
-  const { animation, layers, viewBox } = createDraft(
-    draft,
-    APPEARANCES[options.appearance],
-    options.scheme,
-    !!options.guideColor,
-  );
-  const keyPhase = draft.previewPhases[1];
-  const paths = computeFigurePaths(animation, keyPhase);
-  const sources = [];
-  return {
-    layers: layers.map(({ d, source, phaseRange, fill = 'none', ...paint }) => ({
-      paint: { fill, ...paint },
-      path: d ?? paths[source[0]][source[1]],
-      frameIndex: source && sources.push(source) - 1,
-      phaseRange,
-    })),
-    model: { animation, sources },
-    bounds: { x: viewBox[0], y: viewBox[1], width: viewBox[2], height: viewBox[3] },
-    horizonY: -200,
-    closeUp: false,
-    keyPhase,
-    cycleMs: exercise.tempoSec * (exercise.sideMode === 'alternating' ? 2000 : 1000),
+function getShot({ animation }: Cycle, prefersCloseUp: boolean): Shot {
+  return (prefersCloseUp && animation.closeUp) || animation.shot;
+}
+
+/** Returns a function that gives a layer's path at each of `phases`, tracing each part once. */
+function createPathSampler({ skeletons, subject }: Composition, phases: number[]): (layer: PartLayer) => string[] {
+  const samplesByPart = new Map<Part, Record<string, string>[]>();
+  return ({ part, pathName }) => {
+    const samples = samplesByPart.get(part) ?? skeletons.map((skeleton, index) => tracePart(part, skeleton, subject, phases[index]!));
+    samplesByPart.set(part, samples);
+    return samples.map((paths) => paths[pathName]!);
   };
 }
 
-export function createStill(options: FigureOptions): Drawing {
-  return createScene(options);
+function drawKeyPose(options: FigureOptions, prefersCloseUp: boolean): Drawing {
+  const cycle = createCycle(options.exerciseId, options.easier);
+  const phases = [cycle.keyPhase];
+  const composition = composeDrawing(cycle, getShot(cycle, prefersCloseUp), phases, options);
+  const samplePaths = createPathSampler(composition, phases);
+  const layers = composition.layers
+    .filter(({ phaseRange }) => !phaseRange || (phaseRange[0] <= cycle.keyPhase && cycle.keyPhase <= phaseRange[1]))
+    .map((layer) => ({ paint: layer.paint, path: 'part' in layer ? samplePaths(layer)[0]! : layer.path }))
+    .filter(({ path }) => path !== '');
+  const { bounds, horizonY, closeUp } = composition;
+  return { layers, bounds, horizonY, closeUp };
 }
 
+export function createStill(options: FigureOptions): Drawing {
+  return drawKeyPose(options, options.guideColor !== undefined);
+}
+
+function expandToSquare({ x, y, width, height }: Box): Box {
+  const size = Math.round(Math.max(width, height) * (1 + 2 * THUMBNAIL_MARGIN));
+  return { x: x + (width - size) / 2, y: y + (height - size) / 2, width: size, height: size };
+}
+
+/** The key pose in square bounds, in close-up where the exercise has one. */
 export function createThumbnail(options: FigureOptions): Drawing {
-  return createScene(options);
+  const drawing = drawKeyPose(options, true);
+  return drawing.closeUp ? drawing : { ...drawing, bounds: expandToSquare(drawing.bounds) };
+}
+
+/** The key phase, then the start and the middle of every segment between keyframes. */
+function getSamplePhases({ clip, keyPhase }: Cycle): number[] {
+  return [keyPhase, ...clip.phases.slice(1).flatMap((end, index) => [clip.phases[index]!, (clip.phases[index]! + end) / 2])];
+}
+
+/** Runs once per exercise. Paths that never change become constants, so frames do not trace them. */
+export function createScene(options: FigureOptions): Scene {
+  const cycle = createCycle(options.exerciseId, options.easier);
+  const phases = getSamplePhases(cycle);
+  const composition = composeDrawing(cycle, getShot(cycle, options.guideColor !== undefined), phases, options);
+  const samplePaths = createPathSampler(composition, phases);
+
+  const movingLayers = new Set(
+    composition.layers.filter((layer): layer is PartLayer => 'part' in layer && new Set(samplePaths(layer)).size > 1),
+  );
+  const movingParts = [...new Set([...movingLayers].map(({ part }) => part))].map((part) => ({
+    part,
+    pathNames: [...new Set([...movingLayers].filter((layer) => layer.part === part).map(({ pathName }) => pathName))],
+  }));
+  const frameEntries = movingParts.flatMap(({ part, pathNames }) => pathNames.map((pathName) => ({ part, pathName })));
+
+  const layers = composition.layers.flatMap((layer): Layer[] => {
+    if (!('part' in layer)) return [layer];
+    const { part, pathName, paint, phaseRange } = layer;
+    const path = samplePaths(layer)[0]!;
+    if (!movingLayers.has(layer)) return path === '' ? [] : [{ path, paint, phaseRange }];
+    const frameIndex = frameEntries.findIndex((entry) => entry.part === part && entry.pathName === pathName);
+    return [{ path, paint, phaseRange, frameIndex }];
+  });
+
+  const { bounds, horizonY, closeUp, subject } = composition;
+  const model = { ...subject, clip: cycle.clip, rig: cycle.animation.rig, movingParts };
+  return { layers, bounds, horizonY, closeUp, model, cycleMs: cycle.durationMs, keyPhase: cycle.keyPhase };
 }

@@ -1,0 +1,109 @@
+import { applyPatch } from '../rig/pose';
+import { createRig, LEFT_ARM, placeChair, RIGHT_ARM, SEATED, SEATED_SUPPORTED, shootSeatedFront, shootSeatedSide, zoomIn } from './staging';
+import { BREATHE_STEADILY, KEY_PHASE, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import type { AnimationDefinition, Arrow } from './types';
+
+function pointAtBrows(timing?: Timing): Arrow[] {
+  return [1, -1].map((sign) => pointOutAndBack([[16.5 * sign, 113, 6], [16.5 * sign, 119.5, 6]], timing));
+}
+
+const smileAndBrowLifts: AnimationDefinition = {
+  base: SEATED,
+  rig: createRig('thigh'),
+  props: placeChair(-2),
+  shot: shootSeatedFront(18),
+  closeUp: { ...zoomIn(shootSeatedFront(0, 6), [0, 114.5, 3], 46), detail: 'face' },
+  keyframes: [
+    { phase: 0, holdUntil: 0.03 },
+    { phase: 0.17, holdUntil: 0.32, body: { browLift: 1 } },
+    { phase: 0.46, holdUntil: 0.53 },
+    { phase: 0.67, holdUntil: 0.85, body: { smile: 1 } },
+  ],
+  keyPhase: 0.75,
+  breathing: BREATHE_STEADILY,
+  arrows: [
+    ...pointAtBrows({ outward: [0.03, 0.26], back: [0.32, 0.5] }),
+    ...[1, -1].map((sign): Arrow => ({
+      curve: { points: [[11 * sign, 106.5, 6], [15 * sign, 107, 6], [17.5 * sign, 110.5, 6]] },
+      during: [0.54, 0.84],
+    })),
+  ],
+  highlights: [],
+  easier: { keyframes: moveOutAndBack({ body: { browLift: 1 } }), keyPhase: KEY_PHASE, arrows: pointAtBrows() },
+};
+
+/** Leaning forward from the hips, far enough for the forearms to lie on the thighs. */
+const FOREARMS_ON_THIGHS = applyPatch(SEATED, {
+  body: { pelvis: [17, 0, 0], thoracic: [9, 0, 0], head: [-6, 0, 0] },
+  both: { fingerDirection: [0, 0, 0], elbowPole: [0.1, -0.6, -1] },
+});
+
+const FINGER_TIMING: Timing = { outward: [0.06, 0.42], back: [0.56, 0.98] };
+
+const fingerFans: AnimationDefinition = {
+  base: applyPatch(FOREARMS_ON_THIGHS, {
+    both: { wrist: [0.5, 1.2, 37], palmNormal: [-0.12, 1, 0], fingerCurl: 0.3, fingerSpread: 0.15 },
+  }),
+  rig: createRig('thigh', { headYaw: -10 }),
+  props: placeChair(-4),
+  shot: shootSeatedSide(50),
+  // The hands as their owner sees them.
+  closeUp: {
+    camera: { yaw: 180, pitch: 76, target: [0, 55, 42] },
+    drawOrder: ['leftLeg', 'rightLeg', ...LEFT_ARM, ...RIGHT_ARM],
+    size: 52,
+    detail: 'hands',
+  },
+  keyframes: [
+    { phase: 0, holdUntil: 0.06, both: { fingerCurl: 0.78, fingerSpread: 0 } },
+    { phase: 0.42, holdUntil: 0.56, both: { fingerCurl: 0, fingerSpread: 1 } },
+  ],
+  keyPhase: KEY_PHASE,
+  breathing: BREATHE_STEADILY,
+  arrows: [1, -1].map((sign) => pointOutAndBack([[5 * sign, 52, 59], [10 * sign, 52, 60.5], [15 * sign, 52, 57.5]], FINGER_TIMING)),
+  highlights: [],
+  easier: { rangeScale: 0.55 },
+};
+
+const wristBends: AnimationDefinition = {
+  base: applyPatch(FOREARMS_ON_THIGHS, {
+    body: { pelvis: [25, 0, 0] },
+    both: { wrist: [0.5, 1.4, 43.5], palmNormal: [-0.22, -1, 0], fingerCurl: 0.1, fingerSpread: 0.25 },
+  }),
+  rig: createRig('thigh', { headYaw: -10 }),
+  props: placeChair(-4),
+  shot: shootSeatedSide(66),
+  closeUp: { ...shootSeatedSide(70), camera: { yaw: 70, pitch: 12, target: [-3, 55, 48] }, size: 62, detail: 'hands' },
+  keyframes: [
+    { phase: 0 },
+    { phase: 0.21, holdUntil: 0.29, both: { wristExtension: 32 } },
+    { phase: 0.71, holdUntil: 0.79, both: { wristExtension: -30, fingerCurl: 0.06 } },
+  ],
+  keyPhase: 0.22,
+  breathing: BREATHE_STEADILY,
+  arrows: [{ curve: { side: 'left', bone: 'hand', point: [0, 0, 22] }, during: [-0.2, 0.23], reversedDuring: [0.3, 0.72] }],
+  highlights: [{ side: 'right', bone: 'hand', center: [0, 0, 0], radius: 11 }],
+  easier: { rangeScale: 0.5 },
+};
+
+const toeLifts: AnimationDefinition = {
+  base: applyPatch(SEATED_SUPPORTED, { left: { ankle: [10, 7.5, 46] }, right: { ankle: [10, 7.5, 40] } }),
+  rig: createRig('thigh', { headYaw: -10 }),
+  props: placeChair(0),
+  shot: shootSeatedSide(62),
+  closeUp: { camera: { yaw: 64, pitch: 15, target: [0, 9, 50] }, drawOrder: ['leftLeg', 'rightLeg'], size: 54 },
+  keyframes: moveOutAndBack({ both: { toeLift: 44 } }),
+  keyPhase: KEY_PHASE,
+  breathing: BREATHE_STEADILY,
+  arrows: [pointOutAndBack({ side: 'left', bone: 'toes', point: [0, 0, 10] })],
+  highlights: [{ side: 'left', bone: 'toes', center: [0, 1, 2], radius: 9 }, { side: 'right', bone: 'toes', center: [0, 1, 2], radius: 9 }],
+  barefoot: true,
+  easier: { rangeScale: 0.5 },
+};
+
+export const SEATED_EXTREMITY_ANIMATIONS = {
+  'smile-and-brow-lifts': smileAndBrowLifts,
+  'finger-fans': fingerFans,
+  'wrist-bends': wristBends,
+  'toe-lifts': toeLifts,
+};

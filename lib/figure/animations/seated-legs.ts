@@ -1,0 +1,101 @@
+import { applyPatch, type PosePatch } from '../rig/pose';
+import { createRig, placeChair, SEATED, SEATED_HIP_HEIGHT, SEATED_SUPPORTED, shootSeatedFront, shootSeatedSide } from './staging';
+import { BREATHE_OUT_FIRST, BREATHE_STEADILY, KEY_PHASE, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import type { AnimationDefinition } from './types';
+
+const seatedMarch: AnimationDefinition = {
+  base: applyPatch(SEATED_SUPPORTED, { both: { wrist: [4, 2.4, 14] } }),
+  rig: createRig('thigh', { headYaw: -12 }),
+  props: placeChair(0),
+  shot: shootSeatedSide(58),
+  keyframes: moveOutAndBack({ right: { hipFlexion: 15, footPitch: 17 } }),
+  keyPhase: KEY_PHASE,
+  breathing: BREATHE_STEADILY,
+  arrows: [pointOutAndBack([[4, 42, 66], [4, 53, 67], [4, 64, 63]])],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1.5, 17], radius: 22, glow: [4, 4, 13] }],
+  easier: { rangeScale: 0.32 },
+};
+
+const seatedKneeOpeners: AnimationDefinition = {
+  base: applyPatch(SEATED_SUPPORTED, { both: { ankle: [13, 7.5, 41], kneePole: [-0.03, 1, 1], footYaw: 14, elbowPole: [0.6, 0, -1] } }),
+  rig: createRig('thigh'),
+  props: placeChair(0),
+  shot: shootSeatedFront(0, 12),
+  keyframes: moveOutAndBack({ both: { kneePole: [0.72, 1, 1] } }),
+  keyPhase: KEY_PHASE,
+  breathing: BREATHE_OUT_FIRST,
+  arrows: [1, -1].map((sign) => pointOutAndBack([[34 * sign, 46, 40], [49 * sign, 46, 40]])),
+  highlights: [{ side: 'left', bone: 'thigh', center: [5, 0, 6], radius: 18 }, { side: 'right', bone: 'thigh', center: [-5, 0, 6], radius: 18 }],
+  easier: { rangeScale: 0.5 },
+};
+
+const seatedKneeExtensions: AnimationDefinition = {
+  base: SEATED_SUPPORTED,
+  rig: createRig('thigh', { headYaw: -12 }),
+  props: placeChair(0),
+  shot: shootSeatedSide(72),
+  keyframes: moveOutAndBack({ right: { kneeExtension: 74, footPitch: 6 } }),
+  keyPhase: KEY_PHASE,
+  breathing: BREATHE_OUT_FIRST,
+  arrows: [pointOutAndBack([[0, 6, 76], [0, 14, 94], [0, 34, 101]])],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1, 29], radius: 21, glow: [3.4, 3.4, 11] }],
+  easier: { rangeScale: 0.52, arrows: [pointOutAndBack([[0, 4, 78], [0, 8, 89], [0, 18, 96]])] },
+};
+
+const seatedHeelToeRocks: AnimationDefinition = {
+  base: applyPatch(SEATED_SUPPORTED, { both: { ankle: [11, 7.5, 45] } }),
+  rig: createRig('thigh', { headYaw: -12 }),
+  props: placeChair(0),
+  shot: shootSeatedSide(76),
+  keyframes: [
+    { phase: 0 },
+    { phase: 0.22, holdUntil: 0.28, both: { heelLift: 32 } },
+    { phase: 0.5 },
+    { phase: 0.72, holdUntil: 0.78, both: { forefootLift: 25 } },
+  ],
+  keyPhase: 0.75,
+  breathing: BREATHE_STEADILY,
+  arrows: [
+    { curve: { points: [[-12, 4, 32], [-12, 20, 32]] }, during: [0.02, 0.36] },
+    { curve: { points: [[8, 4, 72], [8, 13, 72], [8, 21, 67]] }, during: [0.52, 0.86] },
+  ],
+  highlights: [{ side: 'right', bone: 'foot', center: [0, 3, 3], radius: 17 }],
+  easier: { rangeScale: 0.5 },
+};
+
+const STRETCH_TIMING: Timing = { outward: [0.02, 0.25], back: [0.75, 1] };
+
+function hingeForward(angle: number): PosePatch {
+  return { body: { pelvis: [angle, 0, 0], thoracic: [0, 0, 0] } };
+}
+
+/** On the front edge of the seat, with the right heel on the floor. */
+const LEG_FORWARD = applyPatch(SEATED, {
+  body: { root: [0, SEATED_HIP_HEIGHT + 0.6, 0] },
+  left: { ankle: [11, 7.5, 38], wrist: [2.5, 2.4, 21] },
+  right: { ankle: [10, 7.5, 70.6], forefootLift: 30, wrist: [3, 2.9, 15] },
+});
+
+const seatedHamstringStretch: AnimationDefinition = {
+  base: LEG_FORWARD,
+  rig: createRig('thigh', { headYaw: -10 }),
+  props: placeChair(-19),
+  shot: shootSeatedSide(76),
+  keyframes: moveOutAndBack(hingeForward(21), STRETCH_TIMING),
+  keyPhase: KEY_PHASE,
+  breathing: [['out', 0.27], ['steady', 0.75], ['in', 1]],
+  arrows: [pointOutAndBack({ bone: 'head', point: [0, 0, 22] }, STRETCH_TIMING)],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.6, 23], radius: 20, glow: [3.2, 3.2, 14] }],
+  easier: {
+    base: applyPatch(LEG_FORWARD, { right: { ankle: [10, 7.5, 66], forefootLift: 22 } }),
+    keyframes: moveOutAndBack(hingeForward(11), STRETCH_TIMING),
+  },
+};
+
+export const SEATED_LEG_ANIMATIONS = {
+  'seated-march': seatedMarch,
+  'seated-knee-openers': seatedKneeOpeners,
+  'seated-knee-extensions': seatedKneeExtensions,
+  'seated-heel-toe-rocks': seatedHeelToeRocks,
+  'seated-hamstring-stretch': seatedHamstringStretch,
+};

@@ -1,0 +1,124 @@
+import type { CloseUp } from '../animations/types';
+import type { Appearance } from '../appearance';
+import type { Part } from '../frame';
+import type { Palette } from '../palette';
+import type { ColorScheme, Paint, PhaseRange } from '../types';
+import { createStroke, mixColors } from './paint';
+
+/** A layer whose path is one of the paths of `part`. */
+export type PartLayer = { part: Part; pathName: string; paint: Paint; phaseRange?: PhaseRange };
+
+export type BodyStyle = {
+  appearance: Appearance;
+  palette: Palette;
+  scheme: ColorScheme;
+  /** From 0 to 1: how much darker the left limbs are, being farther from the camera. */
+  farShade: number;
+  showsLap: boolean;
+  barefoot: boolean;
+  detail: CloseUp['detail'];
+};
+
+type SideName = 'left' | 'right';
+
+const CHEEK_COLOR = '#E0604F';
+const FINGER_WIDTH = 1.55;
+
+/** Layers for the paths of `part`, in the order of `paints`. */
+export function bindPaints(part: Part, paints: Record<string, Paint>): PartLayer[] {
+  return Object.keys(paints).map((pathName) => ({ part, pathName, paint: paints[pathName]! }));
+}
+
+function getShade(side: SideName, style: BodyStyle): number {
+  return side === 'left' ? style.farShade : 0;
+}
+
+function getSkinColors(side: SideName, style: BodyStyle): { skin: string; line: string } {
+  const { skin, skinShade, eyes } = style.appearance;
+  const shade = getShade(side, style);
+  return { skin: mixColors(skin, skinShade, shade * 0.6), line: mixColors(skinShade, eyes, shade * 0.12) };
+}
+
+function createDigitPaints(skin: string, line: string): Record<string, Paint> {
+  const paints: Record<string, Paint> = {};
+  for (let index = 0; index < 5; index++) {
+    paints[`outline${index}`] = createStroke(line, 0.36);
+    paints[`digit${index}`] = { fill: skin };
+  }
+  return paints;
+}
+
+export function createLegLayers(side: SideName, style: BodyStyle): PartLayer[] {
+  const { palette, showsLap } = style;
+  const shade = getShade(side, style);
+  const { skin, line } = getSkinColors(side, style);
+  const foot = style.barefoot
+    ? bindPaints({ kind: 'bareFoot', side }, { skin: { fill: skin }, ankleBone: createStroke(line, 0.25), ...createDigitPaints(skin, line) })
+    : bindPaints({ kind: 'shoe', side }, {
+        ankle: { fill: skin },
+        sole: { fill: palette.sole },
+        shoe: { fill: mixColors(palette.shoe, palette.shoeShade, shade) },
+      });
+  const leg = bindPaints({ kind: showsLap ? 'legWithLap' : 'leg', side }, {
+    trousers: { fill: mixColors(palette.trousers, palette.trousersShade, shade) },
+    lap: { fill: palette.trousersLight },
+  });
+  return [...foot, ...leg];
+}
+
+export function createPelvisLayers({ palette, showsLap }: BodyStyle): PartLayer[] {
+  return bindPaints({ kind: 'pelvis' }, { trousers: { fill: showsLap ? palette.trousersShade : palette.trousers } });
+}
+
+export function createUpperArmLayers(side: SideName, style: BodyStyle): PartLayer[] {
+  const { shirt, shirtShade } = style.appearance;
+  return bindPaints({ kind: 'upperArm', side }, {
+    skin: { fill: getSkinColors(side, style).skin },
+    sleeveShadow: { fill: shirtShade },
+    sleeve: { fill: mixColors(shirt, shirtShade, getShade(side, style) * 0.8) },
+  });
+}
+
+export function createForearmLayers(side: SideName, style: BodyStyle): PartLayer[] {
+  const { skin, line } = getSkinColors(side, style);
+  const forearm = bindPaints({ kind: 'forearm', side }, { shadow: { fill: line }, skin: { fill: skin } });
+  if (style.detail === 'hands') {
+    const paints = { palm: { fill: skin }, palmCreases: createStroke(line, 0.2), ...createDigitPaints(skin, line) };
+    return [...forearm, ...bindPaints({ kind: 'detailedHand', side }, paints)];
+  }
+  const hand: Part = { kind: 'hand', side };
+  return [
+    ...forearm,
+    // The wider stroke shows between the fingers and separates them.
+    ...bindPaints(hand, { fingers: createStroke(line, FINGER_WIDTH + 0.4) }),
+    ...bindPaints(hand, { fingers: createStroke(skin, FINGER_WIDTH), palm: { fill: skin } }),
+  ];
+}
+
+export function createTorsoLayers({ appearance, scheme, detail }: BodyStyle): PartLayer[] {
+  const { skin, skinShade, shirt, shirtShade, eyes, lips } = appearance;
+  const hair = appearance.hair[scheme];
+  const head: Part = { kind: detail === 'face' ? 'detailedHead' : 'head' };
+  const lineWidth = detail === 'face' ? 0.32 : 0.5;
+  return [
+    ...bindPaints({ kind: 'shirt' }, { shirt: { fill: shirt }, shade: { fill: mixColors(shirt, shirtShade, 0.55) } }),
+    ...(scheme === 'dark' ? bindPaints(head, { backHair: createStroke(hair.sheen, 1) }) : []),
+    ...bindPaints(head, { backHair: { fill: hair.base } }),
+    ...bindPaints({ kind: 'neck' }, { skin: { fill: skin }, shade: { fill: skinShade } }),
+    ...bindPaints(head, {
+      skin: { fill: skin },
+      cheeks: { fill: mixColors(skin, CHEEK_COLOR, 0.2) },
+      creases: createStroke(skinShade, lineWidth * 1.1),
+      eyes: { fill: eyes },
+      glints: { fill: '#FFFFFF' },
+      eyelids: createStroke(eyes, lineWidth),
+      brows: createStroke(appearance.brows, 0.52),
+      lips: createStroke(lips, 0.36, lips),
+      mouthOpening: { fill: eyes },
+      hair: { fill: hair.base },
+      strands: createStroke(hair.sheen, lineWidth),
+      ears: { fill: skin },
+      earFolds: createStroke(skinShade, lineWidth),
+    }),
+  ];
+}

@@ -1,0 +1,140 @@
+'worklet';
+
+// Silhouettes of solids. Every outline runs counter-clockwise, so that concatenating two outlines
+// gives their union under the nonzero fill rule.
+import { continueHalfEllipse, continueSpline, formatPoint, traceClosedSpline, traceSpline, UNITS_PER_CM } from './path';
+import { projectSphere, type Circle, type Ellipse, type Point } from './projection';
+import { clamp, type Frame, type Vector } from './vector';
+
+/** Avoids a division by zero when an axis points at the camera. */
+const EPSILON = 1e-6;
+
+/**
+ * Smooth convex hull of `ellipses`: a spline inside their tangents in `directionCount` directions.
+ * The directions turn with `axis`, so the shape does not wobble as it rotates.
+ */
+export function traceHull(ellipses: Ellipse[], axis: Vector, directionCount: number): string {
+  const stepCos = Math.cos((2 * Math.PI) / directionCount);
+  const stepSin = Math.sin((2 * Math.PI) / directionCount);
+  const axisLength = Math.hypot(axis[0] + EPSILON, axis[1]);
+  const corners: Point[] = [];
+  let normalX = (axis[0] + EPSILON) / axisLength;
+  let normalY = axis[1] / axisLength;
+  let previousX = 0;
+  let previousY = 0;
+  let previousSupport = 0;
+  for (let direction = 0; direction <= directionCount; direction++) {
+    let support = -Infinity;
+    for (let index = 0; index < ellipses.length; index++) {
+      const { x, y, xx, xy, yy } = ellipses[index]!;
+      const extent = Math.sqrt(normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY);
+      const distance = x * normalX + y * normalY + extent;
+      if (distance > support) support = distance;
+    }
+    if (direction > 0) {
+      corners.push({
+        x: (previousSupport * normalY - support * previousY) / stepSin,
+        y: (support * previousX - previousSupport * normalX) / stepSin,
+      });
+    }
+    previousSupport = support;
+    previousX = normalX;
+    previousY = normalY;
+    normalX = previousX * stepCos - previousY * stepSin;
+    normalY = previousX * stepSin + previousY * stepCos;
+  }
+  return traceClosedSpline(corners);
+}
+
+export type Loft = {
+  path: string;
+  /** Control points of the two edges, both in the order of the sections. */
+  right: Point[];
+  left: Point[];
+  /** Offset from the first section's centre to the apex of its cap. */
+  startApex: Point;
+};
+
+/** Outline of a surface through `sections`. Its axis must not point at the camera. */
+export function traceLoft(sections: Ellipse[]): Loft {
+  const lastIndex = sections.length - 1;
+  const right: Point[] = [];
+  const left: Point[] = [];
+  let startApex = { x: 0, y: 0 };
+  let startCap = '';
+  let endCap = '';
+  for (let index = 0; index <= lastIndex; index++) {
+    const section = sections[index]!;
+    const { x, y, xx, xy, yy } = section;
+    const before = sections[index > 0 ? index - 1 : 0]!;
+    const after = sections[index < lastIndex ? index + 1 : lastIndex]!;
+    const length = Math.hypot(after.x - before.x + EPSILON, after.y - before.y);
+    const normalX = (after.y - before.y) / length;
+    const normalY = -(after.x - before.x + EPSILON) / length;
+    const extent = Math.sqrt(normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY);
+    const sideX = (xx * normalX + xy * normalY) / extent;
+    const sideY = (xy * normalX + yy * normalY) / extent;
+    right.push({ x: x + sideX, y: y + sideY });
+    left.push({ x: x - sideX, y: y - sideY });
+    if (index > 0 && index < lastIndex) continue;
+    const capDepth = Math.sqrt(Math.max(0, xx * yy - xy * xy)) / extent;
+    if (index === 0) {
+      startApex = { x: normalY * capDepth, y: -normalX * capDepth };
+      startCap = continueHalfEllipse(section, -sideX, -sideY, startApex.x, startApex.y);
+    } else {
+      endCap = continueHalfEllipse(section, sideX, sideY, -normalY * capDepth, normalX * capDepth);
+    }
+  }
+  const path = traceSpline(right) + endCap + continueSpline(left.slice().reverse()) + startCap + 'Z';
+  return { path, right, left, startApex };
+}
+
+/** Two arcs through the apex: one arc near 180° would turn integer rounding into visible jitter. */
+function continueRoundCap({ x, y, radius }: Circle, directionX: number, directionY: number, end: Point): string {
+  const units = (radius * UNITS_PER_CM) | 0;
+  const arc = 'A' + units + ' ' + units + ' 0 0 0 ';
+  return arc + formatPoint(x + directionX * radius, y + directionY * radius) + arc + formatPoint(end.x, end.y);
+}
+
+/** Envelope of `circles` on a nearly straight axis, with round ends. Tolerates foreshortening. */
+export function traceSweep(circles: Circle[]): string {
+  const lastIndex = circles.length - 1;
+  const first = circles[0]!;
+  const last = circles[lastIndex]!;
+  const length = Math.hypot(last.x - first.x + EPSILON, last.y - first.y);
+  const axisX = (last.x - first.x + EPSILON) / length;
+  const axisY = (last.y - first.y) / length;
+  const right: Point[] = [];
+  const left: Point[] = [];
+  for (let index = 0; index <= lastIndex; index++) {
+    const { x, y, radius } = circles[index]!;
+    const before = circles[index > 0 ? index - 1 : 0]!;
+    const after = circles[index < lastIndex ? index + 1 : lastIndex]!;
+    const spacing = Math.abs((after.x - before.x) * axisX + (after.y - before.y) * axisY) + EPSILON;
+    const taper = clamp((before.radius - after.radius) / spacing, -0.8, 0.8);
+    const along = taper * radius;
+    const across = Math.sqrt(1 - taper * taper) * radius;
+    right.push({ x: x + axisX * along + axisY * across, y: y + axisY * along - axisX * across });
+    left.push({ x: x + axisX * along - axisY * across, y: y + axisY * along + axisX * across });
+  }
+  left.reverse();
+  return (
+    traceSpline(right) +
+    continueRoundCap(last, axisX, axisY, left[0]!) +
+    continueSpline(left) +
+    continueRoundCap(first, -axisX, -axisY, right[0]!) +
+    'Z'
+  );
+}
+
+/** Stations along a bone's z axis. */
+export type Profile = [distance: number, offsetY: number, radius: number][];
+
+export function traceBone(bone: Frame, profile: Profile, girth: number): string {
+  const circles: Circle[] = [];
+  for (let index = 0; index < profile.length; index++) {
+    const station = profile[index]!;
+    circles.push(projectSphere(bone, 0, station[1] * girth, station[0], station[2] * girth));
+  }
+  return traceSweep(circles);
+}
