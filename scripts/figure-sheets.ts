@@ -5,7 +5,8 @@ import { parseArgs } from 'node:util';
 import { chromium, type Page } from '@playwright/test';
 import { z } from 'zod';
 
-import { THEME_COLORS } from '@/constants/design-tokens';
+import { COLORS } from '@/constants/design-tokens';
+import { getChromiumLaunchOptions } from '@/dev/stack/chromium';
 import { EXERCISE_IDS } from '@/lib/catalog/types';
 import { computeFrame } from '@/lib/figure/frame';
 import { createScene, type Scene } from '@/lib/figure/scene';
@@ -25,19 +26,28 @@ const { values, positionals } = parseArgs({
     size: { type: 'string', default: '280' },
   },
 });
-const exerciseIds = z.array(z.enum(EXERCISE_IDS)).parse(positionals.length > 0 ? positionals : EXERCISE_IDS);
+const exerciseIds = z
+  .array(z.enum(EXERCISE_IDS))
+  .parse(positionals.length > 0 ? positionals : EXERCISE_IDS);
 const appearance = z.enum(APPEARANCE_NAMES).parse(values.appearance);
 const frameCount = z.coerce.number().int().positive().parse(values.frames);
 const cellSize = z.coerce.number().int().positive().parse(values.size);
 
 /** One frame, laid out as in the app's viewport. */
 function renderCell(scene: Scene, phase: number, scheme: ColorScheme): string {
-  const colors = THEME_COLORS[scheme];
+  const colors = COLORS[scheme];
   const { figure, circle, floorY } = layOutViewport(scene, {
-    width: cellSize, height: cellSize, insetTop: 0, align: 'center', lowEnergy: false, hasPlant: false,
+    width: cellSize,
+    height: cellSize,
+    insetTop: 0,
+    align: 'center',
+    lowEnergy: false,
+    hasPlant: false,
   });
   const frame = computeFrame(scene.model, phase);
-  const layers = scene.layers.map((layer) => (layer.frameIndex === undefined ? layer : { ...layer, path: frame[layer.frameIndex]! }));
+  const layers = scene.layers.map((layer) =>
+    layer.frameIndex === undefined ? layer : { ...layer, path: frame[layer.frameIndex]! },
+  );
   const lens = scene.closeUp ? `border-radius:50%;background:${colors.figureCircle}` : '';
   return `<div style="position:relative;height:${cellSize}px;background:${colors.figureBackground}">
     <svg width="${cellSize}" height="${cellSize}">
@@ -50,22 +60,33 @@ function renderCell(scene: Scene, phase: number, scheme: ColorScheme): string {
 }
 
 function renderStrip(options: FigureOptions): string {
-  const scene = createScene({ ...options, guideColor: THEME_COLORS[options.scheme].accentGraphic });
-  const cells = Array.from({ length: frameCount }, (_, index) => renderCell(scene, (index / frameCount + scene.keyPhase) % 1, options.scheme));
+  const scene = createScene({ ...options, guideColor: COLORS[options.scheme].accentGraphic });
+  const cells = Array.from({ length: frameCount }, (_, index) =>
+    renderCell(scene, (index / frameCount + scene.keyPhase) % 1, options.scheme),
+  );
   return `<div>${options.exerciseId}${options.easier ? ' (easier)' : ''}<div style="display:flex;gap:4px">${cells.join('')}</div></div>`;
 }
 
 function renderThumbnails(scheme: ColorScheme): string[] {
   return APPEARANCE_NAMES.flatMap((name) =>
     exerciseIds.map((exerciseId) => {
-      const svg = renderFigureSvg({ exerciseId, easier: false, appearance: name, scheme }, THUMBNAIL_SIZE);
-      return `<div style="display:flex;overflow:hidden;border-radius:14px;background:${THEME_COLORS[scheme].figureBackground}">${svg}</div>`;
+      const svg = renderFigureSvg(
+        { exerciseId, easier: false, appearance: name, scheme },
+        THUMBNAIL_SIZE,
+      );
+      return `<div style="display:flex;overflow:hidden;border-radius:14px;background:${COLORS[scheme].figureBackground}">${svg}</div>`;
     }),
   );
 }
 
-async function writeSheet(page: Page, name: string, scheme: ColorScheme, columnCount: number, items: string[]): Promise<void> {
-  const { background, textBody } = THEME_COLORS[scheme];
+async function writeSheet(
+  page: Page,
+  name: string,
+  scheme: ColorScheme,
+  columnCount: number,
+  items: string[],
+): Promise<void> {
+  const { background, textBody } = COLORS[scheme];
   await page.setContent(`<main style="display:inline-grid;grid-template-columns:repeat(${columnCount},max-content);gap:12px;
     padding:12px;font:16px sans-serif;color:${textBody};background:${background}">${items.join('')}</main>`);
   const path = `${OUTPUT_DIRECTORY}/${name}-${scheme}.png`;
@@ -75,11 +96,13 @@ async function writeSheet(page: Page, name: string, scheme: ColorScheme, columnC
 
 async function writeSheets(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const scheme of ['light', 'dark'] as const) {
-      const strips = exerciseIds.flatMap((exerciseId) => [false, true].map((easier) => renderStrip({ exerciseId, easier, appearance, scheme })));
+      const strips = exerciseIds.flatMap((exerciseId) =>
+        [false, true].map((easier) => renderStrip({ exerciseId, easier, appearance, scheme })),
+      );
       await writeSheet(page, 'animations', scheme, 2, strips);
       await writeSheet(page, 'thumbnails', scheme, 11, renderThumbnails(scheme));
     }

@@ -22,6 +22,9 @@ type FigureStageProps = {
   playback?: Playback;
 };
 
+/** A rim in the background colour separates a close-up from the floor. */
+const CLOSE_UP_RIM_SCALE = 1.04;
+
 export function FigureStage({
   figure,
   viewport,
@@ -43,6 +46,14 @@ export function FigureStage({
         <Rect width={width} height={height} fill={colors.background} />
         <Circle cx={circle.x} cy={circle.y} r={circle.radius} fill={colors.circle} />
         <Rect y={floorY} width={width} height={height} fill={colors.floor} />
+        {drawing.closeUp && (
+          <Circle
+            cx={circle.x}
+            cy={circle.y}
+            r={circle.radius * CLOSE_UP_RIM_SCALE}
+            fill={colors.background}
+          />
+        )}
         {viewport.hasPlant && <PottedPlant box={plant} />}
       </Svg>
       <View

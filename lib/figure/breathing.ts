@@ -13,7 +13,12 @@ export type BreathPhase = {
 };
 
 /** The breath that accompanies the figure's pose `elapsedMs` into the exercise. */
-export function getBreathPhase(exerciseId: ExerciseId, easier: boolean, elapsedMs: number, tempoMultiplier: number): BreathPhase {
+export function getBreathPhase(
+  exerciseId: ExerciseId,
+  easier: boolean,
+  elapsedMs: number,
+  tempoMultiplier: number,
+): BreathPhase {
   // Whole milliseconds, so that a timer set to `remainingMs` lands in the next segment.
   const repetitionMs = Math.round(getExercise(exerciseId).tempoSec * 1000 * tempoMultiplier);
   const offsetMs = elapsedMs % repetitionMs;

@@ -34,8 +34,8 @@ function mirrorCurve(curve: ArrowCurve): ArrowCurve {
   return { ...mirrorBone(curve), point: mirrorVector(curve.point) };
 }
 
-function mirrorHighlight({ center, radius, glow, ...bone }: Highlight): Highlight {
-  return { ...mirrorBone(bone), center: mirrorVector(center), radius, glow };
+function mirrorHighlight({ center, radius, ...bone }: Highlight): Highlight {
+  return { ...mirrorBone(bone), center: mirrorVector(center), radius };
 }
 
 function alternateKeyframes(keyframes: Keyframe[]): Keyframe[] {
@@ -50,7 +50,10 @@ function alternateKeyframes(keyframes: Keyframe[]): Keyframe[] {
 
 function alternateArrows(arrows: Arrow[]): Arrow[] {
   return [0, 1].flatMap((half) => {
-    const toCycleRange = ([start, end]: PhaseRange): PhaseRange => [(half + start) / 2, (half + end) / 2];
+    const toCycleRange = ([start, end]: PhaseRange): PhaseRange => [
+      (half + start) / 2,
+      (half + end) / 2,
+    ];
     return arrows.map(({ curve, during, reversedDuring }) => ({
       curve: half === 0 ? curve : mirrorCurve(curve),
       during: toCycleRange(during),
@@ -73,7 +76,14 @@ export function createCycle(exerciseId: ExerciseId, easier: boolean): Cycle {
   const { base, keyframes, keyPhase, arrows, highlights } = animation;
   if (sideMode !== 'alternating') {
     const clip = compileClip(base, keyframes);
-    return { animation, clip, durationMs: tempoSec * 1000, keyPhase, arrows, highlightGroups: [{ highlights }] };
+    return {
+      animation,
+      clip,
+      durationMs: tempoSec * 1000,
+      keyPhase,
+      arrows,
+      highlightGroups: [{ highlights }],
+    };
   }
   return {
     animation,

@@ -34,7 +34,12 @@ export type FigureModel = Subject & {
 
 const FADE_PHASE_LENGTH = 0.03;
 
-export function tracePart(part: Part, skeleton: Skeleton, subject: Subject, phase: number): Record<string, string> {
+export function tracePart(
+  part: Part,
+  skeleton: Skeleton,
+  subject: Subject,
+  phase: number,
+): Record<string, string> {
   const { build } = subject;
   switch (part.kind) {
     case 'leg':

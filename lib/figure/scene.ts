@@ -16,10 +16,15 @@ function getShot({ animation }: Cycle, prefersCloseUp: boolean): Shot {
 }
 
 /** Returns a function that gives a layer's path at each of `phases`, tracing each part once. */
-function createPathSampler({ skeletons, subject }: Composition, phases: number[]): (layer: PartLayer) => string[] {
+function createPathSampler(
+  { skeletons, subject }: Composition,
+  phases: number[],
+): (layer: PartLayer) => string[] {
   const samplesByPart = new Map<Part, Record<string, string>[]>();
   return ({ part, pathName }) => {
-    const samples = samplesByPart.get(part) ?? skeletons.map((skeleton, index) => tracePart(part, skeleton, subject, phases[index]!));
+    const samples =
+      samplesByPart.get(part) ??
+      skeletons.map((skeleton, index) => tracePart(part, skeleton, subject, phases[index]!));
     samplesByPart.set(part, samples);
     return samples.map((paths) => paths[pathName]!);
   };
@@ -31,8 +36,14 @@ function drawKeyPose(options: FigureOptions, prefersCloseUp: boolean): Drawing {
   const composition = composeDrawing(cycle, getShot(cycle, prefersCloseUp), phases, options);
   const samplePaths = createPathSampler(composition, phases);
   const layers = composition.layers
-    .filter(({ phaseRange }) => !phaseRange || (phaseRange[0] <= cycle.keyPhase && cycle.keyPhase <= phaseRange[1]))
-    .map((layer) => ({ paint: layer.paint, path: 'part' in layer ? samplePaths(layer)[0]! : layer.path }))
+    .filter(
+      ({ phaseRange }) =>
+        !phaseRange || (phaseRange[0] <= cycle.keyPhase && cycle.keyPhase <= phaseRange[1]),
+    )
+    .map((layer) => ({
+      paint: layer.paint,
+      path: 'part' in layer ? samplePaths(layer)[0]! : layer.path,
+    }))
     .filter(({ path }) => path !== '');
   const { bounds, horizonY, closeUp } = composition;
   return { layers, bounds, horizonY, closeUp };
@@ -55,35 +66,63 @@ export function createThumbnail(options: FigureOptions): Drawing {
 
 /** The key phase, then the start and the middle of every segment between keyframes. */
 function getSamplePhases({ clip, keyPhase }: Cycle): number[] {
-  return [keyPhase, ...clip.phases.slice(1).flatMap((end, index) => [clip.phases[index]!, (clip.phases[index]! + end) / 2])];
+  return [
+    keyPhase,
+    ...clip.phases
+      .slice(1)
+      .flatMap((end, index) => [clip.phases[index]!, (clip.phases[index]! + end) / 2]),
+  ];
 }
 
 /** Runs once per exercise. Paths that never change become constants, so frames do not trace them. */
 export function createScene(options: FigureOptions): Scene {
   const cycle = createCycle(options.exerciseId, options.easier);
   const phases = getSamplePhases(cycle);
-  const composition = composeDrawing(cycle, getShot(cycle, options.guideColor !== undefined), phases, options);
+  const composition = composeDrawing(
+    cycle,
+    getShot(cycle, options.guideColor !== undefined),
+    phases,
+    options,
+  );
   const samplePaths = createPathSampler(composition, phases);
 
   const movingLayers = new Set(
-    composition.layers.filter((layer): layer is PartLayer => 'part' in layer && new Set(samplePaths(layer)).size > 1),
+    composition.layers.filter(
+      (layer): layer is PartLayer => 'part' in layer && new Set(samplePaths(layer)).size > 1,
+    ),
   );
   const movingParts = [...new Set([...movingLayers].map(({ part }) => part))].map((part) => ({
     part,
-    pathNames: [...new Set([...movingLayers].filter((layer) => layer.part === part).map(({ pathName }) => pathName))],
+    pathNames: [
+      ...new Set(
+        [...movingLayers].filter((layer) => layer.part === part).map(({ pathName }) => pathName),
+      ),
+    ],
   }));
-  const frameEntries = movingParts.flatMap(({ part, pathNames }) => pathNames.map((pathName) => ({ part, pathName })));
+  const frameEntries = movingParts.flatMap(({ part, pathNames }) =>
+    pathNames.map((pathName) => ({ part, pathName })),
+  );
 
   const layers = composition.layers.flatMap((layer): Layer[] => {
     if (!('part' in layer)) return [layer];
     const { part, pathName, paint, phaseRange } = layer;
     const path = samplePaths(layer)[0]!;
     if (!movingLayers.has(layer)) return path === '' ? [] : [{ path, paint, phaseRange }];
-    const frameIndex = frameEntries.findIndex((entry) => entry.part === part && entry.pathName === pathName);
+    const frameIndex = frameEntries.findIndex(
+      (entry) => entry.part === part && entry.pathName === pathName,
+    );
     return [{ path, paint, phaseRange, frameIndex }];
   });
 
   const { bounds, horizonY, closeUp, subject } = composition;
   const model = { ...subject, clip: cycle.clip, rig: cycle.animation.rig, movingParts };
-  return { layers, bounds, horizonY, closeUp, model, cycleMs: cycle.durationMs, keyPhase: cycle.keyPhase };
+  return {
+    layers,
+    bounds,
+    horizonY,
+    closeUp,
+    model,
+    cycleMs: cycle.durationMs,
+    keyPhase: cycle.keyPhase,
+  };
 }

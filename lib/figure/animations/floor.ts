@@ -1,14 +1,27 @@
 import { RADIANS_PER_DEGREE } from '../geometry/vector';
 import { applyPatch, type PosePatch } from '../rig/pose';
 import { createRig, LEFT_ARM, NEAR_BODY, RIGHT_ARM, STANDING } from './staging';
-import { BREATHE_OUT_FIRST, KEY_PHASE, moveAlongArc, moveOutAndBack, pointOutAndBack } from './timing';
+import {
+  BREATHE_OUT_FIRST,
+  KEY_PHASE,
+  moveAlongArc,
+  moveOutAndBack,
+  pointOutAndBack,
+} from './timing';
 import type { AnimationDefinition, Props, Shot } from './types';
 
 const SUPINE = applyPatch(STANDING, {
   body: { root: [0, 10, -50], pelvis: [-90, 0, 0], head: [9, 0, 0] },
   both: {
-    ankle: [10, 7.5, 46], kneePole: [0.05, 1, 0], footYaw: 4, shoulder: [0, 0, -3], wrist: [25, 2.3, 6.4],
-    fingerDirection: [0, -0.05, 1], palmNormal: [0, -1, 0], elbowPole: [1, 0, -0.35], fingerCurl: 0.03,
+    ankle: [10, 7.5, 46],
+    kneePole: [0.05, 1, 0],
+    footYaw: 4,
+    shoulder: [0, 0, -3],
+    wrist: [25, 2.3, 6.4],
+    fingerDirection: [0, -0.05, 1],
+    palmNormal: [0, -1, 0],
+    elbowPole: [1, 0, -0.35],
+    fingerCurl: 0.03,
   },
 });
 
@@ -19,19 +32,35 @@ function placeMat(footEndZ: number): Props {
 }
 
 function shootFromSide(pitch: number): Shot {
-  return { camera: { yaw: 86, pitch, target: [0, 16, 0] }, drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY] };
+  return {
+    camera: { yaw: 86, pitch, target: [0, 16, 0] },
+    drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
+  };
 }
 
 /** The back bends so that both the pelvis and the shoulders stay on the mat. */
 function tiltPelvis(angle: number): PosePatch {
-  return { body: { pelvis: [-90 + angle, 0, 0], lumbar: [-1.71 * angle, 0, 0], thoracic: [0.71 * angle, 0, 0] } };
+  return {
+    body: {
+      pelvis: [-90 + angle, 0, 0],
+      lumbar: [-1.71 * angle, 0, 0],
+      thoracic: [0.71 * angle, 0, 0],
+    },
+  };
 }
 
 const lyingPelvicTilts: AnimationDefinition = {
   // The hands lie on the chest, where they leave the gap under the back in view.
   base: applyPatch(SUPINE, {
     ...tiltPelvis(15),
-    both: { shoulder: [0, 0, 0], wrist: [7, -3, 1], fingerDirection: [-0.8, 0.6, 0], palmNormal: [0, 0, -1], elbowPole: [0.55, -1, 0.1], fingerCurl: 0.14 },
+    both: {
+      shoulder: [0, 0, 0],
+      wrist: [7, -3, 1],
+      fingerDirection: [-0.8, 0.6, 0],
+      palmNormal: [0, 0, -1],
+      elbowPole: [0.55, -1, 0.1],
+      fingerCurl: 0.14,
+    },
   }),
   rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
   props: placeMat(72),
@@ -39,8 +68,14 @@ const lyingPelvicTilts: AnimationDefinition = {
   keyframes: moveOutAndBack(tiltPelvis(-14)),
   keyPhase: 0.04,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[0, 43, 4], [0, 45, -9], [0, 35, -17]])],
-  highlights: [{ bone: 'lowerBack', center: [0, 2, -4], radius: 20, glow: [4, 8, 3] }],
+  arrows: [
+    pointOutAndBack([
+      [0, 43, 4],
+      [0, 45, -9],
+      [0, 35, -17],
+    ]),
+  ],
+  highlights: [{ bone: 'lowerBack', center: [0, 2, -4], radius: 16 }],
   easier: { rangeScale: 0.55 },
 };
 
@@ -52,8 +87,13 @@ const lyingHeelSlides: AnimationDefinition = {
   keyframes: moveOutAndBack({ right: { ankle: [10, 7.5, 82], forefootLift: 52 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[0, 36, 58], [0, 36, 86]])],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 26], radius: 20, glow: [3.4, 3.4, 12] }],
+  arrows: [
+    pointOutAndBack([
+      [0, 36, 58],
+      [0, 36, 86],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 26], radius: 16 }],
   easier: { rangeScale: 0.55 },
 };
 
@@ -62,12 +102,27 @@ const bridge: AnimationDefinition = {
   rig: SUPINE_RIG,
   props: placeMat(72),
   shot: shootFromSide(9),
-  keyframes: moveOutAndBack({ body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [28, 0, 0] } }),
+  keyframes: moveOutAndBack({
+    body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [28, 0, 0] },
+  }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[0, 48, -6], [0, 68, -6]])],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.4, 5], radius: 22, glow: [4, 4, 8] }],
-  easier: { rangeScale: 0.22, arrows: [pointOutAndBack([[0, 34, -8], [0, 50, -8]])] },
+  arrows: [
+    pointOutAndBack([
+      [0, 48, -6],
+      [0, 68, -6],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.4, 5], radius: 17 }],
+  easier: {
+    rangeScale: 0.22,
+    arrows: [
+      pointOutAndBack([
+        [0, 34, -8],
+        [0, 50, -8],
+      ]),
+    ],
+  },
 };
 
 // In the side-lying space, the figure's left is down and the hip centre is the origin.
@@ -75,35 +130,72 @@ const clamshell: AnimationDefinition = {
   base: applyPatch(STANDING, {
     body: { root: [0, 0, 0], lumbar: [0, 0, -4], thoracic: [4, 0, -3], head: [0, -8, 22] },
     both: { footPitch: 52, footYaw: 0, fingerCurl: 0.08 },
-    left: { ankle: [12.6, -56, 0], kneePole: [0.04, 0, 1], wrist: [13.5, 69, -1], elbowPole: [0.2, 0.5, 1], palmNormal: [-1, 0, 0] },
-    right: { ankle: [-3.4, -56, 0], kneePole: [-0.1, 0, 1], wrist: [-14.8, 30, 29], fingerDirection: [0, 0.85, 0.5], palmNormal: [-1, 0, 0], elbowPole: [0.5, -1, 0.2] },
+    left: {
+      ankle: [12.6, -56, 0],
+      kneePole: [0.04, 0, 1],
+      wrist: [13.5, 69, -1],
+      elbowPole: [0.2, 0.5, 1],
+      palmNormal: [-1, 0, 0],
+    },
+    right: {
+      ankle: [-3.4, -56, 0],
+      kneePole: [-0.1, 0, 1],
+      wrist: [-14.8, 30, 29],
+      fingerDirection: [0, 0.85, 0.5],
+      palmNormal: [-1, 0, 0],
+      elbowPole: [0.5, -1, 0.2],
+    },
   }),
   rig: createRig('world', { sideLyingHeight: 17.5 }),
   props: { mat: { x: [-82, 86], z: [-24, 46] } },
-  shot: { camera: { yaw: 14, pitch: 17, target: [0, 18, 10] }, drawOrder: ['leftLeg', 'pelvis', 'rightLeg', ...LEFT_ARM, 'torso', 'glow', ...RIGHT_ARM] },
+  shot: {
+    camera: { yaw: 14, pitch: 17, target: [0, 18, 10] },
+    drawOrder: ['leftLeg', 'pelvis', 'rightLeg', ...LEFT_ARM, 'torso', 'glow', ...RIGHT_ARM],
+  },
   keyframes: moveOutAndBack({ right: { kneePole: [0.72, 0, 0.7], footRoll: -14 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[-50, 32, 24], [-52, 45, 22], [-46, 56, 16]])],
-  highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 20, glow: [4, 4, 8] }],
+  arrows: [
+    pointOutAndBack([
+      [-50, 32, 24],
+      [-52, 45, 22],
+      [-46, 56, 16],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 16 }],
   easier: { rangeScale: 0.5 },
 };
 
 const ALL_FOURS = applyPatch(STANDING, {
-  body: { root: [0, 46.4, 0], pelvis: [81, 0, 0], head: [-4, 0, 0] },
+  body: { root: [0, 46.4, 0], pelvis: [81, 0, 0], head: [8, 0, 0] },
   both: {
-    ankle: [9, 6.4, -38.9], kneePole: [0, -1, 1], footYaw: 0, footPitch: 150, wrist: [15.5, 2.4, 43.5],
-    fingerDirection: [0, -0.05, 1], palmNormal: [0, -1, 0], elbowPole: [0.2, -1, -0.3], fingerCurl: 0.02, fingerSpread: 0.5,
+    ankle: [9, 6.4, -38.9],
+    kneePole: [0, -1, 1],
+    footYaw: 0,
+    footPitch: 150,
+    wrist: [15.5, 2.4, 43.5],
+    fingerDirection: [0, -0.05, 1],
+    palmNormal: [0, -1, 0],
+    elbowPole: [0.2, -1, -0.3],
+    fingerCurl: 0.02,
+    fingerSpread: 0.5,
   },
 });
 
-/** The right arm swings forward about the shoulder while the left leg extends. */
+/** The left arm swings forward about the shoulder while the right leg extends. */
 function reachOpposite(progress: number): PosePatch {
-  const angle = 90 * progress * RADIANS_PER_DEGREE;
+  const angle = 96 * progress * RADIANS_PER_DEGREE;
   const reach = 51.3 - 5 * Math.sin(Math.PI * progress);
   return {
-    right: { wrist: [15.5, 53.7 - reach * Math.cos(angle), 43.5 + (reach - 1) * Math.sin(angle)], fingerSpread: 0.5 - 0.3 * progress },
-    left: { hipFlexion: -86 * progress, kneeExtension: 84 * progress ** 1.3, footPitch: 150 - 36 * progress },
+    left: {
+      wrist: [15.5, 53.7 - reach * Math.cos(angle), 43.5 + (reach - 1) * Math.sin(angle)],
+      fingerSpread: 0.5 - 0.3 * progress,
+    },
+    right: {
+      hipFlexion: -86 * progress,
+      kneeExtension: 84 * progress ** 1.3,
+      footPitch: 150 - 36 * progress,
+    },
   };
 }
 
@@ -115,11 +207,25 @@ const birdDog: AnimationDefinition = {
   keyframes: moveAlongArc(reachOpposite),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[0, 72, 84], [0, 72, 106]]), pointOutAndBack([[0, 68, -50], [0, 68, -74]])],
-  highlights: [{ bone: 'waist', center: [0, 0, 0], radius: 24, glow: [4, 11, 4] }],
+  arrows: [
+    pointOutAndBack([
+      [0, 72, 84],
+      [0, 72, 106],
+    ]),
+    pointOutAndBack([
+      [0, 68, -50],
+      [0, 68, -74],
+    ]),
+  ],
+  highlights: [{ bone: 'waist', center: [0, 0, 0], radius: 19 }],
   easier: {
     keyframes: moveOutAndBack({ right: { ankle: [9, 8.5, -68], footPitch: 136 } }),
-    arrows: [pointOutAndBack([[0, 34, -52], [0, 34, -76]])],
+    arrows: [
+      pointOutAndBack([
+        [0, 34, -52],
+        [0, 34, -76],
+      ]),
+    ],
   },
 };
 

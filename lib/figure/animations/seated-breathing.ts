@@ -1,28 +1,56 @@
 import type { Keyframe } from '../rig/clip';
 import { applyPatch } from '../rig/pose';
-import { createRig, placeChair, SEATED, SEATED_SUPPORTED, shootSeatedFront, shootSeatedSide, zoomIn } from './staging';
+import {
+  createRig,
+  placeChair,
+  SEATED,
+  SEATED_SUPPORTED,
+  shootSeatedFront,
+  shootSeatedSide,
+  zoomIn,
+} from './staging';
 import { KEY_PHASE, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
 import type { Animation, AnimationDefinition } from './types';
 
 const BREATH_TIMING: Timing = { outward: [0.01, 0.44], back: [0.47, 1] };
-const SLOW_BREATH: Animation['breathing'] = [['in', 0.45], ['out', 1]];
+const SLOW_BREATH: Animation['breathing'] = [
+  ['in', 0.45],
+  ['out', 1],
+];
 
 const bellyBreathing: AnimationDefinition = {
-  base: applyPatch(SEATED_SUPPORTED, { body: { eyesClosed: 1, smile: 0.15, head: [3, 0, 0] }, both: { wrist: [3, 2.6, 20] } }),
+  base: applyPatch(SEATED_SUPPORTED, {
+    body: { eyesClosed: 1, smile: 0.15, head: [3, 0, 0] },
+    both: { wrist: [3, 2.6, 20] },
+  }),
   rig: createRig('thigh', { headYaw: -14 }),
   props: placeChair(0),
   shot: shootSeatedSide(58),
   closeUp: zoomIn(shootSeatedSide(72), [0, 85, 8], 102),
-  keyframes: moveOutAndBack({ body: { bellyBreath: 1, chestBreath: 0.25, thoracic: [5.5, 0, 0] } }, BREATH_TIMING),
+  keyframes: moveOutAndBack(
+    { body: { bellyBreath: 1, chestBreath: 0.25, thoracic: [5.5, 0, 0] } },
+    BREATH_TIMING,
+  ),
   keyPhase: KEY_PHASE,
   breathing: SLOW_BREATH,
-  arrows: [pointOutAndBack([[0, 74, 22], [0, 74, 36]], BREATH_TIMING)],
-  highlights: [{ bone: 'waist', center: [0, -3.5, 4], radius: 20, glow: [7, 7, 5] }],
+  arrows: [
+    pointOutAndBack(
+      [
+        [0, 74, 22],
+        [0, 74, 36],
+      ],
+      BREATH_TIMING,
+    ),
+  ],
+  highlights: [{ bone: 'waist', center: [0, -3.5, 4], radius: 16 }],
   easier: { rangeScale: 0.6 },
 };
 
 const ribBreathing: AnimationDefinition = {
-  base: applyPatch(SEATED, { body: { eyesClosed: 1 }, both: { wrist: [4.5, 2.6, 15], elbowPole: [1, 0, -0.7] } }),
+  base: applyPatch(SEATED, {
+    body: { eyesClosed: 1 },
+    both: { wrist: [4.5, 2.6, 15], elbowPole: [1, 0, -0.7] },
+  }),
   rig: createRig('thigh'),
   props: placeChair(-2),
   shot: shootSeatedFront(18),
@@ -30,13 +58,23 @@ const ribBreathing: AnimationDefinition = {
   keyframes: moveOutAndBack({ body: { ribBreath: 1, chestBreath: 0.3 } }, BREATH_TIMING),
   keyPhase: KEY_PHASE,
   breathing: SLOW_BREATH,
-  arrows: [1, -1].map((sign) => pointOutAndBack([[32 * sign, 80, 0], [44 * sign, 80, 0]], BREATH_TIMING)),
-  highlights: [{ bone: 'ribs', center: [0, -3, 0], radius: 23 }],
+  arrows: [1, -1].map((sign) =>
+    pointOutAndBack(
+      [
+        [32 * sign, 80, 0],
+        [44 * sign, 80, 0],
+      ],
+      BREATH_TIMING,
+    ),
+  ),
+  highlights: [{ bone: 'ribs', center: [0, -3, 0], radius: 18 }],
   overlay: 'ribs',
   easier: { rangeScale: 0.5 },
 };
 
-function timePursedBreath(exhaleStart: number): Pick<Animation, 'keyframes' | 'keyPhase' | 'breathing'> {
+function timePursedBreath(
+  exhaleStart: number,
+): Pick<Animation, 'keyframes' | 'keyPhase' | 'breathing'> {
   const keyframes: Keyframe[] = [
     { phase: 0 },
     { phase: 0.07, body: { airflow: -1, chestBreath: 0.15 } },
@@ -45,7 +83,14 @@ function timePursedBreath(exhaleStart: number): Pick<Animation, 'keyframes' | 'k
     { phase: exhaleStart + 0.07, body: { airflow: 1, lipPurse: 1, chestBreath: 0.9 } },
     { phase: 0.92, body: { airflow: 1, lipPurse: 1, chestBreath: 0.1 } },
   ];
-  return { keyframes, keyPhase: 0.7, breathing: [['in', exhaleStart], ['out', 1]] };
+  return {
+    keyframes,
+    keyPhase: 0.7,
+    breathing: [
+      ['in', exhaleStart],
+      ['out', 1],
+    ],
+  };
 }
 
 const pursedLipBreathing: AnimationDefinition = {

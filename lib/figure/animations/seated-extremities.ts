@@ -1,10 +1,32 @@
 import { applyPatch } from '../rig/pose';
-import { createRig, LEFT_ARM, placeChair, RIGHT_ARM, SEATED, SEATED_SUPPORTED, shootSeatedFront, shootSeatedSide, zoomIn } from './staging';
-import { BREATHE_STEADILY, KEY_PHASE, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import {
+  createRig,
+  placeChair,
+  SEATED,
+  SEATED_SUPPORTED,
+  shootSeatedFront,
+  shootSeatedSide,
+  zoomIn,
+} from './staging';
+import {
+  BREATHE_STEADILY,
+  KEY_PHASE,
+  moveOutAndBack,
+  pointOutAndBack,
+  type Timing,
+} from './timing';
 import type { AnimationDefinition, Arrow } from './types';
 
 function pointAtBrows(timing?: Timing): Arrow[] {
-  return [1, -1].map((sign) => pointOutAndBack([[16.5 * sign, 113, 6], [16.5 * sign, 119.5, 6]], timing));
+  return [1, -1].map((sign) =>
+    pointOutAndBack(
+      [
+        [16.5 * sign, 113, 6],
+        [16.5 * sign, 119.5, 6],
+      ],
+      timing,
+    ),
+  );
 }
 
 const smileAndBrowLifts: AnimationDefinition = {
@@ -12,7 +34,7 @@ const smileAndBrowLifts: AnimationDefinition = {
   rig: createRig('thigh'),
   props: placeChair(-2),
   shot: shootSeatedFront(18),
-  closeUp: { ...zoomIn(shootSeatedFront(0, 6), [0, 114.5, 3], 46), detail: 'face' },
+  closeUp: { ...zoomIn(shootSeatedFront(0, 3), [0, 114.5, 3], 46), detail: 'face' },
   keyframes: [
     { phase: 0, holdUntil: 0.03 },
     { phase: 0.17, holdUntil: 0.32, body: { browLift: 1 } },
@@ -24,12 +46,22 @@ const smileAndBrowLifts: AnimationDefinition = {
   arrows: [
     ...pointAtBrows({ outward: [0.03, 0.26], back: [0.32, 0.5] }),
     ...[1, -1].map((sign): Arrow => ({
-      curve: { points: [[11 * sign, 106.5, 6], [15 * sign, 107, 6], [17.5 * sign, 110.5, 6]] },
+      curve: {
+        points: [
+          [11 * sign, 106.5, 6],
+          [15 * sign, 107, 6],
+          [17.5 * sign, 110.5, 6],
+        ],
+      },
       during: [0.54, 0.84],
     })),
   ],
   highlights: [],
-  easier: { keyframes: moveOutAndBack({ body: { browLift: 1 } }), keyPhase: KEY_PHASE, arrows: pointAtBrows() },
+  easier: {
+    keyframes: moveOutAndBack({ body: { browLift: 1 } }),
+    keyPhase: KEY_PHASE,
+    arrows: pointAtBrows(),
+  },
 };
 
 /** Leaning forward from the hips, far enough for the forearms to lie on the thighs. */
@@ -38,7 +70,7 @@ const FOREARMS_ON_THIGHS = applyPatch(SEATED, {
   both: { fingerDirection: [0, 0, 0], elbowPole: [0.1, -0.6, -1] },
 });
 
-const FINGER_TIMING: Timing = { outward: [0.06, 0.42], back: [0.56, 0.98] };
+const FINGER_TIMING: Timing = { outward: [0.06, 0.46], back: [0.56, 0.98] };
 
 const fingerFans: AnimationDefinition = {
   base: applyPatch(FOREARMS_ON_THIGHS, {
@@ -50,7 +82,7 @@ const fingerFans: AnimationDefinition = {
   // The hands as their owner sees them.
   closeUp: {
     camera: { yaw: 180, pitch: 76, target: [0, 55, 42] },
-    drawOrder: ['leftLeg', 'rightLeg', ...LEFT_ARM, ...RIGHT_ARM],
+    drawOrder: ['leftLeg', 'rightLeg', 'leftForearm', 'rightForearm'],
     size: 52,
     detail: 'hands',
   },
@@ -60,20 +92,34 @@ const fingerFans: AnimationDefinition = {
   ],
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,
-  arrows: [1, -1].map((sign) => pointOutAndBack([[5 * sign, 52, 59], [10 * sign, 52, 60.5], [15 * sign, 52, 57.5]], FINGER_TIMING)),
+  arrows: [1, -1].map((sign) =>
+    pointOutAndBack(
+      [
+        [5 * sign, 52, 59],
+        [10 * sign, 52, 60.5],
+        [15 * sign, 52, 57.5],
+      ],
+      FINGER_TIMING,
+    ),
+  ),
   highlights: [],
   easier: { rangeScale: 0.55 },
 };
 
 const wristBends: AnimationDefinition = {
   base: applyPatch(FOREARMS_ON_THIGHS, {
-    body: { pelvis: [25, 0, 0] },
-    both: { wrist: [0.5, 1.4, 43.5], palmNormal: [-0.22, -1, 0], fingerCurl: 0.1, fingerSpread: 0.25 },
+    body: { pelvis: [27, 0, 0] },
+    both: { wrist: [0.5, 2, 46], palmNormal: [-0.22, -1, 0], fingerCurl: 0.1, fingerSpread: 0.25 },
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(-4),
   shot: shootSeatedSide(66),
-  closeUp: { ...shootSeatedSide(70), camera: { yaw: 70, pitch: 12, target: [-3, 55, 48] }, size: 62, detail: 'hands' },
+  closeUp: {
+    ...shootSeatedSide(70),
+    camera: { yaw: 80, pitch: 14, target: [0, 55, 51] },
+    size: 56,
+    detail: 'hands',
+  },
   keyframes: [
     { phase: 0 },
     { phase: 0.21, holdUntil: 0.29, both: { wristExtension: 32 } },
@@ -81,22 +127,38 @@ const wristBends: AnimationDefinition = {
   ],
   keyPhase: 0.22,
   breathing: BREATHE_STEADILY,
-  arrows: [{ curve: { side: 'left', bone: 'hand', point: [0, 0, 22] }, during: [-0.2, 0.23], reversedDuring: [0.3, 0.72] }],
-  highlights: [{ side: 'right', bone: 'hand', center: [0, 0, 0], radius: 11 }],
+  arrows: [
+    {
+      curve: { side: 'left', bone: 'hand', point: [0, 0, 22] },
+      during: [-0.2, 0.23],
+      reversedDuring: [0.3, 0.72],
+    },
+  ],
+  highlights: [{ side: 'right', bone: 'hand', center: [0, 0, 0], radius: 9 }],
   easier: { rangeScale: 0.5 },
 };
 
 const toeLifts: AnimationDefinition = {
-  base: applyPatch(SEATED_SUPPORTED, { left: { ankle: [10, 7.5, 46] }, right: { ankle: [10, 7.5, 40] } }),
+  base: applyPatch(SEATED_SUPPORTED, {
+    left: { ankle: [10, 7.5, 47] },
+    right: { ankle: [10, 7.5, 41] },
+  }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(0),
   shot: shootSeatedSide(62),
-  closeUp: { camera: { yaw: 64, pitch: 15, target: [0, 9, 50] }, drawOrder: ['leftLeg', 'rightLeg'], size: 54 },
+  closeUp: {
+    camera: { yaw: 74, pitch: 20, target: [0, 6.5, 52] },
+    drawOrder: ['leftLeg', 'rightLeg'],
+    size: 48,
+  },
   keyframes: moveOutAndBack({ both: { toeLift: 44 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,
   arrows: [pointOutAndBack({ side: 'left', bone: 'toes', point: [0, 0, 10] })],
-  highlights: [{ side: 'left', bone: 'toes', center: [0, 1, 2], radius: 9 }, { side: 'right', bone: 'toes', center: [0, 1, 2], radius: 9 }],
+  highlights: [
+    { side: 'left', bone: 'toes', center: [0, 1, 2], radius: 7 },
+    { side: 'right', bone: 'toes', center: [0, 1, 2], radius: 7 },
+  ],
   barefoot: true,
   easier: { rangeScale: 0.5 },
 };

@@ -1,6 +1,21 @@
 import { applyPatch, type PosePatch } from '../rig/pose';
-import { createRig, placeChair, SEATED, SEATED_HIP_HEIGHT, SEATED_SUPPORTED, shootSeatedFront, shootSeatedSide } from './staging';
-import { BREATHE_OUT_FIRST, BREATHE_STEADILY, KEY_PHASE, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import {
+  createRig,
+  placeChair,
+  SEATED,
+  SEATED_HIP_HEIGHT,
+  SEATED_SUPPORTED,
+  shootSeatedFront,
+  shootSeatedSide,
+} from './staging';
+import {
+  BREATHE_OUT_FIRST,
+  BREATHE_STEADILY,
+  KEY_PHASE,
+  moveOutAndBack,
+  pointOutAndBack,
+  type Timing,
+} from './timing';
 import type { AnimationDefinition } from './types';
 
 const seatedMarch: AnimationDefinition = {
@@ -11,21 +26,37 @@ const seatedMarch: AnimationDefinition = {
   keyframes: moveOutAndBack({ right: { hipFlexion: 15, footPitch: 17 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,
-  arrows: [pointOutAndBack([[4, 42, 66], [4, 53, 67], [4, 64, 63]])],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1.5, 17], radius: 22, glow: [4, 4, 13] }],
+  arrows: [
+    pointOutAndBack([
+      [4, 42, 66],
+      [4, 53, 67],
+      [4, 64, 63],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1.5, 17], radius: 17 }],
   easier: { rangeScale: 0.32 },
 };
 
 const seatedKneeOpeners: AnimationDefinition = {
-  base: applyPatch(SEATED_SUPPORTED, { both: { ankle: [13, 7.5, 41], kneePole: [-0.03, 1, 1], footYaw: 14, elbowPole: [0.6, 0, -1] } }),
+  base: applyPatch(SEATED_SUPPORTED, {
+    both: { ankle: [13, 7.5, 41], kneePole: [-0.03, 1, 1], footYaw: 14, elbowPole: [0.6, 0, -1] },
+  }),
   rig: createRig('thigh'),
   props: placeChair(0),
-  shot: shootSeatedFront(0, 12),
+  shot: shootSeatedFront(0, 9),
   keyframes: moveOutAndBack({ both: { kneePole: [0.72, 1, 1] } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [1, -1].map((sign) => pointOutAndBack([[34 * sign, 46, 40], [49 * sign, 46, 40]])),
-  highlights: [{ side: 'left', bone: 'thigh', center: [5, 0, 6], radius: 18 }, { side: 'right', bone: 'thigh', center: [-5, 0, 6], radius: 18 }],
+  arrows: [1, -1].map((sign) =>
+    pointOutAndBack([
+      [34 * sign, 46, 40],
+      [49 * sign, 46, 40],
+    ]),
+  ),
+  highlights: [
+    { side: 'left', bone: 'thigh', center: [5, 0, 6], radius: 14 },
+    { side: 'right', bone: 'thigh', center: [-5, 0, 6], radius: 14 },
+  ],
   easier: { rangeScale: 0.5 },
 };
 
@@ -37,9 +68,24 @@ const seatedKneeExtensions: AnimationDefinition = {
   keyframes: moveOutAndBack({ right: { kneeExtension: 74, footPitch: 6 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[0, 6, 76], [0, 14, 94], [0, 34, 101]])],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1, 29], radius: 21, glow: [3.4, 3.4, 11] }],
-  easier: { rangeScale: 0.52, arrows: [pointOutAndBack([[0, 4, 78], [0, 8, 89], [0, 18, 96]])] },
+  arrows: [
+    pointOutAndBack([
+      [0, 6, 76],
+      [0, 14, 94],
+      [0, 34, 101],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1, 29], radius: 16 }],
+  easier: {
+    rangeScale: 0.52,
+    arrows: [
+      pointOutAndBack([
+        [0, 4, 78],
+        [0, 8, 89],
+        [0, 18, 96],
+      ]),
+    ],
+  },
 };
 
 const seatedHeelToeRocks: AnimationDefinition = {
@@ -56,10 +102,27 @@ const seatedHeelToeRocks: AnimationDefinition = {
   keyPhase: 0.75,
   breathing: BREATHE_STEADILY,
   arrows: [
-    { curve: { points: [[-12, 4, 32], [-12, 20, 32]] }, during: [0.02, 0.36] },
-    { curve: { points: [[8, 4, 72], [8, 13, 72], [8, 21, 67]] }, during: [0.52, 0.86] },
+    {
+      curve: {
+        points: [
+          [-12, 4, 32],
+          [-12, 20, 32],
+        ],
+      },
+      during: [0.02, 0.36],
+    },
+    {
+      curve: {
+        points: [
+          [8, 4, 72],
+          [8, 13, 72],
+          [8, 21, 67],
+        ],
+      },
+      during: [0.52, 0.86],
+    },
   ],
-  highlights: [{ side: 'right', bone: 'foot', center: [0, 3, 3], radius: 17 }],
+  highlights: [{ side: 'right', bone: 'foot', center: [0, 3, 3], radius: 13 }],
   easier: { rangeScale: 0.5 },
 };
 
@@ -83,9 +146,13 @@ const seatedHamstringStretch: AnimationDefinition = {
   shot: shootSeatedSide(76),
   keyframes: moveOutAndBack(hingeForward(21), STRETCH_TIMING),
   keyPhase: KEY_PHASE,
-  breathing: [['out', 0.27], ['steady', 0.75], ['in', 1]],
+  breathing: [
+    ['out', 0.27],
+    ['steady', 0.75],
+    ['in', 1],
+  ],
   arrows: [pointOutAndBack({ bone: 'head', point: [0, 0, 22] }, STRETCH_TIMING)],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.6, 23], radius: 20, glow: [3.2, 3.2, 14] }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.6, 23], radius: 16 }],
   easier: {
     base: applyPatch(LEG_FORWARD, { right: { ankle: [10, 7.5, 66], forefootLift: 22 } }),
     keyframes: moveOutAndBack(hingeForward(11), STRETCH_TIMING),

@@ -1,11 +1,29 @@
 import type { Vector } from '../geometry/vector';
 import { applyPatch } from '../rig/pose';
-import { createRig, placeChair, SEATED, SEATED_HIP_HEIGHT, SEATED_SUPPORTED, shootSeatedFront, shootSeatedSide } from './staging';
-import { BREATHE_IN_FIRST, BREATHE_OUT_FIRST, KEY_PHASE, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import {
+  createRig,
+  placeChair,
+  SEATED,
+  SEATED_HIP_HEIGHT,
+  SEATED_SUPPORTED,
+  shootSeatedFront,
+  shootSeatedSide,
+} from './staging';
+import {
+  BREATHE_IN_FIRST,
+  BREATHE_OUT_FIRST,
+  KEY_PHASE,
+  moveOutAndBack,
+  pointOutAndBack,
+  type Timing,
+} from './timing';
 import type { AnimationDefinition } from './types';
 
 const SIT_TALL_TIMING: Timing = { outward: [0.02, 0.33], back: [0.665, 1] };
-const LENGTHEN_ARROW: Vector[] = [[0, 94, 28], [0, 116, 28]];
+const LENGTHEN_ARROW: Vector[] = [
+  [0, 94, 28],
+  [0, 116, 28],
+];
 
 const sitTall: AnimationDefinition = {
   base: applyPatch(SEATED, {
@@ -16,17 +34,36 @@ const sitTall: AnimationDefinition = {
   props: placeChair(-8),
   shot: shootSeatedSide(82),
   keyframes: moveOutAndBack(
-    { body: { pelvis: [5, 0, 0], lumbar: [-7, 0, 0], thoracic: [-1, 0, 0], head: [4, 0, 0], chestBreath: 1 }, both: { shoulder: [0, 0, -1.2] } },
+    {
+      body: {
+        pelvis: [5, 0, 0],
+        lumbar: [-7, 0, 0],
+        thoracic: [-1, 0, 0],
+        head: [4, 0, 0],
+        chestBreath: 1,
+      },
+      both: { shoulder: [0, 0, -1.2] },
+    },
     SIT_TALL_TIMING,
   ),
   keyPhase: KEY_PHASE,
-  breathing: [['in', 0.35], ['steady', 0.665], ['out', 1]],
+  breathing: [
+    ['in', 0.35],
+    ['steady', 0.665],
+    ['out', 1],
+  ],
   arrows: [pointOutAndBack(LENGTHEN_ARROW, SIT_TALL_TIMING)],
-  highlights: [{ bone: 'ribs', center: [0, -2, -4], radius: 22, glow: [4, 15, 3] }],
+  highlights: [{ bone: 'ribs', center: [0, -2, -4], radius: 17 }],
   easier: {
-    base: applyPatch(SEATED_SUPPORTED, { body: { thoracic: [22, 0, 0], head: [-11, 0, 0] }, both: { shoulder: [0, -0.6, 1.4] } }),
+    base: applyPatch(SEATED_SUPPORTED, {
+      body: { thoracic: [22, 0, 0], head: [-11, 0, 0] },
+      both: { shoulder: [0, -0.6, 1.4] },
+    }),
     props: placeChair(0),
-    keyframes: moveOutAndBack({ body: { thoracic: [5, 0, 0], head: [2, 0, 0], chestBreath: 1 }, both: { shoulder: [0, 0, -0.8] } }),
+    keyframes: moveOutAndBack({
+      body: { thoracic: [5, 0, 0], head: [2, 0, 0], chestBreath: 1 },
+      both: { shoulder: [0, 0, -0.8] },
+    }),
     breathing: BREATHE_IN_FIRST,
     arrows: [pointOutAndBack(LENGTHEN_ARROW)],
   },
@@ -38,39 +75,86 @@ const seatedCatCow: AnimationDefinition = {
   props: placeChair(-12),
   shot: shootSeatedSide(84),
   keyframes: [
-    { phase: 0, holdUntil: 0.06, body: { pelvis: [15, 0, 0], lumbar: [-16, 0, 0], thoracic: [-8, 0, 0], head: [-2, 0, 0], chestBreath: 1 }, both: { shoulder: [0, 0, -1.6] } },
-    { phase: 0.45, holdUntil: 0.55, body: { pelvis: [-19, 0, 0], lumbar: [27, 0, 0], thoracic: [29, 0, 0], head: [2, 0, 0] }, both: { shoulder: [0, 0, 2.4] } },
+    {
+      phase: 0,
+      holdUntil: 0.06,
+      body: {
+        pelvis: [15, 0, 0],
+        lumbar: [-16, 0, 0],
+        thoracic: [-8, 0, 0],
+        head: [-2, 0, 0],
+        chestBreath: 1,
+      },
+      both: { shoulder: [0, 0, -1.6] },
+    },
+    {
+      phase: 0.45,
+      holdUntil: 0.55,
+      body: { pelvis: [-19, 0, 0], lumbar: [27, 0, 0], thoracic: [29, 0, 0], head: [2, 0, 0] },
+      both: { shoulder: [0, 0, 2.4] },
+    },
   ],
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[0, 125, 26], [0, 121, 38], [0, 107, 43]])],
-  highlights: [{ bone: 'waist', center: [0, 2, -3], radius: 22, glow: [4, 12, 3] }],
+  arrows: [
+    pointOutAndBack([
+      [0, 125, 26],
+      [0, 121, 38],
+      [0, 107, 43],
+    ]),
+  ],
+  highlights: [{ bone: 'waist', center: [0, 2, -3], radius: 17 }],
   easier: { rangeScale: 0.5 },
 };
 
 const seatedTwist: AnimationDefinition = {
-  base: applyPatch(SEATED, { both: { wrist: [0.5, 3.4, 17], fingerDirection: [-0.5, -0.25, 1], elbowPole: [0.7, 0, -1] } }),
+  base: applyPatch(SEATED, {
+    both: { wrist: [0.5, 3.4, 17], fingerDirection: [-0.5, -0.25, 1], elbowPole: [0.7, 0, -1] },
+  }),
   rig: createRig('thigh'),
   props: placeChair(-7),
   shot: shootSeatedFront(20),
-  keyframes: moveOutAndBack({ body: { lumbar: [0, -7, 0], thoracic: [3, -26, 0], head: [-2, -7, 0] } }),
+  keyframes: moveOutAndBack({
+    body: { lumbar: [0, -7, 0], thoracic: [3, -26, 0], head: [-2, -7, 0] },
+  }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[-24, 99, 16], [-40, 97, 8], [-39, 104, -8]])],
-  highlights: [{ bone: 'ribs', center: [0, -4, 0], radius: 27, glow: [9, 6, 6] }],
+  arrows: [
+    pointOutAndBack([
+      [-24, 99, 16],
+      [-40, 97, 8],
+      [-39, 104, -8],
+    ]),
+  ],
+  highlights: [{ bone: 'ribs', center: [0, -4, 0], radius: 21 }],
   easier: { rangeScale: 0.5 },
 };
 
 const seatedWeightShifts: AnimationDefinition = {
-  base: applyPatch(SEATED, { both: { ankle: [19, 7.5, 40], kneePole: [0.3, 1, 1], footYaw: 16, elbowPole: [0.7, 0, -1] } }),
+  base: applyPatch(SEATED, {
+    both: { ankle: [19, 7.5, 40], kneePole: [0.3, 1, 1], footYaw: 16, elbowPole: [0.7, 0, -1] },
+  }),
   rig: createRig('thigh'),
   props: placeChair(-7),
   shot: shootSeatedFront(6),
-  keyframes: moveOutAndBack({ body: { root: [-1.5, SEATED_HIP_HEIGHT + 0.9, 0], pelvis: [0, 0, -7], lumbar: [0, 0, -5], head: [-2, 0, 4] } }),
+  keyframes: moveOutAndBack({
+    body: {
+      root: [-1.5, SEATED_HIP_HEIGHT + 0.9, 0],
+      pelvis: [0, 0, -7],
+      lumbar: [0, 0, -5],
+      head: [-2, 0, 4],
+    },
+  }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[-24, 122, 0], [-35, 119, 0], [-44, 111, 0]])],
-  highlights: [{ side: 'right', bone: 'thigh', center: [-4, 4, 0], radius: 19 }],
+  arrows: [
+    pointOutAndBack([
+      [-24, 122, 0],
+      [-35, 119, 0],
+      [-44, 111, 0],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [-4, 4, 0], radius: 15 }],
   easier: { rangeScale: 0.5 },
 };
 

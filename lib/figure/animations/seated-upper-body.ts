@@ -1,6 +1,22 @@
 import { applyPatch, type PosePatch } from '../rig/pose';
-import { createRig, HANGING_ARM, placeChair, SEATED, shootSeatedFront, shootSeatedSide, zoomIn } from './staging';
-import { BREATHE_IN_FIRST, BREATHE_OUT_FIRST, KEY_PHASE, moveAlongArc, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import {
+  createRig,
+  HANGING_ARM,
+  placeChair,
+  SEATED,
+  shootSeatedFront,
+  shootSeatedSide,
+  zoomIn,
+} from './staging';
+import {
+  BREATHE_IN_FIRST,
+  BREATHE_OUT_FIRST,
+  KEY_PHASE,
+  moveAlongArc,
+  moveOutAndBack,
+  pointOutAndBack,
+  type Timing,
+} from './timing';
 import type { Animation, AnimationDefinition, Arrow } from './types';
 
 function turnHead(angle: number): Animation['keyframes'] {
@@ -12,16 +28,30 @@ const neckTurns: AnimationDefinition = {
   rig: createRig('thigh'),
   props: placeChair(-2),
   shot: shootSeatedFront(12),
-  closeUp: { ...zoomIn(shootSeatedFront(0, 6), [0, 105, 0], 72), detail: 'face' },
+  closeUp: { ...zoomIn(shootSeatedFront(0, 2), [0, 105, 0], 72), detail: 'face' },
   keyframes: turnHead(45),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[-15, 108.5, 6], [-23, 108.5, 4], [-28, 113, 0]])],
-  highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 13 }],
+  arrows: [
+    pointOutAndBack([
+      [-15, 108.5, 6],
+      [-23, 108.5, 4],
+      [-28, 113, 0],
+    ]),
+  ],
+  highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 10 }],
   easier: { keyframes: turnHead(20) },
 };
 
-const SHOULDER_CIRCLE: Arrow['curve'] = { points: [[-16, 98, -19], [-16, 106, -17], [-16, 113, -25], [-16, 107, -35], [-16, 96, -32]] };
+const SHOULDER_CIRCLE: Arrow['curve'] = {
+  points: [
+    [-16, 98, -19],
+    [-16, 106, -17],
+    [-16, 113, -25],
+    [-16, 107, -35],
+    [-16, 96, -32],
+  ],
+};
 
 const shoulderRolls: AnimationDefinition = {
   base: applyPatch(SEATED, { both: { ...HANGING_ARM, wrist: [11.5, -49.4, 3] } }),
@@ -31,62 +61,112 @@ const shoulderRolls: AnimationDefinition = {
   closeUp: zoomIn(shootSeatedSide(56, 'hanging'), [0, 96, -5], 88),
   keyframes: [
     { phase: 0, both: { shoulder: [0, -0.8, 0] } },
-    { phase: 0.24, body: { thoracic: [7, 0, 0], head: [-5, 0, 0] }, both: { shoulder: [-0.8, 2.8, 3.8] } },
+    {
+      phase: 0.24,
+      body: { thoracic: [7, 0, 0], head: [-5, 0, 0] },
+      both: { shoulder: [-0.8, 2.8, 3.8] },
+    },
     { phase: 0.48, body: { chestBreath: 0.8 }, both: { shoulder: [-0.6, 6, 0] } },
-    { phase: 0.73, body: { thoracic: [-3, 0, 0], head: [2, 0, 0], chestBreath: 1 }, both: { shoulder: [0, 2.8, -4.6] } },
+    {
+      phase: 0.73,
+      body: { thoracic: [-3, 0, 0], head: [2, 0, 0], chestBreath: 1 },
+      both: { shoulder: [0, 2.8, -4.6] },
+    },
   ],
   keyPhase: 0.48,
   breathing: BREATHE_IN_FIRST,
   arrows: [{ curve: SHOULDER_CIRCLE, during: [0, 1] }],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 15, glow: [4, 4, 4] }],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 12 }],
   easier: { rangeScale: 0.5 },
 };
 
 const OPEN_CHEST: PosePatch = {
   body: { thoracic: [-8, 0, 0], head: [3, 0, 0], chestBreath: 1, ribBreath: 0.3 },
-  both: { wrist: [35, -36, -8], palmNormal: [0, 0, 1], shoulder: [0.6, 0, -2.2], fingerSpread: 0.55, fingerCurl: 0.05 },
+  both: {
+    wrist: [35, -36, -8],
+    palmNormal: [0, 0, 1],
+    shoulder: [0.6, 0, -2.2],
+    fingerSpread: 0.55,
+    fingerCurl: 0.05,
+  },
 };
 const CHEST_OPENER_TIMING: Timing = { outward: [0.02, 0.31], back: [0.685, 1] };
 
 function pointAtHands(timing?: Timing): Arrow[] {
-  return (['left', 'right'] as const).map((side) => pointOutAndBack({ side, bone: 'hand', point: [0, 0, 24] }, timing));
+  return (['left', 'right'] as const).map((side) =>
+    pointOutAndBack({ side, bone: 'hand', point: [0, 0, 24] }, timing),
+  );
 }
 
 const chestOpener: AnimationDefinition = {
   base: applyPatch(SEATED, {
     body: { thoracic: [6, 0, 0], head: [-4, 0, 0] },
-    both: { ...HANGING_ARM, wrist: [12, -47, 16], palmNormal: [-1, 0, 0.45], elbowPole: [0.1, -0.4, -1] },
+    both: {
+      ...HANGING_ARM,
+      wrist: [12, -47, 16],
+      palmNormal: [-1, 0, 0.45],
+      elbowPole: [0.1, -0.4, -1],
+    },
   }),
   rig: createRig('shoulder'),
   props: placeChair(-8),
   shot: shootSeatedFront(12),
   keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
   keyPhase: KEY_PHASE,
-  breathing: [['in', 0.33], ['steady', 0.685], ['out', 1]],
+  breathing: [
+    ['in', 0.33],
+    ['steady', 0.685],
+    ['out', 1],
+  ],
   arrows: pointAtHands(CHEST_OPENER_TIMING),
-  highlights: [{ bone: 'chest', center: [0, -2, 6], radius: 26, glow: [10.5, 5.5, 3] }],
-  easier: { rangeScale: 0.55, keyframes: moveOutAndBack(OPEN_CHEST), breathing: BREATHE_IN_FIRST, arrows: pointAtHands() },
+  highlights: [{ bone: 'chest', center: [0, -2, 6], radius: 20 }],
+  easier: {
+    rangeScale: 0.55,
+    keyframes: moveOutAndBack(OPEN_CHEST),
+    breathing: BREATHE_IN_FIRST,
+    arrows: pointAtHands(),
+  },
 };
 
 const seatedRow: AnimationDefinition = {
   base: applyPatch(SEATED, {
     body: { thoracic: [-3, 0, 0], head: [2, 0, 0] },
-    both: { ...HANGING_ARM, wrist: [5.5, -20, 8], shoulder: [0, 0, -2.6], palmNormal: [-1, -0.25, 0], elbowPole: [0.3, -0.7, -1], fingerCurl: 0.14 },
+    both: {
+      ...HANGING_ARM,
+      wrist: [5.5, -20, 8],
+      shoulder: [0, 0, -2.6],
+      palmNormal: [-1, -0.25, 0],
+      elbowPole: [0.3, -0.7, -1],
+      fingerCurl: 0.14,
+    },
   }),
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-12),
   shot: shootSeatedSide(68, 'hanging'),
-  keyframes: moveOutAndBack({ body: { thoracic: [5, 0, 0], head: [-3, 0, 0] }, both: { wrist: [0, -9, 49], shoulder: [0, 0, 2.4] } }),
+  keyframes: moveOutAndBack({
+    body: { thoracic: [5, 0, 0], head: [-3, 0, 0] },
+    both: { wrist: [0, -9, 49], shoulder: [0, 0, 2.4] },
+  }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_IN_FIRST,
-  arrows: [pointOutAndBack([[0, 100, 32], [0, 100, 60]])],
-  highlights: [{ bone: 'chest', center: [0, -2, -7], radius: 18 }],
+  arrows: [
+    pointOutAndBack([
+      [0, 100, 32],
+      [0, 100, 60],
+    ]),
+  ],
+  highlights: [{ bone: 'chest', center: [0, -2, -7], radius: 14 }],
   easier: {
     keyframes: [
       { phase: 0, holdUntil: 0.04, both: { wrist: [5.5, -26, 13] } },
       { phase: 0.45, holdUntil: 0.54, both: { wrist: [2, -26, 33], shoulder: [0, 0, 0.6] } },
     ],
-    arrows: [pointOutAndBack([[0, 84, 32], [0, 84, 50]])],
+    arrows: [
+      pointOutAndBack([
+        [0, 84, 32],
+        [0, 84, 50],
+      ]),
+    ],
   },
 };
 
@@ -108,7 +188,14 @@ function reachUp(range: number): Animation['keyframes'] {
 
 const overheadReach: AnimationDefinition = {
   base: applyPatch(SEATED, {
-    both: { wrist: [11, -2, 17], fingerDirection: [0.04, 0.9, 0.15], palmNormal: [-0.45, 0, 1], elbowPole: [0.45, -1, 0.3], fingerCurl: 0.1, fingerSpread: 0.15 },
+    both: {
+      wrist: [11, -2, 17],
+      fingerDirection: [0.04, 0.9, 0.15],
+      palmNormal: [-0.45, 0, 1],
+      elbowPole: [0.45, -1, 0.3],
+      fingerCurl: 0.1,
+      fingerSpread: 0.15,
+    },
   }),
   rig: createRig('shoulder'),
   props: placeChair(-4),
@@ -116,14 +203,33 @@ const overheadReach: AnimationDefinition = {
   keyframes: reachUp(1),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_IN_FIRST,
-  arrows: [pointOutAndBack([[-47, 112, 10], [-47, 144, 10]])],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2], radius: 16, glow: [3.8, 3.8, 4.4] }],
-  easier: { keyframes: reachUp(0.3), arrows: [pointOutAndBack([[-45, 100, 10], [-45, 117, 10]])] },
+  arrows: [
+    pointOutAndBack([
+      [-47, 112, 10],
+      [-47, 144, 10],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2], radius: 12 }],
+  easier: {
+    keyframes: reachUp(0.3),
+    arrows: [
+      pointOutAndBack([
+        [-45, 100, 10],
+        [-45, 117, 10],
+      ]),
+    ],
+  },
 };
 
 const elbowBends: AnimationDefinition = {
   base: applyPatch(SEATED, {
-    both: { wrist: [-1, -32.5, 25], fingerDirection: [0, 0, 0], palmNormal: [-0.55, 1, 0], elbowPole: [0.22, -0.5, -1], fingerCurl: 0.16 },
+    both: {
+      wrist: [-1, -32.5, 25],
+      fingerDirection: [0, 0, 0],
+      palmNormal: [-0.55, 1, 0],
+      elbowPole: [0.22, -0.5, -1],
+      fingerCurl: 0.16,
+    },
   }),
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-3),
@@ -131,9 +237,24 @@ const elbowBends: AnimationDefinition = {
   keyframes: moveOutAndBack({ right: { elbowFlexion: 64 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[4, 70, 54], [4, 90, 54], [4, 104, 38]])],
-  highlights: [{ side: 'right', bone: 'forearm', center: [0, 0, 0], radius: 15 }],
-  easier: { rangeScale: 0.5, arrows: [pointOutAndBack([[4, 68, 54], [4, 78, 55], [4, 87, 51]])] },
+  arrows: [
+    pointOutAndBack([
+      [4, 70, 54],
+      [4, 90, 54],
+      [4, 104, 38],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'forearm', center: [0, 0, 0], radius: 12 }],
+  easier: {
+    rangeScale: 0.5,
+    arrows: [
+      pointOutAndBack([
+        [4, 68, 54],
+        [4, 78, 55],
+        [4, 87, 51],
+      ]),
+    ],
+  },
 };
 
 export const SEATED_UPPER_BODY_ANIMATIONS = {

@@ -9,18 +9,47 @@ export const SEATED_HIP_HEIGHT = 49.3;
 
 /** For the 'shoulder' anchor. */
 export const HANGING_ARM = {
-  wrist: [6.5, -50.4, 3.5], fingerDirection: [0, 0, 0], palmNormal: [-1, 0, -0.3], elbowPole: [0.3, 0, -1], fingerCurl: 0.2,
+  wrist: [6.5, -50.4, 3.5],
+  fingerDirection: [0, 0, 0],
+  palmNormal: [-1, 0, -0.3],
+  elbowPole: [0.3, 0, -1],
+  fingerCurl: 0.2,
 } satisfies Partial<SidePose>;
 
 const NEUTRAL_SIDE: SidePose = {
-  ...HANGING_ARM, ankle: [9, 7.5, 0], kneePole: [0.08, 0.3, 1], footYaw: 8, heelLift: 0, forefootLift: 0, footPitch: 0, footRoll: 0, toeLift: 0,
-  hipFlexion: 0, hipAbduction: 0, kneeExtension: 0, shoulder: [0, 0, 0], elbowFlexion: 0, wristExtension: 0, fingerSpread: 0.1,
+  ...HANGING_ARM,
+  ankle: [9, 7.5, 0],
+  kneePole: [0.08, 0.3, 1],
+  footYaw: 8,
+  heelLift: 0,
+  forefootLift: 0,
+  footPitch: 0,
+  footRoll: 0,
+  toeLift: 0,
+  hipFlexion: 0,
+  hipAbduction: 0,
+  kneeExtension: 0,
+  shoulder: [0, 0, 0],
+  elbowFlexion: 0,
+  wristExtension: 0,
+  fingerSpread: 0.1,
 };
 
 export const STANDING: Pose = {
   body: {
-    root: [0, STANDING_HIP_HEIGHT, 2], pelvis: [0, 0, 0], lumbar: [0, 0, 0], thoracic: [0, 0, 0], head: [0, 0, 0],
-    chestBreath: 0, ribBreath: 0, bellyBreath: 0, eyesClosed: 0, browLift: 0, smile: 0, lipPurse: 0, airflow: 0,
+    root: [0, STANDING_HIP_HEIGHT, 2],
+    pelvis: [0, 0, 0],
+    lumbar: [0, 0, 0],
+    thoracic: [0, 0, 0],
+    head: [0, 0, 0],
+    chestBreath: 0,
+    ribBreath: 0,
+    bellyBreath: 0,
+    eyesClosed: 0,
+    browLift: 0,
+    smile: 0,
+    lipPurse: 0,
+    airflow: 0,
   },
   left: NEUTRAL_SIDE,
   right: NEUTRAL_SIDE,
@@ -28,7 +57,12 @@ export const STANDING: Pose = {
 
 /** For the 'thigh' anchor. */
 const HAND_ON_THIGH: Partial<SidePose> = {
-  wrist: [2.5, 2.6, 19], fingerDirection: [-0.15, -0.17, 1], palmNormal: [-0.25, -1, 0], elbowPole: [0.4, 0, -1], fingerCurl: 0.12, fingerSpread: 0.2,
+  wrist: [2.5, 2.6, 19],
+  fingerDirection: [-0.15, -0.17, 1],
+  palmNormal: [-0.25, -1, 0],
+  elbowPole: [0.4, 0, -1],
+  fingerCurl: 0.12,
+  fingerSpread: 0.2,
 };
 
 export const SEATED = applyPatch(STANDING, {
@@ -56,12 +90,18 @@ export const SUPPORT_CHAIR = placeChair(52);
 
 /** Both hands wrapped over the back of `SUPPORT_CHAIR`, for the 'world' anchor. */
 export const BEHIND_CHAIR = applyPatch(STANDING, {
-  both: { wrist: [12, 90.6, 27], fingerDirection: [-0.05, -0.08, 1], palmNormal: [0, -1, 0], elbowPole: [0.45, -0.2, -1], fingerCurl: 0.6 },
+  both: {
+    wrist: [12, 90.6, 27],
+    fingerDirection: [-0.05, -0.08, 1],
+    palmNormal: [0, -1, 0],
+    elbowPole: [0.45, -0.2, -1],
+    fingerCurl: 0.6,
+  },
 });
 
 export const LEFT_ARM: DrawSlot[] = ['leftUpperArm', 'leftForearm'];
 export const RIGHT_ARM: DrawSlot[] = ['rightUpperArm', 'rightForearm'];
-export const CHAIR: DrawSlot[] = ['chairFrame', 'chairSeat'];
+export const CHAIR: DrawSlot[] = ['chairBack', 'chairSeat'];
 /** Everything that is nearer than the left limbs, seen from the figure's right. */
 export const NEAR_BODY: DrawSlot[] = ['pelvis', 'rightLeg', 'torso', 'glow', ...RIGHT_ARM];
 
@@ -73,14 +113,23 @@ export function shootSeatedSide(yaw: number, leftArm: 'onLap' | 'hanging' = 'onL
     drawOrder:
       leftArm === 'onLap'
         ? [...CHAIR, 'leftLeg', ...LEFT_ARM, ...NEAR_BODY]
-        : ['chairFrame', ...LEFT_ARM, 'chairSeat', 'leftLeg', ...NEAR_BODY],
+        : ['chairBack', ...LEFT_ARM, 'chairSeat', 'leftLeg', ...NEAR_BODY],
   };
 }
 
-export function shootSeatedFront(yaw: number, pitch = 9): Shot {
+export function shootSeatedFront(yaw: number, pitch = 6): Shot {
   return {
     camera: { yaw, pitch, target: SEATED_TARGET },
-    drawOrder: [...CHAIR, 'pelvis', 'leftLeg', 'rightLeg', 'torso', 'glow', ...LEFT_ARM, ...RIGHT_ARM],
+    drawOrder: [
+      ...CHAIR,
+      'pelvis',
+      'leftLeg',
+      'rightLeg',
+      'torso',
+      'glow',
+      ...LEFT_ARM,
+      ...RIGHT_ARM,
+    ],
     showsLap: true,
   };
 }

@@ -1,12 +1,38 @@
 import type { Keyframe } from '../rig/clip';
 import { applyPatch, type PosePatch } from '../rig/pose';
-import { BEHIND_CHAIR, CHAIR, createRig, LEFT_ARM, NEAR_BODY, STANDING, SUPPORT_CHAIR } from './staging';
-import { BREATHE_OUT_FIRST, BREATHE_STEADILY, KEY_PHASE, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import {
+  BEHIND_CHAIR,
+  CHAIR,
+  createRig,
+  LEFT_ARM,
+  NEAR_BODY,
+  STANDING,
+  SUPPORT_CHAIR,
+} from './staging';
+import {
+  BREATHE_OUT_FIRST,
+  BREATHE_STEADILY,
+  KEY_PHASE,
+  moveOutAndBack,
+  pointOutAndBack,
+  type Timing,
+} from './timing';
 import type { AnimationDefinition, Shot } from './types';
 
 const THROUGH_CHAIR: Shot = {
-  camera: { yaw: 0, pitch: 4, target: [0, 88, 10] },
-  drawOrder: ['leftLeg', 'pelvis', 'rightLeg', 'torso', 'glow', 'leftUpperArm', 'rightUpperArm', ...CHAIR, 'leftForearm', 'rightForearm'],
+  camera: { yaw: 27, pitch: 3, target: [0, 88, 10] },
+  drawOrder: [
+    'leftLeg',
+    'pelvis',
+    'rightLeg',
+    'torso',
+    'glow',
+    'leftUpperArm',
+    'rightUpperArm',
+    ...CHAIR,
+    'leftForearm',
+    'rightForearm',
+  ],
 };
 
 const STEP_OUTER_X = 22;
@@ -14,7 +40,9 @@ const STEP_OUTER_X = 22;
 const STEP_INNER_X = -5;
 
 const sideSteps: AnimationDefinition = {
-  base: applyPatch(BEHIND_CHAIR, { both: { ankle: [STEP_OUTER_X, 7.5, 0], wrist: [10, 90.6, 27] } }),
+  base: applyPatch(BEHIND_CHAIR, {
+    both: { ankle: [STEP_OUTER_X, 7.5, 0], wrist: [10, 90.6, 27] },
+  }),
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
   shot: THROUGH_CHAIR,
@@ -29,12 +57,27 @@ const sideSteps: AnimationDefinition = {
   ],
   keyPhase: 0.45,
   breathing: BREATHE_STEADILY,
-  arrows: [{ curve: { points: [[-36, 24, 0], [-60, 24, 0]] }, during: [0.06, 0.86] }],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 8], radius: 22 }],
+  arrows: [
+    {
+      curve: {
+        points: [
+          [-36, 24, 0],
+          [-60, 24, 0],
+        ],
+      },
+      during: [0.06, 0.86],
+    },
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 8], radius: 17 }],
   easier: {
     base: applyPatch(BEHIND_CHAIR, { body: { root: [0, 86, 2] }, both: { ankle: [19, 7.5, 0] } }),
     keyframes: moveOutAndBack({ body: { root: [-9, 84.6, 2], pelvis: [0, 0, -1] } }),
-    arrows: [pointOutAndBack([[-38, 80, 0], [-56, 80, 0]])],
+    arrows: [
+      pointOutAndBack([
+        [-38, 80, 0],
+        [-56, 80, 0],
+      ]),
+    ],
   },
 };
 
@@ -44,15 +87,29 @@ const sideLegRaises: AnimationDefinition = {
   base: BEHIND_CHAIR,
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
-  shot: { ...THROUGH_CHAIR, camera: { ...THROUGH_CHAIR.camera, yaw: 14 } },
+  shot: THROUGH_CHAIR,
   keyframes: moveOutAndBack({ body: OVER_LEFT_FOOT, right: { hipAbduction: 20 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[-42, 0, 0], [-55, 5, 0], [-63, 17, 0]])],
-  highlights: [{ side: 'right', bone: 'thigh', center: [-3, 0, 6], radius: 21, glow: [3.6, 3.6, 9] }],
+  arrows: [
+    pointOutAndBack([
+      [-42, 0, 0],
+      [-55, 5, 0],
+      [-63, 17, 0],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [-3, 0, 6], radius: 16 }],
   easier: {
-    keyframes: moveOutAndBack({ body: OVER_LEFT_FOOT, right: { ankle: [31, 7.5, 0], heelLift: 30 } }),
-    arrows: [pointOutAndBack([[-44, 3, 6], [-62, 3, 6]])],
+    keyframes: moveOutAndBack({
+      body: OVER_LEFT_FOOT,
+      right: { ankle: [31, 7.5, 0], heelLift: 30 },
+    }),
+    arrows: [
+      pointOutAndBack([
+        [-44, 3, 6],
+        [-62, 3, 6],
+      ]),
+    ],
   },
 };
 
@@ -65,7 +122,7 @@ function stepAhead(frontX: number, frontZ: number, hipHeight: number): Keyframe[
     right: { ankle: [7, 12.5, frontZ * 0.55] },
   };
   const balance = (sway: number): PosePatch => ({
-    body: { root: [(7 - frontX) / 2 + sway, hipHeight, frontZ / 2 + 1] },
+    body: { root: [(7 - frontX) / 2 + sway, hipHeight, frontZ / 2] },
     right: { ankle: [frontX, 7.5, frontZ], footYaw: 0 },
   });
   return [
@@ -82,17 +139,34 @@ function stepAhead(frontX: number, frontZ: number, hipHeight: number): Keyframe[
 const tandemStand: AnimationDefinition = {
   base: applyPatch(STANDING, {
     both: { ankle: [7, 7.5, 0], footYaw: 2, kneePole: [0, 0.3, 1] },
-    left: { wrist: [29, 90.6, 25], fingerDirection: [0.85, -0.08, 0.5], palmNormal: [0, -1, 0], elbowPole: [0.3, -0.2, -1], fingerCurl: 0.6 },
+    left: {
+      wrist: [29, 90.6, 25],
+      fingerDirection: [0.85, -0.08, 0.5],
+      palmNormal: [0, -1, 0],
+      elbowPole: [0.3, -0.2, -1],
+      fingerCurl: 0.6,
+    },
   }),
   rig: createRig('shoulder', { leftHand: 'world', headYaw: -8 }),
   props: { chair: { position: [53, 0, 24], yaw: 90 } },
-  shot: { camera: { yaw: 62, pitch: 4, target: [10, 88, 16] }, drawOrder: ['chairSeat', 'chairFrame', ...LEFT_ARM, 'leftLeg', ...NEAR_BODY] },
-  keyframes: stepAhead(-7, 26, 85.1),
+  shot: {
+    camera: { yaw: 70, pitch: 4, target: [10, 88, 16] },
+    drawOrder: ['chairSeat', 'chairBack', ...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
+  },
+  keyframes: stepAhead(-7, 26, 85.75),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,
-  arrows: [pointOutAndBack([[-24, 0, 8], [-24, 0, 36]], TANDEM_TIMING)],
-  highlights: [{ side: 'right', bone: 'foot', center: [0, 4, -4], radius: 20 }],
-  easier: { keyframes: stepAhead(4, 13, 86.7) },
+  arrows: [
+    pointOutAndBack(
+      [
+        [-24, 0, 8],
+        [-24, 0, 36],
+      ],
+      TANDEM_TIMING,
+    ),
+  ],
+  highlights: [{ side: 'right', bone: 'foot', center: [0, 4, -4], radius: 16 }],
+  easier: { keyframes: stepAhead(4, 13, 87) },
 };
 
 export const STANDING_BALANCE_ANIMATIONS = {

@@ -1,8 +1,27 @@
 import { RADIANS_PER_DEGREE } from '../geometry/vector';
 import { applyPatch, type PosePatch } from '../rig/pose';
 import { ANKLE_HEIGHT, BALL_OFFSET, FOOT_PIVOT_DROP } from '../rig/proportions';
-import { BEHIND_CHAIR, CHAIR, createRig, HANGING_ARM, LEFT_ARM, NEAR_BODY, placeChair, SEATED, STANDING, STANDING_HIP_HEIGHT, SUPPORT_CHAIR } from './staging';
-import { BREATHE_IN_FIRST, BREATHE_OUT_FIRST, KEY_PHASE, moveAlongArc, moveOutAndBack, pointOutAndBack } from './timing';
+import {
+  BEHIND_CHAIR,
+  CHAIR,
+  createRig,
+  HANGING_ARM,
+  LEFT_ARM,
+  NEAR_BODY,
+  placeChair,
+  SEATED,
+  STANDING,
+  STANDING_HIP_HEIGHT,
+  SUPPORT_CHAIR,
+} from './staging';
+import {
+  BREATHE_IN_FIRST,
+  BREATHE_OUT_FIRST,
+  KEY_PHASE,
+  moveAlongArc,
+  moveOutAndBack,
+  pointOutAndBack,
+} from './timing';
 import type { Animation, AnimationDefinition } from './types';
 
 const LEG_LENGTH = STANDING_HIP_HEIGHT - ANKLE_HEIGHT;
@@ -22,26 +41,51 @@ const RISING: PosePatch = {
 
 const sitToStand: AnimationDefinition = {
   base: applyPatch(SEATED, {
-    both: { ...HANGING_ARM, ankle: [11, 7.5, 31], kneePole: [0.08, 0.4, 1], wrist: [0, -33, 22], palmNormal: [-1, -0.9, 0], elbowPole: [0.3, -0.3, -1] },
+    both: {
+      ...HANGING_ARM,
+      ankle: [11, 7.5, 31],
+      kneePole: [0.08, 0.4, 1],
+      wrist: [0, -33, 22],
+      palmNormal: [-1, -0.9, 0],
+      elbowPole: [0.3, -0.3, -1],
+    },
   }),
   rig: createRig('shoulder', { headYaw: -8 }),
   props: { ...placeChair(-11), wallZ: -34 },
-  shot: { camera: { yaw: 72, pitch: 4, target: [0, 88, 10] }, drawOrder: [...CHAIR, ...LEFT_ARM, 'leftLeg', ...NEAR_BODY] },
+  shot: {
+    camera: { yaw: 72, pitch: 4, target: [0, 88, 10] },
+    drawOrder: [...CHAIR, ...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
+  },
   keyframes: [
     { phase: 0, holdUntil: 0.03 },
     { phase: 0.16, ...LEANING },
     { phase: 0.25, ...LIFTING_OFF },
     { phase: 0.35, ...RISING },
-    { phase: 0.46, holdUntil: 0.54, body: { root: [0, STANDING_HIP_HEIGHT, 32], thoracic: [0, 0, 0] }, both: HANGING_ARM },
+    {
+      phase: 0.46,
+      holdUntil: 0.54,
+      body: { root: [0, STANDING_HIP_HEIGHT, 32], thoracic: [0, 0, 0] },
+      both: HANGING_ARM,
+    },
     { phase: 0.66, ...RISING },
     { phase: 0.77, ...LIFTING_OFF },
     { phase: 0.87, ...LEANING },
   ],
   keyPhase: 0.27,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[0, 104, 72], [0, 120, 80], [0, 142, 78]])],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1, 22], radius: 24, glow: [4, 4, 14] }],
-  easier: { keyframes: moveOutAndBack(LEANING), keyPhase: KEY_PHASE, arrows: [pointOutAndBack({ bone: 'head', point: [0, 6, 20] })] },
+  arrows: [
+    pointOutAndBack([
+      [0, 104, 72],
+      [0, 120, 80],
+      [0, 142, 78],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1, 22], radius: 19 }],
+  easier: {
+    keyframes: moveOutAndBack(LEANING),
+    keyPhase: KEY_PHASE,
+    arrows: [pointOutAndBack({ bone: 'head', point: [0, 6, 20] })],
+  },
 };
 
 /** The body rises with the ankles as they pivot about the balls of the feet. */
@@ -60,12 +104,20 @@ const standingHeelRaises: AnimationDefinition = {
   base: BEHIND_CHAIR,
   rig: createRig('world', { headYaw: -10 }),
   props: SUPPORT_CHAIR,
-  shot: { camera: { yaw: 76, pitch: 3, target: [0, 88, 24] }, drawOrder: ['leftLeg', ...CHAIR, ...LEFT_ARM, ...NEAR_BODY] },
+  shot: {
+    camera: { yaw: 76, pitch: 3, target: [0, 88, 24] },
+    drawOrder: ['leftLeg', ...CHAIR, ...LEFT_ARM, ...NEAR_BODY],
+  },
   keyframes: raiseHeels(32),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
-  arrows: [pointOutAndBack([[-9, 5, -18], [-9, 27, -18]])],
-  highlights: [{ side: 'right', bone: 'shin', center: [0, -1, 14], radius: 19, glow: [3, 3, 9] }],
+  arrows: [
+    pointOutAndBack([
+      [-9, 5, -18],
+      [-9, 27, -18],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'shin', center: [0, -1, 14], radius: 15 }],
   easier: { keyframes: raiseHeels(11) },
 };
 
@@ -77,7 +129,14 @@ function leanToWall(ankleZ: number, startAngle: number, endAngle: number): Anima
     const angle = startAngle + (endAngle - startAngle) * progress;
     const radians = angle * RADIANS_PER_DEGREE;
     return {
-      body: { root: [0, ANKLE_HEIGHT + LEG_LENGTH * Math.cos(radians), ankleZ + LEG_LENGTH * Math.sin(radians)], pelvis: [angle, 0, 0] },
+      body: {
+        root: [
+          0,
+          ANKLE_HEIGHT + LEG_LENGTH * Math.cos(radians),
+          ankleZ + LEG_LENGTH * Math.sin(radians),
+        ],
+        pelvis: [angle, 0, 0],
+      },
       both: { ankle: [9, ANKLE_HEIGHT, ankleZ] },
     };
   });
@@ -85,16 +144,32 @@ function leanToWall(ankleZ: number, startAngle: number, endAngle: number): Anima
 
 const wallPushUps: AnimationDefinition = {
   base: applyPatch(STANDING, {
-    both: { wrist: [19, 119, WALL_Z - 2.2], fingerDirection: [0, 1, 0.06], palmNormal: [0, 0, 1], elbowPole: [0.6, -1, -0.3], fingerCurl: 0, fingerSpread: 0.4 },
+    both: {
+      wrist: [19, 119, WALL_Z - 2.2],
+      fingerDirection: [0, 1, 0.06],
+      palmNormal: [0, 0, 1],
+      elbowPole: [0.6, -1, -0.3],
+      fingerCurl: 0,
+      fingerSpread: 0.4,
+    },
   }),
   rig: createRig('world', { headYaw: -16 }),
   props: { wallZ: WALL_Z },
-  shot: { camera: { yaw: 98, pitch: 3, target: [0, 88, 26] }, drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY] },
+  shot: {
+    camera: { yaw: 98, pitch: 3, target: [0, 88, 26] },
+    drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
+  },
   keyframes: leanToWall(0, 8.4, 16),
   keyPhase: 0.3,
   breathing: BREATHE_IN_FIRST,
-  arrows: [pointOutAndBack([[0, 132, -20], [0, 131, -9], [0, 128, 1]])],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 5], radius: 21, glow: [3.4, 3.4, 6] }],
+  arrows: [
+    pointOutAndBack([
+      [0, 132, -20],
+      [0, 131, -9],
+      [0, 128, 1],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 5], radius: 16 }],
   easier: { keyframes: leanToWall(12, 2.8, 6.4) },
 };
 

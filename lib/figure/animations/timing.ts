@@ -12,12 +12,21 @@ const ARC_STEP_COUNT = 4;
 
 export const KEY_PHASE = 0.46;
 
-export const BREATHE_OUT_FIRST: Animation['breathing'] = [['out', 0.52], ['in', 1]];
-export const BREATHE_IN_FIRST: Animation['breathing'] = [['in', 0.5], ['out', 1]];
+export const BREATHE_OUT_FIRST: Animation['breathing'] = [
+  ['out', 0.52],
+  ['in', 1],
+];
+export const BREATHE_IN_FIRST: Animation['breathing'] = [
+  ['in', 0.5],
+  ['out', 1],
+];
 export const BREATHE_STEADILY: Animation['breathing'] = [['steady', 1]];
 
 /** Eases from the base pose to `peak`, holds it, and eases back. */
-export function moveOutAndBack(peak: PosePatch, { outward, back }: Timing = DEFAULT_TIMING): Keyframe[] {
+export function moveOutAndBack(
+  peak: PosePatch,
+  { outward, back }: Timing = DEFAULT_TIMING,
+): Keyframe[] {
   return [
     { phase: 0, holdUntil: outward[0] },
     { ...peak, phase: outward[1], holdUntil: back[0] },
@@ -31,7 +40,10 @@ export function moveAlongArc(getPatch: (progress: number) => PosePatch): Keyfram
     Array.from({ length: ARC_STEP_COUNT - 1 }, (_, index) => {
       const fraction = (index + 1) / ARC_STEP_COUNT;
       const eased = fraction * fraction * (3 - 2 * fraction);
-      return { ...getPatch(isReturning ? 1 - eased : eased), phase: start + (end - start) * fraction };
+      return {
+        ...getPatch(isReturning ? 1 - eased : eased),
+        phase: start + (end - start) * fraction,
+      };
     });
   return [
     { ...getPatch(0), phase: 0, holdUntil: outward[0] },
@@ -42,7 +54,10 @@ export function moveAlongArc(getPatch: (progress: number) => PosePatch): Keyfram
 }
 
 /** An arrow that points along `curve` on the way out, and against it on the way back. */
-export function pointOutAndBack(curve: ArrowCurve | Vector[], { outward, back }: Timing = DEFAULT_TIMING): Arrow {
+export function pointOutAndBack(
+  curve: ArrowCurve | Vector[],
+  { outward, back }: Timing = DEFAULT_TIMING,
+): Arrow {
   return {
     curve: Array.isArray(curve) ? { points: curve } : curve,
     during: [outward[0], outward[1] + 0.02],

@@ -10,7 +10,7 @@ export type BreathDirection = 'in' | 'out' | 'steady';
 
 /** What can be ordered in depth. A forearm includes its hand, and the torso includes the head. */
 export type DrawSlot =
-  | 'chairFrame'
+  | 'chairBack'
   | 'chairSeat'
   | 'pelvis'
   | 'torso'

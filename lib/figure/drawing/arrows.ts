@@ -26,7 +26,12 @@ function extendCurve(points: Point[], minLength: number): Point[] {
   return points.map((point) => interpolatePoint(middle, point, factor));
 }
 
-export function projectArrows(arrows: Arrow[], view: Frame, solveAt: (phase: number) => Skeleton, pictureSize: number): ProjectedArrow[] {
+export function projectArrows(
+  arrows: Arrow[],
+  view: Frame,
+  solveAt: (phase: number) => Skeleton,
+  pictureSize: number,
+): ProjectedArrow[] {
   return arrows.flatMap(({ curve, during, reversedDuring }) => {
     const points =
       'points' in curve
@@ -39,11 +44,17 @@ export function projectArrows(arrows: Arrow[], view: Frame, solveAt: (phase: num
             pictureSize * MIN_LENGTH,
           );
     const forward = { points, phaseRange: during };
-    return reversedDuring ? [forward, { points: [...points].reverse(), phaseRange: reversedDuring }] : [forward];
+    return reversedDuring
+      ? [forward, { points: [...points].reverse(), phaseRange: reversedDuring }]
+      : [forward];
   });
 }
 
-export function createArrowLayer({ points, phaseRange }: ProjectedArrow, color: string, pictureSize: number): Layer {
+export function createArrowLayer(
+  { points, phaseRange }: ProjectedArrow,
+  color: string,
+  pictureSize: number,
+): Layer {
   const tip = points[points.length - 1]!;
   const previous = points[points.length - 2]!;
   const backAngle = Math.atan2(previous.y - tip.y, previous.x - tip.x);
@@ -52,7 +63,9 @@ export function createArrowLayer({ points, phaseRange }: ProjectedArrow, color: 
     y: tip.y + pictureSize * HEAD_LENGTH * Math.sin(backAngle + angle),
   });
   return {
-    path: traceSpline(points) + tracePolyline([getBarb(HEAD_ANGLE_RADIANS), tip, getBarb(-HEAD_ANGLE_RADIANS)]),
+    path:
+      traceSpline(points) +
+      tracePolyline([getBarb(HEAD_ANGLE_RADIANS), tip, getBarb(-HEAD_ANGLE_RADIANS)]),
     paint: createStroke(color, pictureSize * STROKE_WIDTH),
     phaseRange,
   };

@@ -36,7 +36,10 @@ function getShade(side: SideName, style: BodyStyle): number {
 function getSkinColors(side: SideName, style: BodyStyle): { skin: string; line: string } {
   const { skin, skinShade, eyes } = style.appearance;
   const shade = getShade(side, style);
-  return { skin: mixColors(skin, skinShade, shade * 0.6), line: mixColors(skinShade, eyes, shade * 0.12) };
+  return {
+    skin: mixColors(skin, skinShade, shade * 0.6),
+    line: mixColors(skinShade, eyes, shade * 0.12),
+  };
 }
 
 function createDigitPaints(skin: string, line: string): Record<string, Paint> {
@@ -53,37 +56,63 @@ export function createLegLayers(side: SideName, style: BodyStyle): PartLayer[] {
   const shade = getShade(side, style);
   const { skin, line } = getSkinColors(side, style);
   const foot = style.barefoot
-    ? bindPaints({ kind: 'bareFoot', side }, { skin: { fill: skin }, ankleBone: createStroke(line, 0.25), ...createDigitPaints(skin, line) })
-    : bindPaints({ kind: 'shoe', side }, {
-        ankle: { fill: skin },
-        sole: { fill: palette.sole },
-        shoe: { fill: mixColors(palette.shoe, palette.shoeShade, shade) },
-      });
-  const leg = bindPaints({ kind: showsLap ? 'legWithLap' : 'leg', side }, {
-    trousers: { fill: mixColors(palette.trousers, palette.trousersShade, shade) },
-    lap: { fill: palette.trousersLight },
-  });
+    ? bindPaints(
+        { kind: 'bareFoot', side },
+        {
+          skin: { fill: skin },
+          ankleBone: createStroke(line, 0.25),
+          ...createDigitPaints(skin, line),
+        },
+      )
+    : bindPaints(
+        { kind: 'shoe', side },
+        {
+          ankle: { fill: skin },
+          sole: { fill: palette.sole },
+          shoe: { fill: mixColors(palette.shoe, palette.shoeShade, shade) },
+        },
+      );
+  const leg = bindPaints(
+    { kind: showsLap ? 'legWithLap' : 'leg', side },
+    {
+      trousers: { fill: mixColors(palette.trousers, palette.trousersShade, shade) },
+      lap: { fill: palette.trousersLight },
+    },
+  );
   return [...foot, ...leg];
 }
 
 export function createPelvisLayers({ palette, showsLap }: BodyStyle): PartLayer[] {
-  return bindPaints({ kind: 'pelvis' }, { trousers: { fill: showsLap ? palette.trousersShade : palette.trousers } });
+  return bindPaints(
+    { kind: 'pelvis' },
+    { trousers: { fill: showsLap ? palette.trousersShade : palette.trousers } },
+  );
 }
 
 export function createUpperArmLayers(side: SideName, style: BodyStyle): PartLayer[] {
   const { shirt, shirtShade } = style.appearance;
-  return bindPaints({ kind: 'upperArm', side }, {
-    skin: { fill: getSkinColors(side, style).skin },
-    sleeveShadow: { fill: shirtShade },
-    sleeve: { fill: mixColors(shirt, shirtShade, getShade(side, style) * 0.8) },
-  });
+  return bindPaints(
+    { kind: 'upperArm', side },
+    {
+      skin: { fill: getSkinColors(side, style).skin },
+      sleeveShadow: { fill: shirtShade },
+      sleeve: { fill: mixColors(shirt, shirtShade, getShade(side, style) * 0.8) },
+    },
+  );
 }
 
 export function createForearmLayers(side: SideName, style: BodyStyle): PartLayer[] {
   const { skin, line } = getSkinColors(side, style);
-  const forearm = bindPaints({ kind: 'forearm', side }, { shadow: { fill: line }, skin: { fill: skin } });
+  const forearm = bindPaints(
+    { kind: 'forearm', side },
+    { shadow: { fill: line }, skin: { fill: skin } },
+  );
   if (style.detail === 'hands') {
-    const paints = { palm: { fill: skin }, palmCreases: createStroke(line, 0.2), ...createDigitPaints(skin, line) };
+    const paints = {
+      palm: { fill: skin },
+      palmCreases: createStroke(line, 0.2),
+      ...createDigitPaints(skin, line),
+    };
     return [...forearm, ...bindPaints({ kind: 'detailedHand', side }, paints)];
   }
   const hand: Part = { kind: 'hand', side };
@@ -101,7 +130,10 @@ export function createTorsoLayers({ appearance, scheme, detail }: BodyStyle): Pa
   const head: Part = { kind: detail === 'face' ? 'detailedHead' : 'head' };
   const lineWidth = detail === 'face' ? 0.32 : 0.5;
   return [
-    ...bindPaints({ kind: 'shirt' }, { shirt: { fill: shirt }, shade: { fill: mixColors(shirt, shirtShade, 0.55) } }),
+    ...bindPaints(
+      { kind: 'shirt' },
+      { shirt: { fill: shirt }, shade: { fill: mixColors(shirt, shirtShade, 0.55) } },
+    ),
     ...(scheme === 'dark' ? bindPaints(head, { backHair: createStroke(hair.sheen, 1) }) : []),
     ...bindPaints(head, { backHair: { fill: hair.base } }),
     ...bindPaints({ kind: 'neck' }, { skin: { fill: skin }, shade: { fill: skinShade } }),

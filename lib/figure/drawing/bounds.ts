@@ -1,6 +1,13 @@
 import { UNITS_PER_CM } from '../geometry/path';
 import { projectPoint, projectSphere, type Circle, type Point } from '../geometry/projection';
-import { dot, moveFrame, subtract, transformPoint, type Frame, type Vector } from '../geometry/vector';
+import {
+  dot,
+  moveFrame,
+  subtract,
+  transformPoint,
+  type Frame,
+  type Vector,
+} from '../geometry/vector';
 import type { Skeleton } from '../rig/skeleton';
 import type { Box } from '../types';
 
@@ -50,11 +57,17 @@ export function projectBodyLimits({ head, pelvis, ribs, left, right }: Skeleton)
 }
 
 /** The points of the floor below the heels and toes and, when `includesTrunk`, the shoulders. */
-export function projectFootprint({ left, right }: Skeleton, view: Frame, includesTrunk: boolean): Point[] {
+export function projectFootprint(
+  { left, right }: Skeleton,
+  view: Frame,
+  includesTrunk: boolean,
+): Point[] {
   const points = [left, right].flatMap((side): Vector[] => [
     transformPoint(side.foot, 0, 0, -5),
     transformPoint(side.toes, 0, 0, 6),
     ...(includesTrunk ? [side.upperArm.origin] : []),
   ]);
-  return points.map((point) => projectPoint(moveFrame(view, point), 0, -dot(subtract(point, view.origin), view.y), 0));
+  return points.map((point) =>
+    projectPoint(moveFrame(view, point), 0, -dot(subtract(point, view.origin), view.y), 0),
+  );
 }

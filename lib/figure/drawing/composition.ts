@@ -12,12 +12,33 @@ import { solveSkeleton, type Skeleton } from '../rig/skeleton';
 import type { Drawing, FigureOptions, Layer } from '../types';
 import { createArrowLayer, projectArrows } from './arrows';
 import {
-  bindPaints, createForearmLayers, createLegLayers, createPelvisLayers, createTorsoLayers, createUpperArmLayers, type BodyStyle, type PartLayer,
+  bindPaints,
+  createForearmLayers,
+  createLegLayers,
+  createPelvisLayers,
+  createTorsoLayers,
+  createUpperArmLayers,
+  type BodyStyle,
+  type PartLayer,
 } from './body-layers';
-import { getExtent, padPoints, projectBodyLimits, projectFootprint, toPathBox, type Extent } from './bounds';
+import {
+  getExtent,
+  padPoints,
+  projectBodyLimits,
+  projectFootprint,
+  toPathBox,
+  type Extent,
+} from './bounds';
 import { createStroke } from './paint';
 import {
-  createChairFrameLayers, createChairSeatLayers, createMatLayers, createWallLayers, getChairFrame, projectChairFeet, projectPropBases, projectPropTops,
+  createChairBackLayers,
+  createChairSeatLayers,
+  createMatLayers,
+  createWallLayers,
+  getChairFrame,
+  projectChairFeet,
+  projectPropBases,
+  projectPropTops,
 } from './props';
 
 /** A drawing whose body paths are still to be traced. */
@@ -32,11 +53,15 @@ export type Composition = Omit<Drawing, 'layers'> & {
 const BODY_PICTURE_SIZE = 150;
 const AIR_COLOR = { light: '#6EA4FA', dark: '#9CC2FF' };
 
-function createSlotLayers(slot: Exclude<DrawSlot, 'glow'>, style: BodyStyle, chair: Frame | undefined): (Layer | PartLayer)[] {
+function createSlotLayers(
+  slot: Exclude<DrawSlot, 'glow'>,
+  style: BodyStyle,
+  chair: Frame | undefined,
+): (Layer | PartLayer)[] {
   const side = slot.startsWith('left') ? 'left' : 'right';
   switch (slot) {
-    case 'chairFrame':
-      return chair ? createChairFrameLayers(chair, style.palette) : [];
+    case 'chairBack':
+      return chair ? createChairBackLayers(chair, style.palette) : [];
     case 'chairSeat':
       return chair ? createChairSeatLayers(chair, style.palette) : [];
     case 'pelvis':
@@ -55,20 +80,35 @@ function createSlotLayers(slot: Exclude<DrawSlot, 'glow'>, style: BodyStyle, cha
   }
 }
 
-function createHighlightLayers(cycle: Cycle, guideColor: string | undefined): Record<'halo' | 'glow', PartLayer[]> {
+function createHighlightLayers(
+  cycle: Cycle,
+  guideColor: string | undefined,
+): Record<'halo' | 'glow', PartLayer[]> {
   const layers: Record<'halo' | 'glow', PartLayer[]> = { halo: [], glow: [] };
   if (!guideColor) return layers;
   for (const { highlights, phaseRange } of cycle.highlightGroups) {
     const part = { kind: 'highlights', highlights } as const;
-    layers.halo.push({ part, pathName: 'halo', paint: { fill: guideColor, opacity: 0.14 }, phaseRange });
-    layers.glow.push({ part, pathName: 'glow', paint: { fill: '#FFFFFF', opacity: 0.26 }, phaseRange });
+    layers.halo.push({
+      part,
+      pathName: 'outer',
+      paint: { fill: guideColor, opacity: 0.2 },
+      phaseRange,
+    });
+    for (const pathName of ['outer', 'inner']) {
+      layers.glow.push({ part, pathName, paint: { fill: '#FFFFFF', opacity: 0.13 }, phaseRange });
+    }
   }
   return layers;
 }
 
 function createOverlayLayers({ animation }: Cycle, { scheme }: FigureOptions): PartLayer[] {
-  if (animation.overlay === 'air') return bindPaints({ kind: 'air' }, { lines: createStroke(AIR_COLOR[scheme], 0.7) });
-  if (animation.overlay === 'ribs') return bindPaints({ kind: 'ribs' }, { lines: { ...createStroke('#FFFFFF', 1.1), opacity: 0.6 } });
+  if (animation.overlay === 'air')
+    return bindPaints({ kind: 'air' }, { lines: createStroke(AIR_COLOR[scheme], 0.7) });
+  if (animation.overlay === 'ribs')
+    return bindPaints(
+      { kind: 'ribs' },
+      { lines: { ...createStroke('#FFFFFF', 1.1), opacity: 0.6 } },
+    );
   return [];
 }
 
@@ -82,14 +122,20 @@ function createGroundShadow({ left, right, bottom, top }: Extent, palette: Palet
 }
 
 /** Stages `cycle` in `shot`, with bounds that contain the figure at each of `phases`. */
-export function composeDrawing(cycle: Cycle, shot: Shot | CloseUp, phases: number[], options: FigureOptions): Composition {
+export function composeDrawing(
+  cycle: Cycle,
+  shot: Shot | CloseUp,
+  phases: number[],
+  options: FigureOptions,
+): Composition {
   const { props, rig, barefoot = false } = cycle.animation;
   const { scheme, guideColor } = options;
   const appearance = APPEARANCES[options.appearance];
   const palette = PALETTES[scheme];
   const closeUp = 'size' in shot ? shot : undefined;
   const view = createViewFrame(shot.camera);
-  const solveAt = (phase: number): Skeleton => solveSkeleton(view, samplePose(cycle.clip, phase), rig, appearance.build);
+  const solveAt = (phase: number): Skeleton =>
+    solveSkeleton(view, samplePose(cycle.clip, phase), rig, appearance.build);
   const skeletons = phases.map(solveAt);
 
   const style: BodyStyle = {
@@ -106,20 +152,47 @@ export function composeDrawing(cycle: Cycle, shot: Shot | CloseUp, phases: numbe
   const highlight = createHighlightLayers(cycle, guideColor);
   const chair = props.chair && getChairFrame(view, props.chair);
 
-  const footprint = getExtent(padPoints([...skeletons.flatMap((skeleton) => projectFootprint(skeleton, view, !!props.mat)), ...projectChairFeet(view, props)], 0));
+  const footprint = getExtent(
+    padPoints(
+      [
+        ...skeletons.flatMap((skeleton) => projectFootprint(skeleton, view, !!props.mat)),
+        ...projectChairFeet(view, props),
+      ],
+      0,
+    ),
+  );
   const margin = props.mat ? { x: 6, y: 1 } : { x: 12, y: 3.5 };
-  const shadow = { left: footprint.left - margin.x, right: footprint.right + margin.x, bottom: footprint.bottom - margin.y, top: footprint.top + margin.y };
+  const shadow = {
+    left: footprint.left - margin.x,
+    right: footprint.right + margin.x,
+    bottom: footprint.bottom - margin.y,
+    top: footprint.top + margin.y,
+  };
   const ground = [
-    ...padPoints([{ x: shadow.left, y: shadow.bottom }, { x: shadow.right, y: shadow.top }], 1),
+    ...padPoints(
+      [
+        { x: shadow.left, y: shadow.bottom },
+        { x: shadow.right, y: shadow.top },
+      ],
+      1,
+    ),
     ...padPoints(projectPropBases(view, props), 2.5),
   ];
   const extent = closeUp
-    ? { left: -closeUp.size / 2, right: closeUp.size / 2, bottom: -closeUp.size / 2, top: closeUp.size / 2 }
+    ? {
+        left: -closeUp.size / 2,
+        right: closeUp.size / 2,
+        bottom: -closeUp.size / 2,
+        top: closeUp.size / 2,
+      }
     : getExtent([
         ...ground,
         ...skeletons.flatMap(projectBodyLimits),
         ...padPoints(projectPropTops(view, props), 3.5),
-        ...padPoints(arrows.flatMap(({ points }) => points), 4.5),
+        ...padPoints(
+          arrows.flatMap(({ points }) => points),
+          4.5,
+        ),
       ]);
 
   const footShadow = { shadow: { fill: palette.shadow, opacity: palette.shadowOpacity * 1.4 } };
@@ -129,11 +202,19 @@ export function composeDrawing(cycle: Cycle, shot: Shot | CloseUp, phases: numbe
       ...highlight.halo,
       ...(props.mat ? createMatLayers(view, props.mat, palette) : []),
       ...(closeUp ? [] : [createGroundShadow(shadow, palette)]),
-      ...(props.mat ? [] : (['left', 'right'] as const).flatMap((side) => bindPaints({ kind: 'footShadow', side }, footShadow))),
+      ...(props.mat || style.detail
+        ? []
+        : (['left', 'right'] as const).flatMap((side) =>
+            bindPaints({ kind: 'footShadow', side }, footShadow),
+          )),
       ...shot.drawOrder.flatMap((slot) =>
-        slot === 'glow' ? [...highlight.glow, ...createOverlayLayers(cycle, options)] : createSlotLayers(slot, style, chair),
+        slot === 'glow'
+          ? [...highlight.glow, ...createOverlayLayers(cycle, options)]
+          : createSlotLayers(slot, style, chair),
       ),
-      ...(guideColor ? arrows.map((arrow) => createArrowLayer(arrow, guideColor, pictureSize)) : []),
+      ...(guideColor
+        ? arrows.map((arrow) => createArrowLayer(arrow, guideColor, pictureSize))
+        : []),
     ],
     bounds: toPathBox(extent),
     horizonY: -(getExtent(ground).top + 1) * UNITS_PER_CM,

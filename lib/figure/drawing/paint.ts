@@ -12,7 +12,9 @@ export function mixColors(from: string, to: string, amount: number): string {
   const end = parseInt(to.slice(1), 16);
   let mixed = 0;
   for (let shift = 0; shift <= 16; shift += 8) {
-    mixed |= Math.round(((start >> shift) & 255) * (1 - amount) + ((end >> shift) & 255) * amount) << shift;
+    mixed |=
+      Math.round(((start >> shift) & 255) * (1 - amount) + ((end >> shift) & 255) * amount) <<
+      shift;
   }
   return `#${mixed.toString(16).padStart(6, '0')}`;
 }

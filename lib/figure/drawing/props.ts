@@ -13,14 +13,17 @@ const CHAIR_TUBE_WIDTH = 3;
 const REAR_FOOT: Vector = [18, 1.5, -21];
 const FRONT_FOOT: Vector = [20.5, 1.5, 25];
 
-const WALL = { halfWidth: 36, height: 176, thickness: 5 };
+const WALL = { halfWidth: 42, height: 172, thickness: 4, skirtingHeight: 8 };
 
 function projectAll(frame: Frame, points: Vector[]): Point[] {
   return points.map((point) => projectPoint(frame, point[0], point[1], point[2]));
 }
 
 function mirrorAcross([x, y, z]: Vector): Vector[] {
-  return [[x, y, z], [-x, y, z]];
+  return [
+    [x, y, z],
+    [-x, y, z],
+  ];
 }
 
 export function getChairFrame(world: Frame, { position, yaw }: NonNullable<Props['chair']>): Frame {
@@ -28,13 +31,25 @@ export function getChairFrame(world: Frame, { position, yaw }: NonNullable<Props
 }
 
 /** A horizontal rounded rectangle. */
-function traceSlab(frame: Frame, y: number, [minX, maxX]: number[], [minZ, maxZ]: number[], radius: number): string {
+function traceSlab(
+  frame: Frame,
+  y: number,
+  [minX, maxX]: number[],
+  [minZ, maxZ]: number[],
+  radius: number,
+): string {
   const format = (x: number, z: number): string => {
     const point = projectPoint(frame, x, y, z);
     return formatPoint(point.x, point.y);
   };
-  const traceCorner = (x: number, z: number, inX: number, inZ: number, outX: number, outZ: number): string =>
-    `${format(x + inX, z + inZ)}Q${format(x, z)}${format(x + outX, z + outZ)}`;
+  const traceCorner = (
+    x: number,
+    z: number,
+    inX: number,
+    inZ: number,
+    outX: number,
+    outZ: number,
+  ): string => `${format(x + inX, z + inZ)}Q${format(x, z)}${format(x + outX, z + outZ)}`;
   const corners = [
     traceCorner(maxX!, maxZ!, -radius, 0, 0, -radius),
     traceCorner(maxX!, minZ!, 0, radius, -radius, 0),
@@ -44,74 +59,121 @@ function traceSlab(frame: Frame, y: number, [minX, maxX]: number[], [minZ, maxZ]
   return `M${corners.join('L')}Z`;
 }
 
-export function createChairFrameLayers(chair: Frame, palette: Palette): Layer[] {
-  const { halfWidth, bottomY, bottomZ, topY, topZ } = BACKREST;
-  const traceSide = (sign: number): string =>
-    traceSpline(projectAll(chair, [
-      [REAR_FOOT[0] * sign, REAR_FOOT[1], REAR_FOOT[2]],
-      [16.5 * sign, 36, -12.5],
-      [16.5 * sign, 52, -12.5],
-      [16.5 * sign, topY - 3, topZ + 0.2],
-    ])) +
-    tracePolyline(projectAll(chair, [[FRONT_FOOT[0] * sign, FRONT_FOOT[1], FRONT_FOOT[2]], [18 * sign, SEAT.height - 3, 21]]));
+/** A left and a right tube through `points`. From the side, the farther one is darker. */
+function createTubeLayers(chair: Frame, points: Vector[], palette: Palette): Layer[] {
+  const traceTube = (sign: number): string =>
+    traceSpline(points.map(([x, y, z]) => projectPoint(chair, x * sign, y, z)));
   const farSign = chair.x[2] < 0 ? 1 : -1;
   const farColor = Math.abs(chair.x[2]) < 0.3 ? palette.chair : palette.chairShade;
+  return [
+    { path: traceTube(farSign), paint: createStroke(farColor, CHAIR_TUBE_WIDTH) },
+    { path: traceTube(-farSign), paint: createStroke(palette.chair, CHAIR_TUBE_WIDTH) },
+  ];
+}
+
+/** The rear legs and the backrest. */
+export function createChairBackLayers(chair: Frame, palette: Palette): Layer[] {
+  const { halfWidth, bottomY, bottomZ, topY, topZ } = BACKREST;
   const backrest = projectAll(chair, [
-    [halfWidth, bottomY, bottomZ], [halfWidth, topY, topZ], [-halfWidth, topY, topZ], [-halfWidth, bottomY, bottomZ],
+    [halfWidth, bottomY, bottomZ],
+    [halfWidth, topY, topZ],
+    [-halfWidth, topY, topZ],
+    [-halfWidth, bottomY, bottomZ],
   ]);
   return [
-    { path: traceSide(farSign), paint: createStroke(farColor, CHAIR_TUBE_WIDTH) },
-    { path: traceSide(-farSign), paint: createStroke(palette.chair, CHAIR_TUBE_WIDTH) },
-    { path: `${tracePolyline(backrest)}Z`, paint: createStroke(palette.chairSeat, 4.2, palette.chairSeat) },
+    ...createTubeLayers(
+      chair,
+      [REAR_FOOT, [16.5, 36, -12.5], [16.5, 52, -12.5], [16.5, topY - 3, topZ]],
+      palette,
+    ),
+    {
+      path: `${tracePolyline(backrest)}Z`,
+      paint: createStroke(palette.chairSeat, 4.2, palette.chairSeat),
+    },
   ];
 }
 
+/** The front legs and the seat. */
 export function createChairSeatLayers(chair: Frame, palette: Palette): Layer[] {
-  const traceSeat = (y: number): string => traceSlab(chair, y, [-SEAT.halfWidth, SEAT.halfWidth], [SEAT.backZ, SEAT.frontZ], 6);
+  const traceSeat = (y: number): string =>
+    traceSlab(chair, y, [-SEAT.halfWidth, SEAT.halfWidth], [SEAT.backZ, SEAT.frontZ], 6);
   return [
+    ...createTubeLayers(chair, [FRONT_FOOT, [18, SEAT.height - 3, 21]], palette),
     { path: traceSeat(SEAT.height - 2), paint: createStroke(palette.chair, 3, palette.chair) },
-    { path: traceSeat(SEAT.height - 0.4), paint: createStroke(palette.chairSeat, 1.4, palette.chairSeat) },
+    {
+      path: traceSeat(SEAT.height - 0.4),
+      paint: createStroke(palette.chairSeat, 1.4, palette.chairSeat),
+    },
   ];
 }
 
-export function createMatLayers(view: Frame, { x, z }: NonNullable<Props['mat']>, palette: Palette): Layer[] {
+export function createMatLayers(
+  view: Frame,
+  { x, z }: NonNullable<Props['mat']>,
+  palette: Palette,
+): Layer[] {
   return [
-    { path: traceSlab(view, -1, x, z, 7), paint: createStroke(palette.matEdge, 1.4, palette.matEdge) },
+    {
+      path: traceSlab(view, -1, x, z, 7),
+      paint: createStroke(palette.matEdge, 1.4, palette.matEdge),
+    },
     { path: traceSlab(view, 0, x, z, 7), paint: { fill: palette.mat } },
   ];
 }
 
-function getWallCorners(wallZ: number): { face: Vector[]; edge: Vector[] } {
-  const { halfWidth, height, thickness } = WALL;
+function getWallCorners(wallZ: number): Record<'face' | 'skirting' | 'edge', Vector[]> {
+  const { halfWidth, height, thickness, skirtingHeight } = WALL;
   const outerZ = wallZ + Math.sign(wallZ) * thickness;
   return {
     face: [...mirrorAcross([halfWidth, 0, wallZ]), ...mirrorAcross([-halfWidth, height, wallZ])],
-    edge: [[-halfWidth, 0, wallZ], [-halfWidth, 0, outerZ], [-halfWidth, height, outerZ], [-halfWidth, height, wallZ]],
+    skirting: [
+      ...mirrorAcross([halfWidth, 0, wallZ]),
+      ...mirrorAcross([-halfWidth, skirtingHeight, wallZ]),
+    ],
+    edge: [
+      [-halfWidth, 0, wallZ],
+      [-halfWidth, 0, outerZ],
+      [-halfWidth, height, outerZ],
+      [-halfWidth, height, wallZ],
+    ],
   };
 }
 
 export function createWallLayers(view: Frame, wallZ: number, palette: Palette): Layer[] {
-  const { face, edge } = getWallCorners(wallZ);
+  const { face, skirting, edge } = getWallCorners(wallZ);
+  const createPanel = (corners: Vector[], color: string): Layer => ({
+    path: `${tracePolyline(projectAll(view, corners))}Z`,
+    paint: createStroke(color, 1, color),
+  });
   return [
-    { path: `${tracePolyline(projectAll(view, face))}Z`, paint: createStroke(palette.wall, 1, palette.wall) },
-    { path: `${tracePolyline(projectAll(view, edge))}Z`, paint: createStroke(palette.wallEdge, 1, palette.wallEdge) },
+    createPanel(face, palette.wall),
+    createPanel(skirting, palette.wallEdge),
+    createPanel(edge, palette.wallEdge),
   ];
 }
 
 /** Where the chair stands on the floor. */
 export function projectChairFeet(view: Frame, { chair }: Props): Point[] {
-  return chair ? projectAll(getChairFrame(view, chair), [REAR_FOOT, FRONT_FOOT].flatMap(mirrorAcross)) : [];
+  return chair
+    ? projectAll(getChairFrame(view, chair), [REAR_FOOT, FRONT_FOOT].flatMap(mirrorAcross))
+    : [];
 }
 
 /** Where the mat and the wall meet the floor. */
 export function projectPropBases(view: Frame, { mat, wallZ }: Props): Point[] {
   const matCorners = mat ? mat.x.flatMap((x) => mat.z.map((z): Vector => [x, 0, z])) : [];
-  return projectAll(view, wallZ === undefined ? matCorners : mirrorAcross([WALL.halfWidth, 0, wallZ]));
+  return projectAll(
+    view,
+    wallZ === undefined ? matCorners : mirrorAcross([WALL.halfWidth, 0, wallZ]),
+  );
 }
 
 /** The corners of the props above the floor. */
 export function projectPropTops(view: Frame, { chair, wallZ }: Props): Point[] {
-  const chairCorners = [[BACKREST.halfWidth, BACKREST.topY, BACKREST.topZ], [SEAT.halfWidth, SEAT.height, SEAT.frontZ]] satisfies Vector[];
+  const chairCorners = [
+    [BACKREST.halfWidth, BACKREST.topY, BACKREST.topZ],
+    [SEAT.halfWidth, SEAT.height, SEAT.frontZ],
+  ] satisfies Vector[];
   const wall = wallZ === undefined ? undefined : getWallCorners(wallZ);
   return [
     ...(chair ? projectAll(getChairFrame(view, chair), chairCorners.flatMap(mirrorAcross)) : []),

@@ -2,7 +2,14 @@
 
 // Silhouettes of solids. Every outline runs counter-clockwise, so that concatenating two outlines
 // gives their union under the nonzero fill rule.
-import { continueHalfEllipse, continueSpline, formatPoint, traceClosedSpline, traceSpline, UNITS_PER_CM } from './path';
+import {
+  continueHalfEllipse,
+  continueSpline,
+  formatPoint,
+  traceClosedSpline,
+  traceSpline,
+  UNITS_PER_CM,
+} from './path';
 import { projectSphere, type Circle, type Ellipse, type Point } from './projection';
 import { clamp, type Frame, type Vector } from './vector';
 
@@ -27,7 +34,9 @@ export function traceHull(ellipses: Ellipse[], axis: Vector, directionCount: num
     let support = -Infinity;
     for (let index = 0; index < ellipses.length; index++) {
       const { x, y, xx, xy, yy } = ellipses[index]!;
-      const extent = Math.sqrt(normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY);
+      const extent = Math.sqrt(
+        normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY,
+      );
       const distance = x * normalX + y * normalY + extent;
       if (distance > support) support = distance;
     }
@@ -85,15 +94,26 @@ export function traceLoft(sections: Ellipse[]): Loft {
       endCap = continueHalfEllipse(section, sideX, sideY, -normalY * capDepth, normalX * capDepth);
     }
   }
-  const path = traceSpline(right) + endCap + continueSpline(left.slice().reverse()) + startCap + 'Z';
+  const path =
+    traceSpline(right) + endCap + continueSpline(left.slice().reverse()) + startCap + 'Z';
   return { path, right, left, startApex };
 }
 
 /** Two arcs through the apex: one arc near 180° would turn integer rounding into visible jitter. */
-function continueRoundCap({ x, y, radius }: Circle, directionX: number, directionY: number, end: Point): string {
+function continueRoundCap(
+  { x, y, radius }: Circle,
+  directionX: number,
+  directionY: number,
+  end: Point,
+): string {
   const units = (radius * UNITS_PER_CM) | 0;
   const arc = 'A' + units + ' ' + units + ' 0 0 0 ';
-  return arc + formatPoint(x + directionX * radius, y + directionY * radius) + arc + formatPoint(end.x, end.y);
+  return (
+    arc +
+    formatPoint(x + directionX * radius, y + directionY * radius) +
+    arc +
+    formatPoint(end.x, end.y)
+  );
 }
 
 /** Envelope of `circles` on a nearly straight axis, with round ends. Tolerates foreshortening. */

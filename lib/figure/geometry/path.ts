@@ -53,7 +53,13 @@ export function tracePolyline(points: Point[]): string {
 }
 
 /** From `center` + side to `center` − side through `center` + apex (conjugate semi-diameters). */
-export function continueHalfEllipse(center: Point, sideX: number, sideY: number, apexX: number, apexY: number): string {
+export function continueHalfEllipse(
+  center: Point,
+  sideX: number,
+  sideY: number,
+  apexX: number,
+  apexY: number,
+): string {
   const { x, y } = center;
   return (
     'C' +

@@ -12,11 +12,16 @@ export type Ellipse = Point & { xx: number; xy: number; yy: number };
 /** `yaw` 0 faces the figure and 90 sees it facing right; a positive `pitch` looks down. */
 export type Camera = { yaw: number; pitch: number; target: Vector };
 
-const CAMERA_DISTANCE = 380;
+const CAMERA_DISTANCE = 480;
 /** Keeps the shape matrix of a flat or zero-size ellipse positive definite. */
 const MIN_VARIANCE = 1e-4;
 
-export const IDENTITY_FRAME: Frame = { origin: [0, 0, 0], x: [1, 0, 0], y: [0, 1, 0], z: [0, 0, 1] };
+export const IDENTITY_FRAME: Frame = {
+  origin: [0, 0, 0],
+  x: [1, 0, 0],
+  y: [0, 1, 0],
+  z: [0, 0, 1],
+};
 
 /** The world's origin and axes in view space. */
 export function createViewFrame({ yaw, pitch, target }: Camera): Frame {
@@ -24,7 +29,13 @@ export function createViewFrame({ yaw, pitch, target }: Camera): Frame {
   return translateFrame(rotated, -target[0], -target[1], -target[2]);
 }
 
-export function projectSphere(frame: Frame, localX: number, localY: number, localZ: number, radius: number): Circle {
+export function projectSphere(
+  frame: Frame,
+  localX: number,
+  localY: number,
+  localZ: number,
+  radius: number,
+): Circle {
   const { origin, x, y, z } = frame;
   const depth = origin[2] + x[2] * localX + y[2] * localY + z[2] * localZ;
   const zoom = CAMERA_DISTANCE / (CAMERA_DISTANCE - depth);
@@ -41,7 +52,13 @@ export function projectPoint(frame: Frame, localX: number, localY: number, local
 
 /** Projects an ellipsoid aligned with `frame`. One radius of 0 gives a flat cross-section. */
 export function projectEllipsoid(
-  frame: Frame, localX: number, localY: number, localZ: number, radiusX: number, radiusY: number, radiusZ: number,
+  frame: Frame,
+  localX: number,
+  localY: number,
+  localZ: number,
+  radiusX: number,
+  radiusY: number,
+  radiusZ: number,
 ): Ellipse {
   const { x, y, z } = frame;
   const center = projectSphere(frame, localX, localY, localZ, 1);

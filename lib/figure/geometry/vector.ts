@@ -25,7 +25,11 @@ export function addScaled(a: Vector, b: Vector, factor: number): Vector {
 }
 
 export function combine(a: Vector, weightA: number, b: Vector, weightB: number): Vector {
-  return [a[0] * weightA + b[0] * weightB, a[1] * weightA + b[1] * weightB, a[2] * weightA + b[2] * weightB];
+  return [
+    a[0] * weightA + b[0] * weightB,
+    a[1] * weightA + b[1] * weightB,
+    a[2] * weightA + b[2] * weightB,
+  ];
 }
 
 export function dot(a: Vector, b: Vector): number {
@@ -48,7 +52,12 @@ export function moveFrame(frame: Frame, origin: Vector): Frame {
   return { origin, x: frame.x, y: frame.y, z: frame.z };
 }
 
-export function transformDirection(frame: Frame, localX: number, localY: number, localZ: number): Vector {
+export function transformDirection(
+  frame: Frame,
+  localX: number,
+  localY: number,
+  localZ: number,
+): Vector {
   const { x, y, z } = frame;
   return [
     x[0] * localX + y[0] * localY + z[0] * localZ,
@@ -57,7 +66,12 @@ export function transformDirection(frame: Frame, localX: number, localY: number,
   ];
 }
 
-export function transformPoint(frame: Frame, localX: number, localY: number, localZ: number): Vector {
+export function transformPoint(
+  frame: Frame,
+  localX: number,
+  localY: number,
+  localZ: number,
+): Vector {
   const { origin, x, y, z } = frame;
   return [
     origin[0] + x[0] * localX + y[0] * localY + z[0] * localZ,
@@ -66,8 +80,18 @@ export function transformPoint(frame: Frame, localX: number, localY: number, loc
   ];
 }
 
-export function translateFrame(frame: Frame, localX: number, localY: number, localZ: number): Frame {
-  return { origin: transformPoint(frame, localX, localY, localZ), x: frame.x, y: frame.y, z: frame.z };
+export function translateFrame(
+  frame: Frame,
+  localX: number,
+  localY: number,
+  localZ: number,
+): Frame {
+  return {
+    origin: transformPoint(frame, localX, localY, localZ),
+    x: frame.x,
+    y: frame.y,
+    z: frame.z,
+  };
 }
 
 /** Intrinsic rotation in degrees: `yaw` turns left, then `pitch` tips forward, then `roll` tips left. */
@@ -99,5 +123,10 @@ export function rotateFrame(frame: Frame, pitch: number, yaw: number, roll: numb
 
 /** Applies to `direction` the rotation that takes the axes of `from` to the axes of `to`. */
 export function transferDirection(direction: Vector, from: Frame, to: Frame): Vector {
-  return transformDirection(to, dot(direction, from.x), dot(direction, from.y), dot(direction, from.z));
+  return transformDirection(
+    to,
+    dot(direction, from.x),
+    dot(direction, from.y),
+    dot(direction, from.z),
+  );
 }

@@ -24,7 +24,8 @@ export function traceDigits(digits: Digit[]): DigitPaths {
       outerBones += traceSweep([joints[joint - 1]!, joints[joint]!]);
     }
     const { x, y } = interpolatePoint(base, second, OUTLINE_START);
-    paths['outline' + index] = traceSweep([{ x, y, radius: second.radius * 0.85 }, second]) + outerBones;
+    paths['outline' + index] =
+      traceSweep([{ x, y, radius: second.radius * 0.85 }, second]) + outerBones;
     paths['digit' + index] = traceSweep([base, second]) + outerBones;
   }
   return paths;

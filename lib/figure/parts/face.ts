@@ -8,13 +8,23 @@ import { clamp, type Frame, type Vector } from '../geometry/vector';
 import type { SideSign } from '../rig/limbs';
 import type { BodyPose } from '../rig/pose';
 
-export type FacePaths = Record<'cheeks' | 'eyes' | 'eyelids' | 'glints' | 'brows' | 'lips' | 'mouthOpening' | 'creases', string>;
+export type FacePaths = Record<
+  'cheeks' | 'eyes' | 'eyelids' | 'glints' | 'brows' | 'lips' | 'mouthOpening' | 'creases',
+  string
+>;
 
 const EYE_X = 3.1;
 const EYE_Z = 6.7;
 const BROW_TRAVEL = 1.5;
 
-function traceEye(paths: FacePaths, head: Frame, size: number, sign: SideSign, pose: BodyPose, isDetailed: boolean): void {
+function traceEye(
+  paths: FacePaths,
+  head: Frame,
+  size: number,
+  sign: SideSign,
+  pose: BodyPose,
+  isDetailed: boolean,
+): void {
   const x = EYE_X * sign;
   const span = size * sign;
   const inner = projectPoint(head, x - 1.15 * span, -0.1, EYE_Z + 0.35 * size);
@@ -22,11 +32,14 @@ function traceEye(paths: FacePaths, head: Frame, size: number, sign: SideSign, p
   if (pose.eyesClosed > 0.6) {
     paths.eyelids += traceSpline([inner, projectPoint(head, x, -1.2 * size, EYE_Z), outer]);
   } else {
-    const height = 0.86 * size * (1 - pose.eyesClosed) * (1 + 0.2 * pose.browLift - 0.3 * pose.smile);
+    const height =
+      0.86 * size * (1 - pose.eyesClosed) * (1 + 0.2 * pose.browLift - 0.3 * pose.smile);
     paths.eyes += traceEllipse(projectEllipsoid(head, x, 0, EYE_Z, 0.7 * size, height, 0.6 * size));
     if (isDetailed) {
       paths.eyelids += traceSpline([inner, projectPoint(head, x, 1.75 * height, EYE_Z), outer]);
-      paths.glints += traceCircle(projectSphere(head, x + 0.22, 0.25 * height, EYE_Z + 0.2, 0.22 * height));
+      paths.glints += traceCircle(
+        projectSphere(head, x + 0.22, 0.25 * height, EYE_Z + 0.2, 0.22 * height),
+      );
     }
   }
   const browY = 2.2 + BROW_TRAVEL * pose.browLift;
@@ -37,7 +50,12 @@ function traceEye(paths: FacePaths, head: Frame, size: number, sign: SideSign, p
   ]);
 }
 
-function traceMouth(paths: FacePaths, head: Frame, toCamera: Vector, { smile, lipPurse }: BodyPose): void {
+function traceMouth(
+  paths: FacePaths,
+  head: Frame,
+  toCamera: Vector,
+  { smile, lipPurse }: BodyPose,
+): void {
   const halfWidth = 2.05 + 1.25 * smile - 1.15 * lipPurse;
   const cornerRise = 0.55 + 0.95 * smile - 0.55 * lipPurse;
   const y = -5.5;
@@ -45,16 +63,33 @@ function traceMouth(paths: FacePaths, head: Frame, toCamera: Vector, { smile, li
   const projectCorner = (sign: SideSign): Point => {
     const facing = toCamera[0] * sign;
     const extent = clamp(1.3 + facing * 1.3, 0, 1);
-    return projectPoint(head, halfWidth * sign * extent, y + cornerRise * extent, z - 0.9 * extent - 0.5 * Math.max(0, facing));
+    return projectPoint(
+      head,
+      halfWidth * sign * extent,
+      y + cornerRise * extent,
+      z - 0.9 * extent - 0.5 * Math.max(0, facing),
+    );
   };
   const right = projectCorner(-1);
   const left = projectCorner(1);
   const middleX = -0.5 * toCamera[0];
-  const upperLip = projectPoint(head, middleX, y - 0.3 - 0.9 * smile + 1.9 * lipPurse, z + 0.5 * lipPurse);
-  const lowerLip = projectPoint(head, middleX, y - 1.4 - 1.1 * smile - 0.4 * lipPurse, z - 0.2 + 0.6 * lipPurse);
+  const upperLip = projectPoint(
+    head,
+    middleX,
+    y - 0.3 - 0.9 * smile + 1.9 * lipPurse,
+    z + 0.5 * lipPurse,
+  );
+  const lowerLip = projectPoint(
+    head,
+    middleX,
+    y - 1.4 - 1.1 * smile - 0.4 * lipPurse,
+    z - 0.2 + 0.6 * lipPurse,
+  );
   paths.lips = traceSpline([right, lowerLip, left]) + continueSpline([left, upperLip, right]) + 'Z';
   if (lipPurse > 0.05) {
-    paths.mouthOpening = traceEllipse(projectEllipsoid(head, 0, y, z - 0.2, 0.45 * lipPurse, 0.33 * lipPurse, 0.3 * lipPurse));
+    paths.mouthOpening = traceEllipse(
+      projectEllipsoid(head, 0, y, z - 0.2, 0.45 * lipPurse, 0.33 * lipPurse, 0.3 * lipPurse),
+    );
   }
 }
 
@@ -65,7 +100,12 @@ function traceNose(head: Frame, toCamera: Vector): string {
   const leftRise = clamp(-toCamera[0] * 2.2, 0, 1) * size;
   const rightRise = clamp(toCamera[0] * 2.2, 0, 1) * size;
   return traceSpline([
-    projectPoint(head, -0.9 * size * (1 - rightRise), -2.8 + 1.8 * rightRise, 8.4 + 0.4 * rightRise),
+    projectPoint(
+      head,
+      -0.9 * size * (1 - rightRise),
+      -2.8 + 1.8 * rightRise,
+      8.4 + 0.4 * rightRise,
+    ),
     projectPoint(head, -0.4 * size, -3.35 + 0.6 * rightRise, 8.5 + 1.3 * rightRise),
     projectPoint(head, 0.4 * size, -3.35 + 0.6 * leftRise, 8.5 + 1.3 * leftRise),
     projectPoint(head, 0.9 * size * (1 - leftRise), -2.8 + 1.8 * leftRise, 8.4 + 0.4 * leftRise),
@@ -77,7 +117,11 @@ function traceExpressionLines(head: Frame, { browLift, smile }: BodyPose): strin
   let path = '';
   if (browLift > 0.2) {
     const halfWidth = 2.6 * browLift;
-    path += traceSpline([projectPoint(head, -halfWidth, 5.3, 7), projectPoint(head, 0, 5.3 + 0.7 * browLift, 7.6), projectPoint(head, halfWidth, 5.3, 7)]);
+    path += traceSpline([
+      projectPoint(head, -halfWidth, 5.3, 7),
+      projectPoint(head, 0, 5.3 + 0.7 * browLift, 7.6),
+      projectPoint(head, halfWidth, 5.3, 7),
+    ]);
   }
   if (smile > 0.3) {
     for (let sign = -1; sign <= 1; sign += 2) {
@@ -93,9 +137,23 @@ function traceExpressionLines(head: Frame, { browLift, smile }: BodyPose): strin
   return path;
 }
 
-export function traceFace(head: Frame, toCamera: Vector, pose: BodyPose, isDetailed: boolean): FacePaths {
+export function traceFace(
+  head: Frame,
+  toCamera: Vector,
+  pose: BodyPose,
+  isDetailed: boolean,
+): FacePaths {
   const creases = traceNose(head, toCamera) + traceExpressionLines(head, pose);
-  const paths = { cheeks: '', eyes: '', eyelids: '', glints: '', brows: '', lips: '', mouthOpening: '', creases };
+  const paths = {
+    cheeks: '',
+    eyes: '',
+    eyelids: '',
+    glints: '',
+    brows: '',
+    lips: '',
+    mouthOpening: '',
+    creases,
+  };
   for (let index = 0; index < 2; index++) {
     const sign = index === 0 ? -1 : 1;
     const facing = toCamera[0] * sign;
@@ -103,7 +161,15 @@ export function traceFace(head: Frame, toCamera: Vector, pose: BodyPose, isDetai
     if (eyeSize > 0.25) traceEye(paths, head, eyeSize, sign, pose, isDetailed);
     const cheekSize = clamp((facing + toCamera[2]) * 1.7 - 0.5, 0, 1);
     if (cheekSize > 0) {
-      paths.cheeks += traceCircle(projectSphere(head, 4.4 * sign, -2.8 + 0.7 * pose.smile, 5.2, (1.6 + 0.3 * pose.smile) * cheekSize));
+      paths.cheeks += traceCircle(
+        projectSphere(
+          head,
+          4.4 * sign,
+          -2.8 + 0.7 * pose.smile,
+          5.2,
+          (1.6 + 0.3 * pose.smile) * cheekSize,
+        ),
+      );
     }
   }
   traceMouth(paths, head, toCamera, pose);

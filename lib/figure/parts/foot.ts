@@ -8,7 +8,10 @@ import { BONE_LENGTHS } from '../rig/proportions';
 import type { Side } from '../rig/skeleton';
 import { traceDigits, type Digit, type DigitPaths } from './digits';
 
-const ANKLE: Profile = [[31, 0, 2.9], [38, 0, 2.6]];
+const ANKLE: Profile = [
+  [31, 0, 2.9],
+  [38, 0, 2.6],
+];
 /** From the big toe outward. `inward` and `start` place the base relative to the ball of the foot. */
 const TOES = [
   { inward: 2.7, start: 0.6, length: 5.2, radius: 1.3 },
@@ -34,7 +37,9 @@ export function traceShoe({ shin, foot, toes }: Side): ShoePaths {
     sole:
       traceHull([projectEllipsoid(foot, 0, -5.9, -1.9, 3.8, 1.6, 4), ballSole], foot.y, 8) +
       traceHull([ballSole, projectEllipsoid(toes, 0, -0.3, 3.6, 4, 1.6, 3.8)], toes.y, 8),
-    shoe: traceHull(upper, foot.y, 12) + traceHull([ball, projectEllipsoid(toes, 0, 1.2, 3.4, 3.7, 1.7, 3.7)], toes.y, 8),
+    shoe:
+      traceHull(upper, foot.y, 12) +
+      traceHull([ball, projectEllipsoid(toes, 0, 1.2, 3.4, 3.7, 1.7, 3.7)], toes.y, 8),
   };
 }
 
@@ -61,7 +66,13 @@ export function traceBareFoot({ sign, shin, foot, toes, pose }: Side): BareFootP
     return {
       joints: [
         projectSphere(foot, x, y - 5, 10 + toe.start, toe.radius * 1.1),
-        projectSphere(toes, x + fan * 0.5, y + 0.5, toe.start + toe.length * 0.55, toe.radius * 0.95),
+        projectSphere(
+          toes,
+          x + fan * 0.5,
+          y + 0.5,
+          toe.start + toe.length * 0.55,
+          toe.radius * 0.95,
+        ),
         projectSphere(toes, x + fan, y + 0.9 * lift, toe.start + toe.length, toe.radius),
       ],
       depth: transformPoint(foot, x, 0, 0)[2],
@@ -72,7 +83,9 @@ export function traceBareFoot({ sign, shin, foot, toes, pose }: Side): BareFootP
     ...traceDigits(digits),
     skin: ankle.path + traceHull([heel, instep, ballInner, ballOuter], foot.y, 16),
     ankleBone: traceSpline([
-      projectPoint(foot, nearSide, 0.8, -1.3), projectPoint(foot, nearSide, -1.2, -1.5), projectPoint(foot, nearSide, -1.3, 0.4),
+      projectPoint(foot, nearSide, 0.8, -1.3),
+      projectPoint(foot, nearSide, -1.2, -1.5),
+      projectPoint(foot, nearSide, -1.3, 0.4),
     ]),
   };
 }
@@ -84,5 +97,12 @@ export function traceFootShadow({ foot }: Side, world: Frame): string {
     const height = dot(subtract(point, world.origin), world.y);
     return projectPoint(moveFrame(world, point), 0, -height, 0);
   };
-  return traceClosedSpline([projectOnFloor(-6, -8), projectOnFloor(-8, 8), projectOnFloor(-6, 22), projectOnFloor(6, 22), projectOnFloor(8, 8), projectOnFloor(6, -8)]);
+  return traceClosedSpline([
+    projectOnFloor(-6, -8),
+    projectOnFloor(-8, 8),
+    projectOnFloor(-6, 22),
+    projectOnFloor(6, 22),
+    projectOnFloor(8, 8),
+    projectOnFloor(6, -8),
+  ]);
 }

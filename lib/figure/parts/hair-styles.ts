@@ -17,7 +17,11 @@ function toUnitVectors(directions: Direction[]): Vector[] {
   return directions.map((direction) => {
     const azimuth = direction[0] * RADIANS_PER_DEGREE;
     const elevation = direction[1] * RADIANS_PER_DEGREE;
-    return [Math.sin(azimuth) * Math.cos(elevation), Math.sin(elevation), Math.cos(azimuth) * Math.cos(elevation)];
+    return [
+      Math.sin(azimuth) * Math.cos(elevation),
+      Math.sin(elevation),
+      Math.cos(azimuth) * Math.cos(elevation),
+    ];
   });
 }
 

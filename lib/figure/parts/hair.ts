@@ -2,7 +2,17 @@
 
 import { traceClosedSpline, continueSpline, traceEllipse, traceSpline } from '../geometry/path';
 import { projectEllipsoid, projectPoint, projectSphere, type Point } from '../geometry/projection';
-import { addScaled, combine, cross, dot, normalize, scale, transformPoint, type Frame, type Vector } from '../geometry/vector';
+import {
+  addScaled,
+  combine,
+  cross,
+  dot,
+  normalize,
+  scale,
+  transformPoint,
+  type Frame,
+  type Vector,
+} from '../geometry/vector';
 import type { HairShape } from './hair-styles';
 
 const CROWN_STEP_COUNT = 6;
@@ -20,7 +30,9 @@ function clipHairline(hairline: Vector[], view: Vector): Vector[] {
   const findCrossing = (hiddenOffset: number, visibleOffset: number): Vector => {
     const hidden = (hiddenIndex + hiddenOffset) % count;
     const visible = (hiddenIndex + visibleOffset) % count;
-    return normalize(combine(hairline[hidden]!, depths[visible]!, hairline[visible]!, -depths[hidden]!));
+    return normalize(
+      combine(hairline[hidden]!, depths[visible]!, hairline[visible]!, -depths[hidden]!),
+    );
   };
   const edge = [findCrossing(first - 1, first)];
   for (let offset = first; offset <= last; offset++) {
@@ -60,14 +72,21 @@ function traceCurls(head: Frame): string {
 
 /** Everything behind the face. The whole shell fills the gap between the skull and the hairline. */
 export function traceBackHair(head: Frame, { style, center, radii }: HairShape): string {
-  const shell = traceEllipse(projectEllipsoid(head, center[0], center[1], center[2], radii[0], radii[1], radii[2]));
+  const shell = traceEllipse(
+    projectEllipsoid(head, center[0], center[1], center[2], radii[0], radii[1], radii[2]),
+  );
   if (style === 'curls') return shell + traceCurls(head);
-  if (style === 'bun') return shell + traceEllipse(projectEllipsoid(head, 0, 11.4, -6.2, 4.6, 4.1, 4.4));
+  if (style === 'bun')
+    return shell + traceEllipse(projectEllipsoid(head, 0, 11.4, -6.2, 4.6, 4.1, 4.4));
   return shell + traceEllipse(projectEllipsoid(head, 0, 8.6, 1.6, 6.5, 4.1, 7));
 }
 
 /** `head` is flattened; `toCamera` is the direction of the camera in the head's frame. */
-export function traceFrontHair(head: Frame, toCamera: Vector, shape: HairShape): Record<'hair' | 'strands', string> {
+export function traceFrontHair(
+  head: Frame,
+  toCamera: Vector,
+  shape: HairShape,
+): Record<'hair' | 'strands', string> {
   const { center, radii } = shape;
   const shell = {
     origin: transformPoint(head, center[0], center[1], center[2]),
@@ -76,13 +95,16 @@ export function traceFrontHair(head: Frame, toCamera: Vector, shape: HairShape):
     z: scale(head.z, radii[2]),
   };
   const view = normalize([toCamera[0] / radii[0], toCamera[1] / radii[1], toCamera[2] / radii[2]]);
-  const projectOnShell = (point: Vector): Point => projectPoint(shell, point[0], point[1], point[2]);
+  const projectOnShell = (point: Vector): Point =>
+    projectPoint(shell, point[0], point[1], point[2]);
   const edge = clipHairline(shape.hairline, view);
   const crown = getCrownArc(edge[edge.length - 1]!, edge[0]!, view);
   // A point on the far side slides to the silhouette, so that a strand turns away without popping.
   const projectStrandPoint = (point: Vector): Point => {
     const depth = dot(point, view);
-    return projectOnShell(scale(depth > 0 ? point : normalize(addScaled(point, view, -depth)), 0.96));
+    return projectOnShell(
+      scale(depth > 0 ? point : normalize(addScaled(point, view, -depth)), 0.96),
+    );
   };
   return {
     hair: traceSpline(edge.map(projectOnShell)) + continueSpline(crown.map(projectOnShell)) + 'Z',

@@ -50,7 +50,13 @@ function projectThumb({ hand, sign, pose }: Side): Digit {
     joints: [
       projectSphere(hand, 1.5 * side, -0.5, 2, 1.6),
       projectSphere(hand, (3.7 + 0.9 * spread) * side, -0.8 - 1.4 * curl, 4.6 - 0.5 * spread, 1.12),
-      projectSphere(hand, (4.5 + 2.4 * spread) * side, -0.9 - 3.1 * curl, 7.2 - 1.3 * spread - 0.8 * curl, 0.98),
+      projectSphere(
+        hand,
+        (4.5 + 2.4 * spread) * side,
+        -0.9 - 3.1 * curl,
+        7.2 - 1.3 * spread - 0.8 * curl,
+        0.98,
+      ),
       projectSphere(hand, tipX, tipY, 9.3 - 2.5 * spread - 1.4 * curl, 0.82),
     ],
     depth: tipX * hand.x[2] + tipY * hand.y[2],
@@ -58,7 +64,13 @@ function projectThumb({ hand, sign, pose }: Side): Digit {
 }
 
 function projectDigits(side: Side): Digit[] {
-  return [projectThumb(side), projectFinger(side, 0), projectFinger(side, 1), projectFinger(side, 2), projectFinger(side, 3)];
+  return [
+    projectThumb(side),
+    projectFinger(side, 0),
+    projectFinger(side, 1),
+    projectFinger(side, 2),
+    projectFinger(side, 3),
+  ];
 }
 
 function tracePalm({ hand, sign }: Side, directionCount: number): string {
@@ -88,8 +100,16 @@ export function traceDetailedHand(side: Side): DetailedHandPaths {
   const { hand, sign } = side;
   const isPalmVisible = hand.y[2] < -0.35;
   const palmCreases = isPalmVisible
-    ? traceSpline([projectPoint(hand, -2.4 * sign, -1, 5.9), projectPoint(hand, 0, -1, 4.8), projectPoint(hand, -0.1 * sign, -1, 1.8)]) +
-      traceSpline([projectPoint(hand, -1.2 * sign, -1, 7.3), projectPoint(hand, 0.6 * sign, -1, 6.2), projectPoint(hand, 2.6 * sign, -1, 6.1)])
+    ? traceSpline([
+        projectPoint(hand, -2.4 * sign, -1, 5.9),
+        projectPoint(hand, 0, -1, 4.8),
+        projectPoint(hand, -0.1 * sign, -1, 1.8),
+      ]) +
+      traceSpline([
+        projectPoint(hand, -1.2 * sign, -1, 7.3),
+        projectPoint(hand, 0.6 * sign, -1, 6.2),
+        projectPoint(hand, 2.6 * sign, -1, 6.1),
+      ])
     : '';
   return { ...traceDigits(projectDigits(side)), palm: tracePalm(side, 16), palmCreases };
 }

@@ -24,13 +24,22 @@ function traceSkull(head: Frame, jawWidth: number, lipPurse: number): string {
     projectEllipsoid(head, 0, -2.3, 9.2, 1, 1, 1.1),
     projectEllipsoid(head, 0, -2.8, 8, 1.2, 0.9, 1),
   ];
-  const pursedLips = lipPurse > 0 ? traceEllipse(projectEllipsoid(head, 0, -5.4, 6 + 1.2 * lipPurse, 1.8, 1.7, 2.2)) : '';
+  const pursedLips =
+    lipPurse > 0
+      ? traceEllipse(projectEllipsoid(head, 0, -5.4, 6 + 1.2 * lipPurse, 1.8, 1.7, 2.2))
+      : '';
   return traceHull(masses, head.y, 16) + traceHull(nose, head.y, 8) + pursedLips;
 }
 
-export type HeadPaths = FacePaths & Record<'backHair' | 'skin' | 'hair' | 'strands' | 'ears' | 'earFolds', string>;
+export type HeadPaths = FacePaths &
+  Record<'backHair' | 'skin' | 'hair' | 'strands' | 'ears' | 'earFolds', string>;
 
-export function traceHead(skeleton: Skeleton, build: Build, hairShape: HairShape, isDetailed: boolean): HeadPaths {
+export function traceHead(
+  skeleton: Skeleton,
+  build: Build,
+  hairShape: HairShape,
+  isDetailed: boolean,
+): HeadPaths {
   const frame = skeleton.head;
   const head = flattenFrame(frame, HEAD_SCALE);
   const toCamera: Vector = [frame.x[2], frame.y[2], frame.z[2]];

@@ -1,8 +1,8 @@
 'worklet';
 
 import type { Build } from '../appearance';
-import { traceCircle, traceEllipse, traceSpline } from '../geometry/path';
-import { flattenFrame, projectEllipsoid, projectPoint, projectSphere, type Point } from '../geometry/projection';
+import { traceCircle, traceSpline } from '../geometry/path';
+import { flattenFrame, projectPoint, projectSphere, type Point } from '../geometry/projection';
 import { clamp, type Vector } from '../geometry/vector';
 import { getBone, type BoneReference, type Skeleton } from '../rig/skeleton';
 import { HEAD_SCALE } from './head';
@@ -12,19 +12,26 @@ import { RIB_EXPANSION } from './torso';
 export type Highlight = BoneReference & {
   /** In the bone's frame. */
   center: Vector;
-  /** Radius of the halo behind the body. */
   radius: number;
-  /** Radii, in the bone's frame, of a glow on the clothes. */
-  glow?: Vector;
 };
 
-export function traceHighlights(skeleton: Skeleton, highlights: Highlight[]): Record<'halo' | 'glow', string> {
-  const paths = { halo: '', glow: '' };
+/** Two concentric discs for each highlight, which give it a soft edge. */
+export function traceHighlights(
+  skeleton: Skeleton,
+  highlights: Highlight[],
+): Record<'outer' | 'inner', string> {
+  const paths = { outer: '', inner: '' };
   for (const highlight of highlights) {
-    const { center, radius, glow } = highlight;
-    const bone = getBone(skeleton, highlight);
-    paths.halo += traceCircle(projectSphere(bone, center[0], center[1], center[2], radius));
-    if (glow) paths.glow += traceEllipse(projectEllipsoid(bone, center[0], center[1], center[2], glow[0], glow[1], glow[2]));
+    const { center } = highlight;
+    const { x, y, radius } = projectSphere(
+      getBone(skeleton, highlight),
+      center[0],
+      center[1],
+      center[2],
+      highlight.radius,
+    );
+    paths.outer += traceCircle({ x, y, radius });
+    paths.inner += traceCircle({ x, y, radius: radius * 0.68 });
   }
   return paths;
 }
@@ -64,15 +71,29 @@ export function traceAir({ head: frame, pose }: Skeleton, phase: number): Record
     const projectOnLine = (fraction: number): Point => {
       const distance = clamp(fraction, 0, 1);
       return isExhaling
-        ? projectPoint(head, 0, -5.7 - 2 * distance + fan * (0.5 + 3 * distance ** 2), 12.2 + 12 * distance)
-        : projectPoint(head, 0, -4 - (5 - 3 * fan) * distance ** 1.5 + fan * 0.5, 11.8 + (8 + fan) * distance);
+        ? projectPoint(
+            head,
+            0,
+            -5.7 - 2 * distance + fan * (0.5 + 3 * distance ** 2),
+            12.2 + 12 * distance,
+          )
+        : projectPoint(
+            head,
+            0,
+            -4 - (5 - 3 * fan) * distance ** 1.5 + fan * 0.5,
+            11.8 + (8 + fan) * distance,
+          );
     };
     for (let dash = 0; dash < 2; dash++) {
       const travel = (((phase * AIR_DASH_RATE + line * 0.3 + dash * 0.5) % 1) + 1) % 1;
       const middle = (isExhaling ? travel : 1 - travel) * 1.3 - 0.15;
       const halfLength = 0.22 * strength;
       if (middle + halfLength <= 0 || middle - halfLength >= 1) continue;
-      lines += traceSpline([projectOnLine(middle - halfLength), projectOnLine(middle), projectOnLine(middle + halfLength)]);
+      lines += traceSpline([
+        projectOnLine(middle - halfLength),
+        projectOnLine(middle),
+        projectOnLine(middle + halfLength),
+      ]);
     }
   }
   return { lines };

@@ -20,7 +20,9 @@ export type Clip = { firstPose: Pose; phases: number[]; tracks: Track[] };
 
 /** Periodic monotone cubic slopes: zero at holds and reversals, so a value never overshoots. */
 function computeSlopes(phases: number[], values: number[]): number[] {
-  const secants = values.slice(1).map((value, index) => (value - values[index]!) / (phases[index + 1]! - phases[index]!));
+  const secants = values
+    .slice(1)
+    .map((value, index) => (value - values[index]!) / (phases[index + 1]! - phases[index]!));
   return values.map((_, index) => {
     const before = secants[(index + secants.length - 1) % secants.length]!;
     const after = secants[index % secants.length]!;
@@ -58,7 +60,11 @@ export function compileClip(base: Pose, keyframes: Keyframe[]): Clip {
   }
   const firstPose = stops[0]!.pose;
   const poses = [...stops.map(({ pose }) => pose), firstPose];
-  return { firstPose, phases, tracks: POSE_GROUPS.flatMap((group) => createTracks(group, poses, phases)) };
+  return {
+    firstPose,
+    phases,
+    tracks: POSE_GROUPS.flatMap((group) => createTracks(group, poses, phases)),
+  };
 }
 
 /** `phase` counts cycles, and wraps. */
@@ -74,7 +80,11 @@ export function samplePose({ firstPose, phases, tracks }: Clip, phase: number): 
   const startSlopeWeight = span * fraction * (1 - fraction) ** 2;
   const endSlopeWeight = -span * fraction * fraction * (1 - fraction);
 
-  const pose = { body: { ...firstPose.body }, left: { ...firstPose.left }, right: { ...firstPose.right } };
+  const pose = {
+    body: { ...firstPose.body },
+    left: { ...firstPose.left },
+    right: { ...firstPose.right },
+  };
   for (let index = 0; index < tracks.length; index++) {
     const { group, channel, component, values, slopes } = tracks[index]!;
     const value =

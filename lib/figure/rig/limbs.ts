@@ -1,7 +1,20 @@
 'worklet';
 
 import {
-  addScaled, clamp, cross, getLength, moveFrame, normalize, rotateFrame, subtract, transferDirection, transformDirection, transformPoint, translateFrame, type Frame, type Vector,
+  addScaled,
+  clamp,
+  cross,
+  getLength,
+  moveFrame,
+  normalize,
+  rotateFrame,
+  subtract,
+  transferDirection,
+  transformDirection,
+  transformPoint,
+  translateFrame,
+  type Frame,
+  type Vector,
 } from '../geometry/vector';
 import type { SidePose } from './pose';
 import { BALL_OFFSET, BONE_LENGTHS, FOOT_PIVOT_DROP, HEEL_OFFSET } from './proportions';
@@ -16,10 +29,20 @@ export type Leg = { thigh: Frame; shin: Frame; foot: Frame; toes: Frame };
 export type Arm = { upperArm: Frame; forearm: Frame; hand: Frame };
 
 /** Two-bone inverse kinematics. An unreachable `target` is clamped; the bones never stretch. */
-function solveBonePair(root: Vector, target: Vector, pole: Vector, upperLength: number, lowerLength: number): BonePair {
+function solveBonePair(
+  root: Vector,
+  target: Vector,
+  pole: Vector,
+  upperLength: number,
+  lowerLength: number,
+): BonePair {
   const offset = subtract(target, root);
   const axis = normalize(offset);
-  const distance = clamp(getLength(offset), Math.abs(upperLength - lowerLength) + 1, upperLength + lowerLength - 0.01);
+  const distance = clamp(
+    getLength(offset),
+    Math.abs(upperLength - lowerLength) + 1,
+    upperLength + lowerLength - 0.01,
+  );
   const hinge = normalize(cross(pole, axis));
   const along = (upperLength ** 2 - lowerLength ** 2 + distance ** 2) / (2 * distance);
   const across = Math.sqrt(upperLength ** 2 - along ** 2);
@@ -46,8 +69,17 @@ function pivotFoot(foot: Frame, pivotOffset: number, pitch: number): Frame {
 export function solveLeg(space: Frame, hip: Vector, pose: SidePose, sign: SideSign): Leg {
   const { ankle, heelLift, forefootLift, kneeExtension } = pose;
   const footYaw = pose.footYaw * sign;
-  const flatFoot = rotateFrame(translateFrame(space, ankle[0] * sign, ankle[1], ankle[2]), 0, footYaw, 0);
-  const ankleTarget = pivotFoot(pivotFoot(flatFoot, BALL_OFFSET, heelLift), HEEL_OFFSET, -forefootLift).origin;
+  const flatFoot = rotateFrame(
+    translateFrame(space, ankle[0] * sign, ankle[1], ankle[2]),
+    0,
+    footYaw,
+    0,
+  );
+  const ankleTarget = pivotFoot(
+    pivotFoot(flatFoot, BALL_OFFSET, heelLift),
+    HEEL_OFFSET,
+    -forefootLift,
+  ).origin;
 
   const legSpace = rotateFrame(space, -pose.hipFlexion, 0, -pose.hipAbduction * sign);
   const { upper: thigh, lower } = solveBonePair(
@@ -68,7 +100,13 @@ export function solveLeg(space: Frame, hip: Vector, pose: SidePose, sign: SideSi
   return { thigh, shin, foot, toes: rotateFrame(ball, -heelLift - pose.toeLift, 0, 0) };
 }
 
-export function solveArm(anchor: Frame, chest: Frame, shoulder: Vector, pose: SidePose, sign: SideSign): Arm {
+export function solveArm(
+  anchor: Frame,
+  chest: Frame,
+  shoulder: Vector,
+  pose: SidePose,
+  sign: SideSign,
+): Arm {
   const { wrist, fingerDirection, elbowFlexion } = pose;
   const { upper: upperArm, lower } = solveBonePair(
     shoulder,
@@ -78,7 +116,9 @@ export function solveArm(anchor: Frame, chest: Frame, shoulder: Vector, pose: Si
     BONE_LENGTHS.forearm,
   );
   const forearmWeight = Math.max(0, 1 - getLength(fingerDirection));
-  let fingers = normalize(addScaled(transformSideDirection(anchor, fingerDirection, sign), lower.z, forearmWeight));
+  let fingers = normalize(
+    addScaled(transformSideDirection(anchor, fingerDirection, sign), lower.z, forearmWeight),
+  );
   let palmNormal = transformSideDirection(anchor, pose.palmNormal, sign);
 
   const forearm = rotateFrame(lower, elbowFlexion, 0, 0);

@@ -93,7 +93,11 @@ export function mirrorPatch({ body, both, left, right }: PosePatch): PosePatch {
   return { body: mirroredBody, both, left: right, right: left };
 }
 
-function scaleChannels<Group extends Channels>(base: Group, target: Partial<Group>, factor: number): Partial<Group> {
+function scaleChannels<Group extends Channels>(
+  base: Group,
+  target: Partial<Group>,
+  factor: number,
+): Partial<Group> {
   const scaleValue = (from: number, to: number): number => from + (to - from) * factor;
   const entries = Object.entries(target as Channels).map(([channel, value]) => [
     channel,

@@ -1,7 +1,16 @@
 'worklet';
 
 import type { Build } from '../appearance';
-import { addScaled, moveFrame, normalize, rotateFrame, subtract, transformPoint, translateFrame, type Frame } from '../geometry/vector';
+import {
+  addScaled,
+  moveFrame,
+  normalize,
+  rotateFrame,
+  subtract,
+  transformPoint,
+  translateFrame,
+  type Frame,
+} from '../geometry/vector';
 import { solveArm, solveLeg, type Arm, type Leg, type SideSign } from './limbs';
 import type { BodyPose, Pose, SidePose } from './pose';
 import { BELLY_EXPANSION, BONE_LENGTHS, HIP_HALF_WIDTH } from './proportions';
@@ -24,19 +33,38 @@ export type Rig = {
 };
 
 /** From the hip joints to the base of the neck, with y along the spine. */
-type Spine = { pelvis: Frame; lowerBack: Frame; waist: Frame; ribs: Frame; chest: Frame; collar: Frame };
+type Spine = {
+  pelvis: Frame;
+  lowerBack: Frame;
+  waist: Frame;
+  ribs: Frame;
+  chest: Frame;
+  collar: Frame;
+};
 export type Side = Leg & Arm & { sign: SideSign; pose: SidePose };
-export type Skeleton = Spine & { neck: Frame; head: Frame; left: Side; right: Side; pose: BodyPose };
+export type Skeleton = Spine & {
+  neck: Frame;
+  head: Frame;
+  left: Side;
+  right: Side;
+  pose: BodyPose;
+};
 
 export type SideBoneName = keyof Leg | keyof Arm;
 export type BoneName = keyof Spine | 'head';
 /** A bone of the trunk, or a bone of one side. */
-export type BoneReference = { bone: BoneName; side?: undefined } | { bone: SideBoneName; side: 'left' | 'right' };
+export type BoneReference =
+  { bone: BoneName; side?: undefined } | { bone: SideBoneName; side: 'left' | 'right' };
 
 /** Without it, a camera that looks down makes the figure seem to frown. */
-const CHIN_LIFT = 6;
+const CHIN_LIFT = 3;
 
-function extendSpine(parent: Frame, pose: BodyPose, lumbarShare: number, thoracicShare: number): Frame {
+function extendSpine(
+  parent: Frame,
+  pose: BodyPose,
+  lumbarShare: number,
+  thoracicShare: number,
+): Frame {
   const { lumbar, thoracic } = pose;
   const frame = rotateFrame(
     parent,
@@ -64,18 +92,40 @@ function solveSpine(space: Frame, pose: BodyPose, rig: Rig): Spine {
   return spine;
 }
 
-function solveSide(space: Frame, spine: Spine, pose: Pose, sign: SideSign, anchorName: HandAnchor, build: Build): Side {
+function solveSide(
+  space: Frame,
+  spine: Spine,
+  pose: Pose,
+  sign: SideSign,
+  anchorName: HandAnchor,
+  build: Build,
+): Side {
   const sidePose = sign === 1 ? pose.left : pose.right;
-  const leg = solveLeg(space, transformPoint(spine.pelvis, HIP_HALF_WIDTH * sign, 0, 0), sidePose, sign);
+  const leg = solveLeg(
+    space,
+    transformPoint(spine.pelvis, HIP_HALF_WIDTH * sign, 0, 0),
+    sidePose,
+    sign,
+  );
   const offset = sidePose.shoulder;
-  const shoulder = transformPoint(spine.collar, (build.shoulderHalfWidth + offset[0]) * sign, offset[1] - 6.8, offset[2] - 0.6);
+  const shoulder = transformPoint(
+    spine.collar,
+    (build.shoulderHalfWidth + offset[0]) * sign,
+    offset[1] - 6.8,
+    offset[2] - 0.6,
+  );
 
   let anchor = space;
   if (anchorName === 'shoulder') anchor = moveFrame(space, shoulder);
   if (anchorName === 'thigh') anchor = translateFrame(leg.thigh, 0, 7.6 * build.legGirth, 0);
   if (anchorName === 'chest') anchor = translateFrame(spine.ribs, 0, 4, 10.2 + build.bust);
   if (anchorName === 'belly') {
-    anchor = translateFrame(spine.waist, 0, 0, 9.4 + build.belly + BELLY_EXPANSION * pose.body.bellyBreath);
+    anchor = translateFrame(
+      spine.waist,
+      0,
+      0,
+      9.4 + build.belly + BELLY_EXPANSION * pose.body.bellyBreath,
+    );
   }
   const arm = solveArm(anchor, spine.collar, shoulder, sidePose, sign);
   return { ...leg, ...arm, sign, pose: sidePose };
@@ -83,7 +133,9 @@ function solveSide(space: Frame, spine: Spine, pose: Pose, sign: SideSign, ancho
 
 /** Solves in the space of `world`: a view frame for drawing, or the identity frame for measuring. */
 export function solveSkeleton(world: Frame, pose: Pose, rig: Rig, build: Build): Skeleton {
-  const space = rig.sideLyingHeight ? rotateFrame(translateFrame(world, 0, rig.sideLyingHeight, 0), 0, 0, 90) : world;
+  const space = rig.sideLyingHeight
+    ? rotateFrame(translateFrame(world, 0, rig.sideLyingHeight, 0), 0, 0, 90)
+    : world;
   const spine = solveSpine(space, pose.body, rig);
   const pitch = pose.body.head[0];
   const yaw = pose.body.head[1] + (rig.headYaw ?? 0);
