@@ -1,1 +1,5 @@
-export type WakeLock = Record<never, never>;
+/** Keeps the screen on. */
+export type WakeLock = {
+  acquire(): Promise<void>;
+  release(): Promise<void>;
+};

@@ -1,3 +1,8 @@
 import type { summary as english } from '../en/summary';
 
-export const summary: typeof english = {};
+export const summary: typeof english = {
+  title: 'Muito bem',
+  endedEarlyTitle: 'Cada minuto conta',
+  missingTitle: 'Este treino já não existe',
+  missingMessage: 'Foi eliminado noutro dispositivo.',
+};

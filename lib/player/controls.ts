@@ -1,0 +1,80 @@
+import { listSessionSteps, type SessionStep } from '@/lib/plan/duration';
+import { applyLowEnergyMode } from '@/lib/plan/low-energy';
+
+import { getCurrentStep, type Session } from './session';
+import { assignTransfers, getStep, getStepMs, isOnFloor } from './timeline';
+
+export const EXTRA_REST_SEC = 15;
+
+export type Control = (session: Session) => Session;
+
+function jumpToStep(session: Session, stepIndex: number, steps = session.steps): Session {
+  const startsOnFloor = isOnFloor(session.steps, session.stepIndex);
+  return {
+    ...session,
+    steps: assignTransfers(steps, stepIndex, startsOnFloor),
+    stepIndex,
+    stepElapsedMs: 0,
+  };
+}
+
+/** A block is a rest, or an exercise from its get-ready step to its last work step. */
+function isBlockStart(step: SessionStep): boolean {
+  return step.kind === 'getReady' || step.kind === 'rest';
+}
+
+/** Goes to the next exercise or rest. Skipping the last exercise finishes the session. */
+export function skipBlock(session: Session): Session {
+  const { steps, stepIndex } = session;
+  const nextIndex = steps.findIndex((step, index) => index > stepIndex && isBlockStart(step));
+  if (nextIndex !== -1) return jumpToStep(session, nextIndex);
+  const lastIndex = steps.length - 1;
+  return { ...session, stepIndex: lastIndex, stepElapsedMs: getStepMs(getStep(steps, lastIndex)) };
+}
+
+/** Goes to the exercise before the current block. The first exercise starts again. */
+export function goToPreviousExercise(session: Session): Session {
+  const { steps, stepIndex } = session;
+  const blockIndex = steps.slice(0, stepIndex + 1).findLastIndex(isBlockStart);
+  const previousIndex = steps.slice(0, blockIndex).findLastIndex(({ kind }) => kind === 'getReady');
+  return jumpToStep(session, Math.max(0, previousIndex));
+}
+
+export function addRest(session: Session): Session {
+  const steps = session.steps.map((step, stepIndex) =>
+    stepIndex === session.stepIndex && step.kind === 'rest'
+      ? { ...step, durationSec: step.durationSec + EXTRA_REST_SEC }
+      : step,
+  );
+  return { ...session, steps };
+}
+
+/**
+ * Switches the current exercise to or from its own easier variant, in every round. It never becomes
+ * another exercise, so it cannot become one that the answers exclude.
+ */
+export function toggleEasierVersion(session: Session): Session {
+  const step = getCurrentStep(session);
+  if (step.kind === 'rest') return session;
+  const exerciseIds = new Set(session.easierExerciseIds);
+  if (!exerciseIds.delete(step.item.exerciseId)) exerciseIds.add(step.item.exerciseId);
+  return { ...session, easierExerciseIds: [...exerciseIds] };
+}
+
+/** Restarts the current block in low-energy mode. A round that has been reached is never removed. */
+export function switchToLowEnergy(session: Session): Session {
+  if (session.lowEnergy) return session;
+  const current = getCurrentStep(session);
+  const lowEnergyContent = applyLowEnergyMode(session.content, session.questionnaire);
+  const reachedRound = current.kind === 'rest' ? current.round + 1 : current.round;
+  const content = { ...lowEnergyContent, rounds: Math.max(lowEnergyContent.rounds, reachedRound) };
+  const steps = listSessionSteps(content);
+  const stepIndex = steps.findLastIndex(
+    (step) =>
+      step.round === current.round &&
+      (current.kind === 'rest'
+        ? step.kind === 'rest'
+        : step.kind === 'getReady' && step.set <= current.set),
+  );
+  return { ...jumpToStep(session, stepIndex, steps), content, lowEnergy: true };
+}
