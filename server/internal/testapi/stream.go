@@ -24,7 +24,7 @@ type Stream struct {
 // OpenStream returns after the opening heartbeat, when the server has subscribed.
 func (c *Client) OpenStream() *Stream {
 	c.t.Helper()
-	response, err := c.startRequest(http.MethodGet, "/sync/live", nil) //nolint:bodyclose // The cleanup closes it.
+	response, err := c.startRequest(http.MethodGet, "/sync/live", nil)
 	require.NoError(c.t, err)
 	c.t.Cleanup(func() { _ = response.Body.Close() })
 	require.Equal(c.t, http.StatusOK, response.StatusCode)

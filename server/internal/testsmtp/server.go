@@ -16,11 +16,13 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
+// Recipients with these prefixes get status 550 and 450, in a reply that quotes the address.
 const (
-	// Recipients with these prefixes get status 550 and 450, in a reply that quotes the address.
 	RefusedPrefix  = "refused"
 	DeferredPrefix = "deferred"
+)
 
+const (
 	receiveTimeout = 30 * time.Second
 	maxUnreadCount = 100
 )
