@@ -1,0 +1,129 @@
+import { createSerialQueue } from '@/db/serial-queue';
+import type { Unsubscribe } from '@/lib/device';
+import { createEmitter } from '@/lib/emitter';
+import { getTranslator } from '@/lib/i18n';
+import { readPreferences } from '@/lib/preferences';
+import { startReconciler } from '@/lib/reconciler';
+import type { Locale } from '@/lib/records';
+import type { Services } from '@/lib/services';
+
+import { isReminderId, listExpectedReminders } from './expected-reminders';
+import type { NotificationPermission, ReminderNotification } from './notifier';
+import { clearSnooze, loadReminderRecords } from './settings';
+
+type SchedulerServices = Pick<
+  Services,
+  'appLifecycle' | 'clock' | 'database' | 'deviceLocale' | 'logger' | 'notifier'
+>;
+
+export type ReminderStatus = {
+  /** Null until the first reconciliation has read it. */
+  permission: NotificationPermission | null;
+  /** True if the latest reconciliation failed. */
+  hasFailed: boolean;
+};
+
+export type ReminderScheduler = {
+  /** Reconciles now, after each commit, and when the app enters or leaves the foreground. */
+  start(): Unsubscribe;
+  /** Makes the pending reminders equal the expected ones. A failure is logged, never thrown. */
+  reconcile(): Promise<ReminderStatus>;
+  /** A running session cancels the snoozed reminder, and suppresses reminders in the foreground. */
+  setSessionRunning(isRunning: boolean): void;
+  getStatus(): ReminderStatus;
+  subscribe(listener: () => void): Unsubscribe;
+};
+
+export function createReminderScheduler(services: SchedulerServices): ReminderScheduler {
+  const { appLifecycle, clock, database, deviceLocale, logger, notifier } = services;
+  const enqueue = createSerialQueue();
+  const statusChanges = createEmitter();
+  /** What this process scheduled under each id, so that an unrelated commit reschedules nothing. */
+  const signaturesById = new Map<string, string>();
+  let status: ReminderStatus = { permission: null, hasFailed: false };
+  let configuredLocale: Locale | null = null;
+  let isSessionRunning = false;
+
+  function updateStatus(changes: Partial<ReminderStatus>): void {
+    const { permission, hasFailed } = { ...status, ...changes };
+    if (permission === status.permission && hasFailed === status.hasFailed) return;
+    status = { permission, hasFailed };
+    statusChanges.emit();
+  }
+
+  async function configureNotifier(locale: Locale): Promise<void> {
+    if (locale === configuredLocale) return;
+    const t = getTranslator(locale, 'reminders');
+    await notifier.configure(t('labels', { returnObjects: true }));
+    configuredLocale = locale;
+  }
+
+  async function replacePendingReminders(expected: ReminderNotification[]): Promise<void> {
+    const pendingIds = (await notifier.listPendingIds()).filter(isReminderId);
+    for (const id of pendingIds) {
+      if (!expected.some((reminder) => reminder.id === id)) await notifier.cancel(id);
+    }
+    const timeZone = deviceLocale.getTimeZone();
+    for (const reminder of expected) {
+      const signature = JSON.stringify([reminder, timeZone]);
+      if (pendingIds.includes(reminder.id) && signaturesById.get(reminder.id) === signature) continue;
+      signaturesById.delete(reminder.id);
+      await notifier.schedule(reminder);
+      signaturesById.set(reminder.id, signature);
+    }
+  }
+
+  async function applyCurrentState(): Promise<void> {
+    const { locale } = await database.read((reader) => readPreferences(reader, deviceLocale));
+    await configureNotifier(locale);
+    const permission = await notifier.getPermission();
+    updateStatus({ permission });
+
+    let records = await database.read(loadReminderRecords);
+    if (isSessionRunning && records && records.snoozedUntilMs !== null) {
+      await database.write(clearSnooze);
+      records = { ...records, snoozedUntilMs: null };
+    }
+    const now = clock.getNow();
+    await replacePendingReminders(listExpectedReminders({ records, permission, locale, now }));
+  }
+
+  function reconcile(): Promise<ReminderStatus> {
+    return enqueue(async () => {
+      try {
+        await applyCurrentState();
+        updateStatus({ hasFailed: false });
+      } catch (error) {
+        logger.logError('Reconciliation of reminders failed', error);
+        updateStatus({ hasFailed: true });
+      }
+      return status;
+    });
+  }
+
+  return {
+    start() {
+      const unsubscribeFromLifecycle = appLifecycle.subscribe((isForeground) => {
+        // Android keeps an alarm at its old instant after a change of the clock or the time zone.
+        if (isForeground) signaturesById.clear();
+        // Nothing reports a time zone that changed while the app was open.
+        else void reconcile();
+      });
+      const stopReconciler = startReconciler(services, 'reminders', async () => {
+        await reconcile();
+      });
+      return () => {
+        unsubscribeFromLifecycle();
+        stopReconciler();
+      };
+    },
+    reconcile,
+    setSessionRunning(isRunning) {
+      isSessionRunning = isRunning;
+      notifier.setRemindersSuppressed(isRunning);
+      if (isRunning) void reconcile();
+    },
+    getStatus: () => status,
+    subscribe: statusChanges.subscribe,
+  };
+}
