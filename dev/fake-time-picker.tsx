@@ -18,13 +18,23 @@ type StepperProps = { unit: string; digits: string; onStep: (direction: 1 | -1) 
 function Stepper({ unit, digits, onStep }: StepperProps): ReactElement {
   return (
     <View style={styles.stepper}>
-      <Pressable role="button" aria-label={`Increase ${unit}`} onPress={() => onStep(1)} style={styles.button}>
+      <Pressable
+        role="button"
+        aria-label={`Increase ${unit}`}
+        onPress={() => onStep(1)}
+        style={styles.button}
+      >
         <Icon glyph={ChevronUp} color="accentText" />
       </Pressable>
       <Text variant="metric" tabular>
         {digits}
       </Text>
-      <Pressable role="button" aria-label={`Decrease ${unit}`} onPress={() => onStep(-1)} style={styles.button}>
+      <Pressable
+        role="button"
+        aria-label={`Decrease ${unit}`}
+        onPress={() => onStep(-1)}
+        style={styles.button}
+      >
         <Icon glyph={ChevronDown} color="accentText" />
       </Pressable>
     </View>

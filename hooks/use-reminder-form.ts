@@ -14,9 +14,10 @@ import { useApplyReminderChoices } from './use-reminders';
 
 export type ReminderForm = {
   choices: ReminderChoices;
-  setEnabled(enabled: boolean): void;
-  setWeekdays(weekdays: number[]): void;
-  setTime(time: string): void;
+  setEnabled: (enabled: boolean) => void;
+  /** Also turns reminders on, as does `setTime`: choosing a day or a time implies that. */
+  setWeekdays: (weekdays: number[]) => void;
+  setTime: (time: string) => void;
   hasWeekdaysError: boolean;
   areWeekdaysEdited: boolean;
   isDirty: boolean;
@@ -24,7 +25,7 @@ export type ReminderForm = {
   save: Action<[]>;
 };
 
-const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+const EDIT_OPTIONS = { shouldDirty: true };
 
 /** A field that the user has not edited follows `records`, which sync can change meanwhile. */
 export function useReminderForm(
@@ -32,7 +33,7 @@ export function useReminderForm(
   onSaved: (choices: ReminderChoices, status: ReminderStatus) => void,
 ): ReminderForm {
   const applyChoices = useApplyReminderChoices();
-  const { control, formState, handleSubmit, reset, setValue } = useForm<ReminderChoices>({
+  const { control, formState, handleSubmit, reset, setValue, trigger } = useForm<ReminderChoices>({
     resolver: zodResolver(reminderChoicesSchema),
     values: getReminderChoices(records),
     resetOptions: { keepDirtyValues: true },
@@ -45,11 +46,22 @@ export function useReminderForm(
   });
   const save = useAction(() => submit());
 
+  function setEnabled(value: boolean): void {
+    setValue('enabled', value, EDIT_OPTIONS);
+    void trigger('weekdays');
+  }
+
   return {
     choices: { enabled, weekdays, time },
-    setEnabled: (value) => setValue('enabled', value, EDIT_OPTIONS),
-    setWeekdays: (value) => setValue('weekdays', value, EDIT_OPTIONS),
-    setTime: (value) => setValue('time', value, EDIT_OPTIONS),
+    setEnabled,
+    setWeekdays(value) {
+      setValue('weekdays', value, EDIT_OPTIONS);
+      setEnabled(true);
+    },
+    setTime(value) {
+      setValue('time', value, EDIT_OPTIONS);
+      setEnabled(true);
+    },
     hasWeekdaysError: formState.errors.weekdays !== undefined,
     areWeekdaysEdited: Boolean(formState.dirtyFields.weekdays),
     isDirty: formState.isDirty,

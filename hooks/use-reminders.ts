@@ -37,7 +37,9 @@ export function useTimeFormat(): TimeFormat {
 }
 
 /** Stores the choices first, so that they are kept whatever the answer to the system's prompt. */
-export function useApplyReminderChoices(): (choices: ReminderChoices) => Promise<ReminderStatus> {
+export function useApplyReminderChoices(): (
+  choices: Partial<ReminderChoices>,
+) => Promise<ReminderStatus> {
   const { database, notifier } = useServices();
   const scheduler = useReminderScheduler();
   return async (choices) => {

@@ -66,7 +66,8 @@ export function createReminderScheduler(services: SchedulerServices): ReminderSc
     const timeZone = deviceLocale.getTimeZone();
     for (const reminder of expected) {
       const signature = JSON.stringify([reminder, timeZone]);
-      if (pendingIds.includes(reminder.id) && signaturesById.get(reminder.id) === signature) continue;
+      if (pendingIds.includes(reminder.id) && signaturesById.get(reminder.id) === signature)
+        continue;
       signaturesById.delete(reminder.id);
       await notifier.schedule(reminder);
       signaturesById.set(reminder.id, signature);

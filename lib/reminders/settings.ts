@@ -9,7 +9,7 @@ import { type LocalDate, sortWeekdays } from '@/lib/dates';
 import { isPaused } from '@/lib/plan/schedule';
 import type { ReminderSettings } from '@/lib/records';
 
-const DEFAULT_TIME = '10:00';
+export const DEFAULT_TIME = '10:00';
 
 /** Milliseconds since the epoch. */
 const SNOOZED_UNTIL_MS: DeviceValue<number | null> = { key: 'snoozedUntilMs', defaultValue: null };

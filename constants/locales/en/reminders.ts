@@ -1,7 +1,6 @@
 export const reminders = {
   title: 'Reminders',
   remindMe: 'Remind me',
-  offDescription: 'One quiet notification on the days you choose.',
   days: 'Days',
   noDays: 'Choose at least one day, or turn reminders off.',
   time: 'Time',
@@ -11,6 +10,7 @@ export const reminders = {
   everyDay: 'every day',
   next: {
     sentence: 'Next reminder: {{day}}, around {{time}}.',
+    off: 'Reminders are off.',
     today: 'today',
     tomorrow: 'tomorrow',
     paused: 'No reminders while your plan is paused. They come back when you resume it.',

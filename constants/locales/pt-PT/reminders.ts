@@ -3,7 +3,6 @@ import type { reminders as english } from '../en/reminders';
 export const reminders: typeof english = {
   title: 'Lembretes',
   remindMe: 'Receber lembretes',
-  offDescription: 'Uma notificação discreta nos dias que escolher.',
   days: 'Dias',
   noDays: 'Escolha pelo menos um dia ou desative os lembretes.',
   time: 'Hora',
@@ -13,6 +12,7 @@ export const reminders: typeof english = {
   everyDay: 'todos os dias',
   next: {
     sentence: 'Próximo lembrete: {{day}}, por volta das {{time}}.',
+    off: 'Os lembretes estão desativados.',
     today: 'hoje',
     tomorrow: 'amanhã',
     paused: 'Não há lembretes enquanto o seu plano estiver em pausa. Voltam quando o retomar.',
@@ -69,7 +69,7 @@ export const reminders: typeof english = {
   },
   notification: {
     title: 'Um momento para si',
-    body: 'Se hoje for um bom dia, mexa-se com calma durante uns minutos. Descansar também faz bem.',
+    body: 'Se hoje for um bom dia, mexa-se com calma durante uns minutos. Também pode descansar.',
   },
   labels: {
     channels: { reminder: 'Lembretes', transition: 'Orientação do treino' },
