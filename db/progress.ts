@@ -1,7 +1,8 @@
-import { countDistinct, eq, sql } from 'drizzle-orm';
+import { asc, between, countDistinct, desc, eq, sql } from 'drizzle-orm';
 
 import type { Reader } from './database';
-import { workouts } from './schema';
+import { listRecords, type StoredRecord } from './records';
+import { plans, workouts } from './schema';
 
 export type WorkoutTotals = {
   /** A session done on two devices counts once, and a routine does not count. */
@@ -17,6 +18,8 @@ export type WeekTotals = {
   activeSec: number;
   lowEnergySec: number;
 };
+
+export type PlanPauses = Pick<StoredRecord<'plan'>, 'createdOn' | 'pauseIntervals'>;
 
 /** A Monday. */
 export const FIRST_WEEK_START = '1970-01-05';
@@ -48,4 +51,32 @@ export function listWeekTotals(reader: Reader): Promise<WeekTotals[]> {
     .where(isLive)
     .groupBy((columns) => columns.weekIndex)
     .orderBy((columns) => columns.weekIndex);
+}
+
+/** Newest first. */
+export function listLatestWorkouts(
+  reader: Reader,
+  limit: number,
+): Promise<StoredRecord<'workout'>[]> {
+  return listRecords(reader, 'workout', { orderBy: [desc(workouts.startedAt)], limit });
+}
+
+/** Oldest first. Both dates are inclusive. */
+export function listWorkoutsBetween(
+  reader: Reader,
+  firstDate: string,
+  lastDate: string,
+): Promise<StoredRecord<'workout'>[]> {
+  return listRecords(reader, 'workout', {
+    where: between(workouts.localDate, firstDate, lastDate),
+    orderBy: [asc(workouts.localDate), asc(workouts.startedAt)],
+  });
+}
+
+/** Oldest plan first, without the plans' sessions. */
+export function listPlanPauses(reader: Reader): Promise<PlanPauses[]> {
+  return reader
+    .select({ createdOn: plans.createdOn, pauseIntervals: plans.pauseIntervals })
+    .from(plans)
+    .orderBy(sql`cast(${plans.id} as integer)`);
 }

@@ -1,12 +1,54 @@
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppSection } from '@/components/settings/app-section';
+import { DataSection } from '@/components/settings/data-section';
+import { PlanSection } from '@/components/settings/plan-section';
+import { HeadingRow } from '@/components/ui/heading-row';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
 
 export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'about', 'common']);
+  const navigation = useRootNavigation();
+  const { isWide } = useLayout();
+  const columnStyle = [styles.sections, isWide && styles.column];
   return (
-    <Screen>
-      <Text>SettingsScreen</Text>
+    <Screen isTab>
+      <HeadingRow variant="largeTitle" title={t('common:tabs.Settings')} />
+      <View style={isWide ? styles.columns : styles.sections}>
+        <View style={columnStyle}>
+          <PlanSection />
+          <AppSection />
+        </View>
+        <View style={columnStyle}>
+          <DataSection />
+          <ListGroup>
+            <ListRow
+              icon={Info}
+              title={t('about:title')}
+              description={t('aboutDescription')}
+              onPress={() => navigation.navigate('About')}
+            />
+          </ListGroup>
+          <Text variant="footnote" centered>
+            {t('footer')}
+          </Text>
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: SPACING.md },
+  columns: { flexDirection: 'row', gap: SPACING.lg },
+  column: { flex: 1 },
+});

@@ -6,6 +6,10 @@ export const progress: typeof english = {
     sessions_other: 'treinos',
     minutes_one: 'minuto',
     minutes_other: 'minutos',
+    rounds_one: 'ronda',
+    rounds_other: 'rondas',
+    lowEnergyDays_one: 'dia de pouca energia',
+    lowEnergyDays_other: 'dias de pouca energia',
     streak_one: 'semana seguida',
     streak_other: 'semanas seguidas',
   },
@@ -62,7 +66,6 @@ export const progress: typeof english = {
   history: {
     title: 'Histórico',
     session: 'Treino {{index}}',
-    showEarlier: 'Ver registos anteriores',
   },
   effort: {
     question: 'Quanto esforço exigiu?',
@@ -79,5 +82,73 @@ export const progress: typeof english = {
     label: 'Nota',
     placeholder: 'Algo que queira recordar',
     tooLong: 'Encurte a nota para {{limit}} caracteres ou menos.',
+  },
+
+  detail: {
+    started: 'início',
+    exported: 'Guardado na aplicação de saúde',
+    save: 'Guardar alterações',
+    deletedTitle: 'Este registo foi eliminado',
+    deletedMessage: 'O resto do seu histórico está em Progresso.',
+  },
+  delete: {
+    open: 'Eliminar este registo',
+    title: 'Eliminar este registo?',
+    message:
+      'Os minutos saem dos seus totais, em todos os seus dispositivos. Não é possível anular esta ação.',
+    reopensSession: 'O {{name}} volta ao seu plano.',
+    healthCopyStays: 'A cópia na aplicação de saúde continua lá.',
+    confirm: 'Eliminar',
+    cancel: 'Manter',
+  },
+  unsaved: {
+    title: 'Guardar as alterações?',
+    message: 'Alterou o esforço ou a nota.',
+    discard: 'Sair sem guardar',
+    keepEditing: 'Continuar a editar',
+  },
+  share: {
+    title: 'Partilhar um resumo',
+    description: 'Uma página para uma consulta',
+    introduction:
+      'Uma página com os minutos por semana, o esforço, como se sentiu e os dias de pouca energia.',
+    weeks_one: '{{count}} semana',
+    weeks_other: '{{count}} semanas',
+    extras: 'Incluir também',
+    includesNotes: {
+      label: 'As minhas notas',
+      description: 'As mais recentes que couberem na página',
+    },
+    includesConditions: {
+      label: 'As minhas condições',
+      description: 'Como as indicou no questionário',
+    },
+    privacy: 'A página é criada neste dispositivo e só a recebe quem escolher.',
+    action: 'Partilhar PDF',
+  },
+  document: {
+    title: 'Resumo de exercício',
+    fileName: 'brando-resumo',
+    period: '{{first}} a {{last}}',
+    week: 'Semana de',
+    minutes: 'Minutos',
+    sessions: 'Treinos',
+    lowEnergyDays: 'Dias de pouca energia',
+    meanEffort: 'Esforço médio',
+    meanEffortTotal: 'esforço médio, 1 a 5',
+    checkIns: 'Como se sentiu',
+    answers: { better: 'Melhor', same: 'Igual', worse: 'Pior' },
+    paused: 'pausa',
+    legend:
+      'Minutos em modo de pouca energia: na cadeira, mais devagar e com mais descanso. O esforço é autoavaliado, de 1 (muito leve) a 5 (muito intenso). «Como se sentiu» é a resposta dada um a três dias depois do treino. Os minutos incluem as rotinas de dois minutos.',
+    conditions: 'Condições indicadas',
+    noConditions: 'Nenhuma indicada',
+    notes: 'Notas mais recentes',
+    noteCount_one: '{{count}} escrita neste período',
+    noteCount_other: '{{count}} escritas neste período',
+    allTime_one: 'Desde o início: {{sessions}} treino, {{minutes}} min.',
+    allTime_other: 'Desde o início: {{sessions}} treinos, {{minutes}} min.',
+    disclaimer:
+      'Registado em casa com a aplicação Brando, um guia geral de exercício e não um dispositivo médico.',
   },
 };

@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { HeadingRow } from '@/components/ui/heading-row';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
+import type { AchievementStatus } from '@/lib/progress/achievements';
+
+import { AchievementSheet } from './achievement-sheet';
+import { Badge } from './badge';
+
+type Props = { achievements: AchievementStatus[] };
+
+export function AchievementGrid({ achievements }: Props): ReactElement {
+  const { t } = useTranslation('progress');
+  const { isLargeText } = useLayout();
+  const [selected, setSelected] = useState<AchievementStatus | null>(null);
+  const unlockedCount = achievements.filter(({ isUnlocked }) => isUnlocked).length;
+  const count = t('achievements.count', { unlocked: unlockedCount, total: achievements.length });
+  return (
+    <View>
+      <HeadingRow title={t('achievements.title')} detail={unlockedCount > 0 ? count : undefined} />
+      <View style={styles.grid}>
+        {achievements.map((achievement) => {
+          const { code, isUnlocked } = achievement;
+          const title = t(`achievements.${code}.title`);
+          return (
+            <Touchable
+              key={code}
+              aria-label={`${title}, ${t(isUnlocked ? 'achievements.reached' : 'achievements.notReached')}`}
+              onPress={() => setSelected(achievement)}
+              style={isLargeText ? styles.row : styles.cell}
+            >
+              <Badge code={code} locked={!isUnlocked} />
+              <Text
+                variant="footnoteStrong"
+                color={isUnlocked ? 'textPrimary' : 'textSecondary'}
+                centered={!isLargeText}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      {selected && <AchievementSheet achievement={selected} onClose={() => setSelected(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, paddingTop: SPACING.sm },
+  cell: { width: '33.33%', alignItems: 'center', gap: SPACING.xxs },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flexShrink: 1 },
+});

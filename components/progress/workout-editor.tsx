@@ -1,0 +1,108 @@
+import { usePreventRemove } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Sheet } from '@/components/ui/sheet';
+import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
+import { useIsWorkoutExported } from '@/hooks/use-health-export';
+import { usePreferences } from '@/hooks/use-preferences';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useWriteAction } from '@/hooks/use-write-action';
+import { deleteWorkout, formatWorkoutName, type WorkoutDetail } from '@/lib/progress/history';
+
+import { EffortNoteFields } from './effort-note-fields';
+import { WorkoutFacts } from './workout-facts';
+
+type Props = { detail: WorkoutDetail };
+
+export function WorkoutEditor({ detail: { workout, reopensSession } }: Props): ReactElement {
+  const { t } = useTranslation(['progress', 'common']);
+  const { locale } = usePreferences();
+  const navigation = useRootNavigation();
+  const isExported = useIsWorkoutExported(workout.id);
+  const [sheet, setSheet] = useState<'delete' | 'unsavedChanges' | null>(null);
+  const isLeavingConfirmed = useRef(false);
+
+  function closeSheet(): void {
+    setSheet(null);
+  }
+  function closeScreen(): void {
+    isLeavingConfirmed.current = true;
+    closeSheet();
+    navigation.goBack();
+  }
+
+  const form = useEffortNoteForm(workout, closeScreen);
+  const deletion = useWriteAction(
+    (transaction) => deleteWorkout(transaction, workout.id),
+    closeScreen,
+  );
+  usePreventRemove(form.isDirty, ({ data }) => {
+    if (isLeavingConfirmed.current) navigation.dispatch(data.action);
+    else setSheet('unsavedChanges');
+  });
+
+  const name = formatWorkoutName(workout, locale);
+  const deletionEffects = [
+    t('delete.message'),
+    reopensSession && t('delete.reopensSession', { name }),
+    isExported && t('delete.healthCopyStays'),
+  ];
+  return (
+    <Screen
+      header={<ScreenHeader title={name} />}
+      footer={
+        <Button label={t('detail.save')} busy={form.save.isPending} onPress={form.save.run} />
+      }
+    >
+      <WorkoutFacts workout={workout} isExported={isExported} />
+      <EffortNoteFields control={form.control} />
+      <Button
+        variant="dangerText"
+        size="compact"
+        icon={Trash}
+        label={t('delete.open')}
+        onPress={() => setSheet('delete')}
+      />
+      {sheet === 'delete' && (
+        <Sheet
+          icon={Trash}
+          tone="danger"
+          title={t('delete.title')}
+          message={deletionEffects.filter(Boolean).join(' ')}
+          onClose={closeSheet}
+        >
+          <Button
+            variant="danger"
+            label={t('delete.confirm')}
+            busy={deletion.isPending}
+            onPress={deletion.run}
+          />
+          <Button variant="neutral" label={t('delete.cancel')} onPress={closeSheet} />
+        </Sheet>
+      )}
+      {sheet === 'unsavedChanges' && (
+        <Sheet title={t('unsaved.title')} message={t('unsaved.message')} onClose={closeSheet}>
+          <Button
+            label={t('common:save')}
+            onPress={() => {
+              closeSheet();
+              form.save.run();
+            }}
+          />
+          <Button variant="neutral" label={t('unsaved.discard')} onPress={closeScreen} />
+          <Button
+            variant="text"
+            size="compact"
+            label={t('unsaved.keepEditing')}
+            onPress={closeSheet}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { createSeed } from '@/test/fixtures';
+import { createVariedSeed } from '@/test/progress-fixtures';
+
+import { tap } from '../device';
+import { defineScenario } from './scenario';
+
+const NOW = new Date('2027-02-10T09:41:00Z');
+
+defineScenario('progress without workouts', async ({ page, texts, open, capture }) => {
+  const { achievements } = texts.progress;
+  await open({ seed: createSeed() });
+  await tap(page, texts.common.tabs.Progress, 'tab');
+  await capture('progress-empty');
+  await tap(page, `${achievements['10-sessions'].title}, ${achievements.notReached}`);
+  await capture('progress-achievement-locked');
+});
+
+defineScenario('progress in the first week', async ({ page, texts, open, capture }) => {
+  await open({ seed: createVariedSeed({ doneCount: 2, profile: { streakHidden: true } }) });
+  await tap(page, texts.common.tabs.Progress, 'tab');
+  await capture('progress-first-week');
+});
+
+defineScenario('progress, workout detail and summary', async ({ page, texts, open, capture }) => {
+  const { common, progress } = texts;
+  await open({ now: NOW.toISOString(), seed: createVariedSeed({ doneCount: 16, now: NOW }) });
+  await tap(page, common.tabs.Progress, 'tab');
+  await capture('progress');
+  await tap(page, `${progress.achievements['half-plan'].title}, ${progress.achievements.reached}`);
+  await capture('progress-achievement');
+  await tap(page, common.close);
+
+  await tap(page, new RegExp(progress.share.title));
+  await tap(page, new RegExp(progress.share.includesNotes.label), 'checkbox');
+  await capture('share-summary');
+  await tap(page, common.back);
+  await page.getByTestId('history-list').evaluate((list) => list.scrollBy(0, 600));
+  await capture('progress-history');
+
+  await tap(page, new RegExp(progress.history.session.replace('{{index}}', '16')));
+  await capture('workout');
+  await tap(page, progress.delete.open);
+  await capture('workout-delete');
+  await tap(page, progress.delete.cancel);
+  await page.getByRole('textbox').fill(`${progress.note.placeholder}. `.repeat(12));
+  await capture('workout-note-too-long');
+  await tap(page, common.back);
+  await capture('workout-unsaved');
+});
