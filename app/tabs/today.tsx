@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReminderOffer } from '@/components/reminders/reminder-offer';
 import { AdaptationCard } from '@/components/today/adaptation-card';
 import { ExercisesSheet } from '@/components/today/exercises-sheet';
 import { LowEnergyRow } from '@/components/today/low-energy-row';
@@ -89,11 +90,7 @@ export function TodayScreen(): ReactElement {
             <LowEnergyTheme enabled={lowEnergy}>
               {session && <LowEnergyRow session={session} />}
             </LowEnergyTheme>
-            <TodayOptions
-              today={today}
-              canStartRoutine
-              onOpenSoreJoints={() => setSheet('soreJoints')}
-            />
+            <TodayOptions today={today} onOpenSoreJoints={() => setSheet('soreJoints')} />
           </>
         }
         primaryAction={
@@ -115,6 +112,7 @@ export function TodayScreen(): ReactElement {
         />
       )}
       {sheet === 'worse' && <WorseSheet hasSession={session !== null} onClose={closeSheet} />}
+      {sheet === null && <ReminderOffer />}
     </>
   );
 }

@@ -85,7 +85,7 @@ const useStyles = createStylesHook((colors) => ({
   texts: { justifyContent: 'space-between', gap: SPACING.xxs },
   textsBesideFigure: {
     flexGrow: 1,
-    width: '56%',
+    width: '52%',
     paddingTop: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingBottom: FLOOR_CLEARANCE,

@@ -15,14 +15,10 @@ import { pausePlan } from '@/lib/plan/plan-actions';
 
 import { OptionTile } from './option-tile';
 
-type Props = { today: Today; canStartRoutine: boolean; onOpenSoreJoints: () => void };
+type Props = { today: Today; onOpenSoreJoints: () => void };
 
 /** The secondary actions, each one tap away. */
-export function TodayOptions({
-  today: { day, session },
-  canStartRoutine,
-  onOpenSoreJoints,
-}: Props): ReactElement {
+export function TodayOptions({ today: { day, session }, onOpenSoreJoints }: Props): ReactElement {
   const { t } = useTranslation('today');
   const { isLargeText } = useLayout();
   const navigation = useRootNavigation();
@@ -45,13 +41,11 @@ export function TodayOptions({
           onPress={() => navigation.navigate('PlanPreview')}
         />
       )}
-      {canStartRoutine && (
-        <OptionTile
-          icon={Wind}
-          label={t('options.routine')}
-          onPress={() => navigation.navigate('Player', { kind: 'routine' })}
-        />
-      )}
+      <OptionTile
+        icon={Wind}
+        label={t('options.routine')}
+        onPress={() => navigation.navigate('Player', { kind: 'routine' })}
+      />
       {day.kind !== 'paused' && day.kind !== 'finished' && (
         <OptionTile icon={CirclePause} label={t('options.pause')} onPress={() => pause.run()} />
       )}

@@ -22,7 +22,7 @@ export const today: typeof english = {
     title: 'Dia de pouca energia',
     description: 'Mais leve e na cadeira',
     suggestions: {
-      worse: 'Sugerido porque se sentiu pior',
+      worse: 'Sugerido por se sentir pior',
       veryHard: 'Sugerido após um treino muito difícil',
       longPause: 'Sugerido após a sua pausa',
       consecutiveDay: 'Sugerido no segundo dia seguido',
@@ -30,7 +30,7 @@ export const today: typeof english = {
   },
   options: {
     sore: 'Dores hoje?',
-    routine: 'Rotina de 2 min',
+    routine: 'Rotina de 2\u00a0min',
     pause: 'Pausar plano',
     soreCount_one: '{{count}} zona dorida',
     soreCount_other: '{{count}} zonas doridas',
