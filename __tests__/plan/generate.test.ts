@@ -55,6 +55,29 @@ describe('generateSessions', () => {
     ]);
   });
 
+  it('plans a new exercise in each session of a pool of eight', () => {
+    const sessions = generateSessions(
+      createQuestionnaire({
+        conditions: ['postpartum'],
+        painfulJoints: ['hips', 'elbows'],
+        energy: 1,
+        excludedExerciseIds: [
+          'rib-breathing',
+          'pursed-lip-breathing',
+          'toe-lifts',
+          'finger-fans',
+          'shoulder-rolls',
+          'chest-opener',
+        ],
+      }),
+    );
+    const repeatedSessions = sessions.slice(1).filter((session, offset) => {
+      const previousExercises = listExercises(sessions[offset]!);
+      return listExercises(session).every((exercise) => previousExercises.includes(exercise));
+    });
+    expect(repeatedSessions).toEqual([]);
+  });
+
   it('ignores the free text of another condition', () => {
     expect(generateSessions(createQuestionnaire({ otherCondition: 'osteoporosis' }))).toEqual(
       generateSessions(createQuestionnaire()),

@@ -41,6 +41,7 @@ const SCORES = {
   roleMatch: 1000,
   partialRoleMatch: 500,
   extraBreathing: -400,
+  repeatsPreviousSession: -100,
   inPreviousSession: -8,
   perSameRegion: -5,
   perUse: -1,
@@ -98,12 +99,16 @@ function scoreRole({ exercise, region }: Candidate, role: Role, focus: Focus): n
   }
 }
 
+function isInPreviousSession(candidate: Candidate, context: SessionContext): boolean {
+  return candidate.lastSessionIndex === context.sessionIndex - 1;
+}
+
 /** The part of a candidate's score that holds for every role of the session. */
 function scoreForSession(candidate: Candidate, context: SessionContext): number {
   return (
     candidate.baseScore +
     candidate.useCount * SCORES.perUse +
-    (candidate.lastSessionIndex === context.sessionIndex - 1 ? SCORES.inPreviousSession : 0) +
+    (isInPreviousSession(candidate, context) ? SCORES.inPreviousSession : 0) +
     (candidate.exercise.position === context.focus.position ? SCORES.focusPosition : 0)
   );
 }
@@ -132,11 +137,17 @@ function assignRoles(candidates: Candidate[], context: SessionContext): Assignme
   for (const role of roles) {
     const previous = assignments.at(-1)?.candidate;
     const canStand = standingCount < context.maxStandingCount;
+    const needsNewExercise =
+      assignments.length === COUNTED_ROLE_COUNT - 1 &&
+      assignments.every(({ candidate }) => isInPreviousSession(candidate, context));
     let best: Candidate | undefined;
     let bestScore = -Infinity;
     for (const entry of entries) {
       const { candidate } = entry;
       if (previous) entry.score += scorePair(candidate, previous);
+      if (needsNewExercise && isInPreviousSession(candidate, context)) {
+        entry.score += SCORES.repeatsPreviousSession;
+      }
       if (!canStand && candidate.exercise.position === 'standing') continue;
       const score =
         entry.score +
