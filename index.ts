@@ -21,6 +21,7 @@ import { createWakeLock } from '@/native/wake-lock';
 import { createWidgetStore } from '@/native/widget-store';
 
 const clock = createClock();
+const logger = createLogger();
 const deviceLocale = createDeviceLocale();
 
 registerApp({
@@ -31,10 +32,10 @@ registerApp({
   cuePlayer: createCuePlayer(),
   database: createDeviceDatabase(clock, excludeDatabaseFromBackup),
   deviceLocale,
-  documentSharer: createDocumentSharer(),
+  documentSharer: createDocumentSharer(clock, logger),
   healthStore: createHealthStore(),
   linkSource: createLinkSource(),
-  logger: createLogger(),
+  logger,
   networkMonitor: createNetworkMonitor(),
   notifier: createNotifier(),
   systemUi: createSystemUi(),
