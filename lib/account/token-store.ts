@@ -1,1 +1,6 @@
-export type TokenStore = Record<never, never>;
+/** Holds the session token outside the database. */
+export type TokenStore = {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+};

@@ -1,0 +1,55 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { useAccount, useOwner } from '@/hooks/use-account';
+import { useAction } from '@/hooks/use-action';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+
+import { useFormatChanges } from './use-format-changes';
+
+type Props = { onClose: () => void; children?: ReactNode };
+
+export function SignOutSheet({ onClose, children }: Props): ReactElement {
+  const { t } = useTranslation('account');
+  const email = useOwner()?.email;
+  const { unsynced } = useSyncStatus();
+  const formatChanges = useFormatChanges();
+  const signOut = useAction(useAccount().signOut);
+
+  if (unsynced.length > 0) {
+    return (
+      <Sheet
+        icon={CloudOff}
+        tone="warning"
+        title={t('signOut.unsyncedTitle')}
+        message={t('signOut.unsyncedMessage', { changes: formatChanges(unsynced) })}
+        onClose={onClose}
+      >
+        <Button label={t('signOut.keepChanges')} onPress={onClose} />
+        <Button
+          variant="danger"
+          label={t('signOut.discardChanges')}
+          busy={signOut.isPending}
+          onPress={signOut.run}
+        />
+        {children}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      icon={LogOut}
+      title={t('signOut.title')}
+      message={t('signOut.message', { email })}
+      onClose={onClose}
+    >
+      <Button label={t('signOut.action')} busy={signOut.isPending} onPress={signOut.run} />
+      <Button variant="neutral" label={t('signOut.cancel')} onPress={onClose} />
+      {children}
+    </Sheet>
+  );
+}
