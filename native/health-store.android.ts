@@ -12,8 +12,14 @@ import {
 } from 'react-native-health-connect';
 
 import type { HealthAccess, HealthStore } from '@/lib/health/health-store';
+import { BrandoDevice } from '@/modules/brando-device';
 
 const WRITE_EXERCISE = { accessType: 'write', recordType: 'ExerciseSession' } as const;
+/** Health Connect sends the first up to Android 13, and the second from Android 14. */
+const PRIVACY_INTENT_ACTIONS = [
+  'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+  'android.intent.action.VIEW_PERMISSION_USAGE',
+];
 const PLAY_STORE_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
@@ -57,6 +63,15 @@ export function createHealthStore(): HealthStore {
       if ((await getAccess()) === 'installRequired') await openURL(PLAY_STORE_URL);
       else openHealthConnectSettings();
     },
-    subscribeToPrivacyRequests: () => () => undefined,
+    subscribeToPrivacyRequests(listener) {
+      function handleIntent(action: string | null): void {
+        if (action !== null && PRIVACY_INTENT_ACTIONS.includes(action)) listener();
+      }
+      const subscription = BrandoDevice.addListener('onNewIntent', ({ action }) =>
+        handleIntent(action),
+      );
+      handleIntent(BrandoDevice.getIntentAction());
+      return () => subscription.remove();
+    },
   };
 }

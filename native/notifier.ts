@@ -14,7 +14,7 @@ import {
 const CHANNEL_IDS = { reminder: 'reminders-v1', transition: 'transitions-v1' };
 const REMINDER_CATEGORY_ID = 'reminder';
 /** Bundled by the `sounds` option of the expo-notifications plugin. */
-const TRANSITION_SOUND = 'transition.wav';
+const TRANSITION_SOUND = 'transition_tone.wav';
 
 const PLATFORM_CONTENT = {
   reminder: { categoryIdentifier: REMINDER_CATEGORY_ID, sound: true, interruptionLevel: 'active' },

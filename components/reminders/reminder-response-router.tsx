@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useAction } from '@/hooks/use-action';
+import { useOpenToday } from '@/hooks/use-open-today';
 import { useIsSessionActive } from '@/hooks/use-player';
 import { useReminderScheduler, useTimeFormat } from '@/hooks/use-reminders';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -19,16 +20,11 @@ export function ReminderResponseRouter(): ReactElement | null {
   const { t } = useTranslation('reminders');
   const { clock, database, notifier } = useServices();
   const navigation = useRootNavigation();
+  const openToday = useOpenToday();
   const scheduler = useReminderScheduler();
   const isSessionActive = useIsSessionActive();
   const { uses24HourClock } = useTimeFormat();
   const [snoozedUntil, setSnoozedUntil] = useState<Date | null>(null);
-
-  /** False if a screen with unsaved input has refused to close. */
-  function openToday(): boolean {
-    navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-    return navigation.getState().routes.length === 1;
-  }
 
   async function snooze(): Promise<void> {
     const date = await database.write(snoozeReminder);
