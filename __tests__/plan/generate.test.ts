@@ -23,6 +23,11 @@ describe('generateSessions', () => {
     );
   });
 
+  it('plans no floor exercise for someone who cannot use the floor', () => {
+    const positions = listPlannedExercises({ canUseFloor: false }).map(({ position }) => position);
+    expect(new Set(positions)).toEqual(new Set(['seated', 'standing']));
+  });
+
   it('uses the whole catalogue when nothing is excluded', () => {
     expect(new Set(listPlannedExercises({}))).toEqual(new Set(EXERCISES));
   });

@@ -1,3 +1,4 @@
+import { isSeatedSession } from '@/lib/plan/duration';
 import {
   answerCheckIn,
   overrideMinutes,
@@ -110,6 +111,18 @@ describe('prepareSession', () => {
     const original = await device.prepare();
     await device.run(toggleSoreJoint, 'ankles');
     expect((await device.prepare())?.content).toEqual(original?.content);
+  });
+
+  it('turns 3 rounds and 30 s of rest into 2 rounds and 45 s, all seated, for low energy', async () => {
+    const device = await createDeviceAfter(1);
+    const standard = (await device.prepare())!.content;
+    const lowEnergy = (await device.prepare({ kind: 'planned', lowEnergy: true }))!.content;
+    expect([standard.rounds, standard.restSec, isSeatedSession(standard)]).toEqual([3, 30, false]);
+    expect([lowEnergy.rounds, lowEnergy.restSec, isSeatedSession(lowEnergy)]).toEqual([
+      2,
+      45,
+      true,
+    ]);
   });
 
   it('starts the next session on a rest day', async () => {

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/render-app';
-import { createCheckInSeed, createOfferSeed, createRepeatedWorseSeed } from '@/test/today-seeds';
+import {
+  createCheckInSeed,
+  createInterruptedSeed,
+  createOfferSeed,
+  createRepeatedWorseSeed,
+} from '@/test/today-seeds';
 
 const QUESTION = 'How have you felt since your last session?';
 const TODAY_IN_WEEK = /^Thursday 28 January, today/;
@@ -53,6 +58,13 @@ describe('check-in', () => {
     expect(await screen.findByText('Let’s go gently')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Rest today' })).toBeNull();
   });
+});
+
+it('gives an interrupted session the card and the primary action', async () => {
+  await renderApp({ seed: createInterruptedSeed() });
+  expect(await screen.findByRole('button', { name: 'Resume session' })).toBeOnTheScreen();
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();
 });
 
 it('suggests a pause after two worse answers', async () => {

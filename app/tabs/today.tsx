@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InterruptedSessionCard } from '@/components/player/interrupted-session-card';
 import { ReminderOffer } from '@/components/reminders/reminder-offer';
 import { AdaptationCard } from '@/components/today/adaptation-card';
 import { ExercisesSheet } from '@/components/today/exercises-sheet';
@@ -18,6 +19,7 @@ import { WorseSheet } from '@/components/today/worse-sheet';
 import { HeadingRow } from '@/components/ui/heading-row';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
 import { QueryFallback } from '@/components/ui/query-fallback';
+import { useInterruptedSession } from '@/hooks/use-interrupted-session';
 import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -34,6 +36,7 @@ export function TodayScreen(): ReactElement {
   const isTablet = useIsTablet();
   const navigation = useRootNavigation();
   const { today, query } = useToday();
+  const interruptedSession = useInterruptedSession();
   const [sheet, setSheet] = useState<SheetName | null>(null);
   if (!today) return <QueryFallback query={query} />;
 
@@ -43,10 +46,12 @@ export function TodayScreen(): ReactElement {
   const listsExercises = isTablet || isWide;
 
   function renderCard(): ReactElement | null {
-    if (card)
+    if (interruptedSession) return <InterruptedSessionCard session={interruptedSession} />;
+    if (card) {
       return (
         <AdaptationCard key={card.kind} card={card} onAnsweredWorse={() => setSheet('worse')} />
       );
+    }
     if (day.kind !== 'rest') return null;
     return (
       <RestDayCard view={view} sessionIndex={day.session.index} sessionDate={day.sessionDate} />
@@ -64,7 +69,7 @@ export function TodayScreen(): ReactElement {
           />
         }
         weekStrip={day.kind !== 'finished' && <WeekStrip days={weekDays} />}
-        cardReplacesWeek={card !== null}
+        cardReplacesWeek={card !== null || interruptedSession !== null}
         card={renderCard()}
         mainCard={
           <LowEnergyTheme enabled={lowEnergy}>
@@ -86,14 +91,17 @@ export function TodayScreen(): ReactElement {
           )
         }
         options={
-          <>
-            <LowEnergyTheme enabled={lowEnergy}>
-              {session && <LowEnergyRow session={session} />}
-            </LowEnergyTheme>
-            <TodayOptions today={today} onOpenSoreJoints={() => setSheet('soreJoints')} />
-          </>
+          !interruptedSession && (
+            <>
+              <LowEnergyTheme enabled={lowEnergy}>
+                {session && <LowEnergyRow session={session} />}
+              </LowEnergyTheme>
+              <TodayOptions today={today} onOpenSoreJoints={() => setSheet('soreJoints')} />
+            </>
+          )
         }
         primaryAction={
+          !interruptedSession &&
           day.kind !== 'done' && (
             <LowEnergyTheme enabled={lowEnergy}>
               <PrimaryAction today={today} />

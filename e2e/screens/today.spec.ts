@@ -6,6 +6,7 @@ import {
   changeLastWorkouts,
   changePlan,
   createCheckInSeed,
+  createInterruptedSeed,
   createOfferSeed,
   createRepeatedWorseSeed,
 } from '@/test/today-seeds';
@@ -61,6 +62,11 @@ defineScenario('today: held', async ({ open, capture }) => {
 defineScenario('today: offer', async ({ open, capture }) => {
   await open({ seed: createOfferSeed() });
   await capture('today-offer');
+});
+
+defineScenario('today: interrupted', async ({ open, capture }) => {
+  await open({ seed: createInterruptedSeed() });
+  await capture('today-interrupted');
 });
 
 defineScenario('today: first day', async ({ open, capture }) => {
