@@ -1,12 +1,60 @@
-import type { ReactElement } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { SummaryHero } from '@/components/player/summary-hero';
+import { EffortNoteFields } from '@/components/progress/effort-note-fields';
+import { NewAchievements } from '@/components/progress/new-achievements';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
+import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { useDeferSessionExpiry } from '@/hooks/use-account-status';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
+import { type RootScreenProps, useRootNavigation } from '@/hooks/use-root-navigation';
+import type { Workout } from '@/lib/records';
 
-export function SummaryScreen(): ReactElement {
+function SummaryForm({ workout }: { workout: Workout }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const [isSaved, setIsSaved] = useState(false);
+  const { control, isDirty, save } = useEffortNoteForm(workout, () => setIsSaved(true));
+
+  // Android's Back saves what was entered.
+  usePreventRemove(isDirty && !isSaved, () => save.run());
+  useEffect(() => {
+    if (isSaved) navigation.popTo('Tabs', { screen: 'Today' });
+  }, [isSaved, navigation]);
+
   return (
-    <Screen>
-      <Text>SummaryScreen</Text>
+    <Screen
+      hero={
+        <LowEnergyTheme enabled={workout.lowEnergy}>
+          <SummaryHero workout={workout} />
+        </LowEnergyTheme>
+      }
+      footer={<Button label={t('save')} busy={save.isPending} onPress={save.run} />}
+    >
+      <NewAchievements workoutId={workout.id} />
+      <EffortNoteFields control={control} />
+    </Screen>
+  );
+}
+
+export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>): ReactElement {
+  const { t } = useTranslation(['summary', 'player']);
+  const { workoutId } = route.params;
+  const query = useDatabaseQuery(['summary', workoutId], (reader) => findWorkout(reader, workoutId));
+  useDeferSessionExpiry();
+
+  if (query.data === undefined) return <QueryFallback query={query} />;
+  if (query.data) return <SummaryForm workout={query.data} />;
+  return (
+    <Screen footer={<Button label={t('player:backToToday')} onPress={() => navigation.goBack()} />}>
+      <EmptyState icon={Trash2} title={t('missingTitle')} message={t('missingMessage')} />
     </Screen>
   );
 }

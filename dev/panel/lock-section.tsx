@@ -4,10 +4,45 @@ import type { PreviewServices } from '../preview';
 
 type Props = { services: PreviewServices };
 
-export function LockSection(_props: Props): ReactElement {
+const SKIPPED_SEC = 90;
+
+export function LockSection({ services }: Props): ReactElement {
+  const { appLifecycle, backgroundExecution, clock, wakeLock } = services;
+  const isLocked = !appLifecycle.isForeground();
+
+  function setLock(state: 'running' | 'suspended' | 'unlocked'): void {
+    appLifecycle.setForeground(state === 'unlocked');
+    clock.setSuspended(state === 'suspended');
+    // Hidden like a locked screen, and still laid out.
+    document.body.style.visibility = state === 'unlocked' ? '' : 'hidden';
+  }
+
+  /** Time passes in half seconds, so that a running process sees its timers on time. */
+  async function skipSeconds(): Promise<void> {
+    for (let skippedMs = 0; skippedMs < SKIPPED_SEC * 1000; skippedMs += 500) {
+      clock.skip(500);
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  }
+
   return (
     <fieldset>
       <legend>Lock</legend>
+      <pre>
+        {`Screen: ${isLocked ? 'locked' : 'unlocked'}
+Wake lock: ${wakeLock.state.isHeld ? 'held' : 'released'}
+Background execution: ${backgroundExecution.state.isRunning ? 'running' : 'stopped'}`}
+      </pre>
+      <button disabled={isLocked} onClick={() => setLock('running')}>
+        Lock, process running
+      </button>
+      <button disabled={isLocked} onClick={() => setLock('suspended')}>
+        Lock, process suspended
+      </button>
+      <button onClick={() => void skipSeconds()}>+{SKIPPED_SEC} seconds</button>
+      <button disabled={!isLocked} onClick={() => setLock('unlocked')}>
+        Unlock
+      </button>
     </fieldset>
   );
 }

@@ -1,8 +1,8 @@
-import { listSessionSteps, type SessionStep } from '@/lib/plan/duration';
+import { listSessionSteps } from '@/lib/plan/duration';
 import { applyLowEnergyMode } from '@/lib/plan/low-energy';
 
 import { getCurrentStep, type Session } from './session';
-import { assignTransfers, getStep, getStepMs, isOnFloor } from './timeline';
+import { assignTransfers, findBlockIndex, findNextBlockIndex, getStep, getStepMs, isOnFloor } from './timeline';
 
 export const EXTRA_REST_SEC = 15;
 
@@ -18,15 +18,10 @@ function jumpToStep(session: Session, stepIndex: number, steps = session.steps):
   };
 }
 
-/** A block is a rest, or an exercise from its get-ready step to its last work step. */
-function isBlockStart(step: SessionStep): boolean {
-  return step.kind === 'getReady' || step.kind === 'rest';
-}
-
 /** Goes to the next exercise or rest. Skipping the last exercise finishes the session. */
 export function skipBlock(session: Session): Session {
   const { steps, stepIndex } = session;
-  const nextIndex = steps.findIndex((step, index) => index > stepIndex && isBlockStart(step));
+  const nextIndex = findNextBlockIndex(steps, stepIndex);
   if (nextIndex !== -1) return jumpToStep(session, nextIndex);
   const lastIndex = steps.length - 1;
   return { ...session, stepIndex: lastIndex, stepElapsedMs: getStepMs(getStep(steps, lastIndex)) };
@@ -35,7 +30,7 @@ export function skipBlock(session: Session): Session {
 /** Goes to the exercise before the current block. The first exercise starts again. */
 export function goToPreviousExercise(session: Session): Session {
   const { steps, stepIndex } = session;
-  const blockIndex = steps.slice(0, stepIndex + 1).findLastIndex(isBlockStart);
+  const blockIndex = findBlockIndex(steps, stepIndex);
   const previousIndex = steps.slice(0, blockIndex).findLastIndex(({ kind }) => kind === 'getReady');
   return jumpToStep(session, Math.max(0, previousIndex));
 }

@@ -111,6 +111,7 @@ export function createSessionController(services: Services): SessionController {
         database.write((transaction) => openSession(transaction, request)),
         (opened) => {
           if (!opened) setState({ status: 'unavailable' });
+          else if (isFinished(opened.session)) saveWorkout(opened.session);
           else if (opened.isRestored) setPaused(opened.session);
           else runner.start(opened.session);
         },
@@ -130,6 +131,7 @@ export function createSessionController(services: Services): SessionController {
     },
     close() {
       pause();
+      if (state.status === 'saveFailed') saveCheckpoint(state.session);
       setState({ status: 'idle' });
     },
     cleanUpAfterTermination: runner.stopPlayback,

@@ -63,6 +63,7 @@ export function createSessionRunner(
 
   function finish(session: Session, isCuePlaying: boolean): void {
     stopUpdates();
+    background.follow(session, getNowMs());
     onFinish(session);
     if (isCuePlaying) cancelTimer = clock.setTimeout(stopPlayback, FINISH_CUE_MS);
     else stopPlayback();
@@ -101,6 +102,8 @@ export function createSessionRunner(
   }
 
   function resume(session: Session): void {
+    // The previous session's finish cue may still hold the background execution.
+    stopPlayback();
     unsubscribeFromLifecycle = appLifecycle.subscribe(handleLifecycleChange);
     background.start();
     scheduleUpdate(session, getNowMs());

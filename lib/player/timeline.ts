@@ -2,8 +2,6 @@ import { getExercise } from '@/lib/catalog/exercises';
 import type { Exercise } from '@/lib/catalog/types';
 import { FLOOR_TRANSFER_SEC, GET_READY_SEC, type SessionStep } from '@/lib/plan/duration';
 
-export type GetReadyStep = Extract<SessionStep, { kind: 'getReady' }>;
-
 export function getStep(steps: SessionStep[], stepIndex: number): SessionStep {
   const step = steps[stepIndex];
   if (!step) throw new RangeError(`stepIndex ${stepIndex} is outside ${steps.length} steps`);
@@ -56,9 +54,18 @@ export function assignTransfers(
   });
 }
 
-/** The start of the exercise that follows the step at `stepIndex`. */
-export function findNextExerciseStep(steps: SessionStep[], stepIndex: number): GetReadyStep | null {
-  return steps.slice(stepIndex + 1).find((step) => step.kind === 'getReady') ?? null;
+/** A block is a rest, or an exercise from its get-ready step to its last work step. */
+function isBlockStart(step: SessionStep): boolean {
+  return step.kind === 'getReady' || step.kind === 'rest';
+}
+
+/** -1 in the last block. */
+export function findNextBlockIndex(steps: SessionStep[], stepIndex: number): number {
+  return steps.findIndex((step, index) => index > stepIndex && isBlockStart(step));
+}
+
+export function findBlockIndex(steps: SessionStep[], stepIndex: number): number {
+  return steps.slice(0, stepIndex + 1).findLastIndex(isBlockStart);
 }
 
 /** The step's kind, with a floor transfer in place of `getReady`. */

@@ -7,7 +7,6 @@ export const player = {
   easierVersion: 'Easier version',
   standardVersion: 'Usual version',
   addRest: 'Add {{count}} s',
-  addRestLabel: 'Add {{count}} seconds of rest',
   roundOfTotal: 'Round {{round}} of {{total}}',
   setOfTotal: 'Set {{set}} of {{total}}',
   roundDone: 'Round {{round}} done',
@@ -16,12 +15,11 @@ export const player = {
   secondsLeft_one: '{{count}} second left',
   secondsLeft_other: '{{count}} seconds left',
   next: 'Next',
-  afterRest: 'After a rest',
+  rest: 'Rest',
   lastExercise: 'Last exercise',
   thenDone: 'Then you are done',
   restTitle: 'Time to rest',
   floorRestTitle: 'Rest on the mat',
-  sides: { first: 'First side', second: 'Second side' },
   phases: {
     getReady: 'Get ready',
     toFloor: 'To the mat',
@@ -60,6 +58,8 @@ export const player = {
     haptics: 'Vibration',
     hapticsDescription: 'A light tap at each change',
   },
+  openFailed: {
+ title: 'The session could not start', message: 'Check that your phone has free space, then try again.' },
   saveFailed: {
     title: 'Not saved yet',
     message: 'Your session is still here. Check that your phone has free space, then try again.',

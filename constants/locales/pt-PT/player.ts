@@ -9,7 +9,6 @@ export const player: typeof english = {
   easierVersion: 'Versão mais fácil',
   standardVersion: 'Versão habitual',
   addRest: 'Mais {{count}} s',
-  addRestLabel: 'Mais {{count}} segundos de descanso',
   roundOfTotal: 'Ronda {{round}} de {{total}}',
   setOfTotal: 'Série {{set}} de {{total}}',
   roundDone: 'Ronda {{round}} feita',
@@ -18,12 +17,11 @@ export const player: typeof english = {
   secondsLeft_one: 'Falta {{count}} segundo',
   secondsLeft_other: 'Faltam {{count}} segundos',
   next: 'A seguir',
-  afterRest: 'Depois do descanso',
+  rest: 'Descanso',
   lastExercise: 'Último exercício',
   thenDone: 'Depois, o treino termina',
   restTitle: 'Hora de descansar',
   floorRestTitle: 'Descanse no tapete',
-  sides: { first: 'Primeiro lado', second: 'Segundo lado' },
   phases: {
     getReady: 'Prepare-se',
     toFloor: 'Para o tapete',
@@ -61,6 +59,8 @@ export const player: typeof english = {
     haptics: 'Vibração',
     hapticsDescription: 'Um toque leve a cada mudança',
   },
+  openFailed: {
+ title: 'Não foi possível começar', message: 'Confirme que o telemóvel tem espaço livre e tente novamente.' },
   saveFailed: {
     title: 'Ainda não foi guardado',
     message:

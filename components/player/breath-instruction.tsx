@@ -1,0 +1,94 @@
+import Wind from 'lucide-react-native/icons/wind';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { getBreathCue } from '@/lib/catalog/exercise-texts';
+import { type BreathDirection, getBreathPhase } from '@/lib/figure/breathing';
+import type { PlayerView } from '@/lib/player/player-view';
+
+import { Instruction } from './instruction';
+
+type LayerProps = {
+  isCurrent: boolean;
+  /** Set when the breath changes before the next render. */
+  switchDelayMs?: number;
+  isOverlaid: boolean;
+  children: ReactNode;
+};
+
+type Props = { view: PlayerView; isRunning: boolean };
+
+const RENDER_INTERVAL_MS = 1000;
+const FADE = { duration: 120, reduceMotion: ReduceMotion.Never };
+
+function Layer({ isCurrent, switchDelayMs, isOverlaid, children }: LayerProps): ReactElement {
+  const opacity = useSharedValue(Number(isCurrent));
+  useEffect(() => {
+    opacity.set(Number(isCurrent));
+    if (switchDelayMs === undefined) return;
+    opacity.set(withDelay(switchDelayMs, withTiming(Number(!isCurrent), FADE), ReduceMotion.Never));
+  }, [opacity, isCurrent, switchDelayMs]);
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View
+      aria-hidden={!isCurrent}
+      style={[styles.layer, isOverlaid && styles.overlaid, opacityStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+/**
+ * React renders once a second, but a breath can change at any moment. Both texts are rendered, and
+ * the UI thread switches between them in step with the figure.
+ */
+export function BreathInstruction({ view, isRunning }: Props): ReactElement {
+  const { t } = useTranslation('player');
+  const { t: translateExercise } = useTranslation('exercises');
+  const { exerciseId, isEasier, elapsedMs, tempoMultiplier } = view;
+  const current = getBreathPhase(exerciseId, isEasier, elapsedMs, tempoMultiplier);
+  const nextStartMs = elapsedMs + current.remainingMs + 1;
+  const directions: BreathDirection[] = current.direction === 'steady' ? ['steady'] : ['in', 'out'];
+  const isAboutToSwitch =
+    isRunning &&
+    current.remainingMs < RENDER_INTERVAL_MS &&
+    getBreathPhase(exerciseId, isEasier, nextStartMs, tempoMultiplier).direction !==
+      current.direction;
+  // A rest is for breathing only, without the additions that a condition makes to the exercise.
+  const conditions = view.phase === 'rest' ? [] : view.conditions;
+
+  return (
+    <View style={styles.layers}>
+      {directions.map((direction, layerIndex) => (
+        <Layer
+          key={direction}
+          isCurrent={direction === current.direction}
+          switchDelayMs={isAboutToSwitch ? current.remainingMs : undefined}
+          isOverlaid={layerIndex > 0}
+        >
+          <Instruction
+            icon={Wind}
+            heading={t(`breath.${direction}`)}
+            detail={getBreathCue(translateExercise, exerciseId, direction, conditions)}
+          />
+        </Layer>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Overlaid in a row, the layers share the taller one's height, so a change of breath moves nothing.
+  layers: { flexDirection: 'row' },
+  layer: { width: '100%' },
+  overlaid: { marginLeft: '-100%' },
+});

@@ -1,0 +1,60 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FigureThumbnail } from '@/components/figure/figure-thumbnail';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { RADII, SIZES, SPACING } from '@/constants/design-tokens';
+import { createStylesHook } from '@/hooks/use-theme';
+import type { NextBlock } from '@/lib/player/player-view';
+
+import { usePlayerLayout } from './use-player-layout';
+
+type Props = { next: NextBlock | null };
+
+export function NextBlockRow({ next }: Props): ReactElement {
+  const { t } = useTranslation(['player', 'common', 'exercises']);
+  const { arrangement, isCompact, isTablet } = usePlayerLayout();
+  const styles = useStyles();
+  const hasPicture = isTablet || (!isCompact && arrangement !== 'scroll');
+  const name = next && (next.isRest ? t('rest') : t(`exercises:${next.exerciseId}.name`));
+  // Outside a scrolling area, a second line would move the controls above it.
+  const numberOfLines = arrangement === 'scroll' ? undefined : 1;
+
+  return (
+    <View accessible style={[styles.row, hasPicture && styles.tall, isTablet && styles.card]}>
+      {hasPicture && next && (
+        <FigureThumbnail exerciseId={next.exerciseId} easier={next.isEasier} size={SIZES.target} />
+      )}
+      {hasPicture && !next && <IconTile icon={Flag} />}
+      <View style={styles.texts}>
+        <Text variant="footnote">{t(next ? 'next' : 'lastExercise')}</Text>
+        <Text variant={isCompact ? 'footnoteStrong' : 'label'} numberOfLines={numberOfLines}>
+          {name ?? t('thenDone')}
+        </Text>
+      </View>
+      {next && (
+        <Text variant="footnote" tabular>
+          {t('common:secondsShort', { count: next.durationSec })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  tall: { minHeight: SIZES.target },
+  card: {
+    minHeight: SIZES.target + 2 * SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  texts: { flex: 1 },
+}));

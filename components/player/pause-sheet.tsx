@@ -1,0 +1,74 @@
+import Feather from 'lucide-react-native/icons/feather';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useSessionController } from '@/hooks/use-player';
+import { switchToLowEnergy } from '@/lib/player/controls';
+import { isLongEnoughToSave, type Session } from '@/lib/player/session';
+import { roundToMinutes } from '@/lib/progress/minutes';
+
+import { WarningSignsList } from './warning-signs-list';
+
+type Props = { session: Session };
+
+export function PauseSheet({ session }: Props): ReactElement {
+  const { t } = useTranslation(['player', 'common']);
+  const { applyControl, end, resume } = useSessionController();
+  const [showsWarningSigns, setShowsWarningSigns] = useState(false);
+  const canSave = isLongEnoughToSave(session);
+  const count = roundToMinutes(session.activeMs / 1000);
+
+  function resumeWithLowEnergy(): void {
+    resume();
+    applyControl(switchToLowEnergy);
+  }
+
+  if (showsWarningSigns) {
+    const closeWarningSigns = (): void => setShowsWarningSigns(false);
+    return (
+      <Sheet title={t('warningSigns.title')} onClose={closeWarningSigns}>
+        <WarningSignsList />
+        <Button variant="neutral" label={t('common:back')} onPress={closeWarningSigns} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title={t('paused.title')}
+      message={canSave ? t('paused.message', { count }) : t('paused.shortMessage')}
+      onClose={resume}
+    >
+      <Button size="player" icon={Play} iconFilled label={t('paused.resume')} onPress={resume} />
+      {!session.lowEnergy && (
+        <LowEnergyTheme>
+          <Button
+            variant="secondary"
+            icon={Feather}
+            label={t('paused.switchToLowEnergy')}
+            onPress={resumeWithLowEnergy}
+          />
+        </LowEnergyTheme>
+      )}
+      <Button
+        variant="neutral"
+        label={t(canSave ? 'paused.endAndSave' : 'paused.endWithoutSaving')}
+        onPress={end}
+      />
+      <Text variant="footnote" centered>
+        {t('paused.caution')}
+      </Text>
+      <Button
+        variant="text"
+        size="compact"
+        label={t('warningSigns.title')}
+        onPress={() => setShowsWarningSigns(true)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,106 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { LARGE_TEXT_SCALE, RADII, SIZES, SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useSessionController } from '@/hooks/use-player';
+import { useSoundSettings } from '@/hooks/use-sound-settings';
+import { createStylesHook } from '@/hooks/use-theme';
+import type { PlayerView } from '@/lib/player/player-view';
+
+type Props = { view: PlayerView; onOpenSound: () => void };
+
+const BAR_HEIGHT = 6;
+
+function SetProgressBar({ view }: Pick<Props, 'view'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.bar}>
+      {Array.from({ length: view.setCount }, (_, setIndex) => {
+        const fraction = Math.max(0, Math.min(1, view.setProgress - setIndex));
+        return (
+          <View key={setIndex} style={styles.segment}>
+            <View style={[styles.segmentFill, { width: `${fraction * 100}%` }]} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function PlayerHeader({ view, onOpenSound }: Props): ReactElement {
+  const { t } = useTranslation('player');
+  const styles = useStyles();
+  const { pause } = useSessionController();
+  const { voice, tones } = useSoundSettings();
+  const { isLargeText, isNarrow } = useLayout();
+  const { step, roundCount, setCount } = view;
+  const { round } = step;
+  // Equal sides centre the title, where there is room for that.
+  const sideStyle = !isLargeText && !isNarrow && styles.side;
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <View style={sideStyle}>
+          <Touchable aria-label={t('endLabel')} onPress={pause} style={styles.endButton}>
+            <Text variant="label" maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+              {t('end')}
+            </Text>
+          </Touchable>
+        </View>
+        <View accessible>
+          <Text variant="label" centered tabular maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+            {step.kind === 'rest'
+              ? t('roundDone', { round })
+              : t('roundOfTotal', { round, total: roundCount })}
+          </Text>
+          <Text variant="footnote" centered tabular maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+            {step.kind === 'rest'
+              ? t('roundsToGo', { count: roundCount - round })
+              : t('setOfTotal', { set: step.set, total: setCount })}
+          </Text>
+        </View>
+        <View style={[sideStyle, styles.trailingSide]}>
+          <IconButton
+            icon={voice || tones ? Volume2 : VolumeX}
+            label={t('sound.title')}
+            onPress={onOpenSound}
+          />
+        </View>
+      </View>
+      <SetProgressBar view={view} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  header: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  side: { flex: 1, alignItems: 'flex-start' },
+  trailingSide: { alignItems: 'flex-end' },
+  endButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: SIZES.playerControl,
+    minHeight: SIZES.target,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  bar: { flexDirection: 'row', gap: SPACING.xxs, paddingHorizontal: SPACING.xxs },
+  segment: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.accentBorder },
+  segmentFill: {
+    height: BAR_HEIGHT,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentGraphic,
+  },
+}));

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FigureViewport } from '@/components/figure/figure-viewport';
+import { Text } from '@/components/ui/text';
+import { LARGE_TEXT_SCALE, RADII, SPACING } from '@/constants/design-tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import type { PlayerView } from '@/lib/player/player-view';
+
+import { PlayerHeader } from './player-header';
+import { usePlayerLayout } from './use-player-layout';
+
+type Props = { view: PlayerView; isRunning: boolean; onOpenSound: () => void };
+
+/** The figure, under the header and the exercise's name. */
+export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactElement {
+  const { t } = useTranslation(['player', 'exercises']);
+  const { isCompact, isSideBySide, isTablet, titleVariant } = usePlayerLayout();
+  const insets = useSafeAreaInsets();
+  const [overlayHeight, setOverlayHeight] = useState<number>();
+  const { exerciseId, isEasier, phase, side, elapsedMs, tempoMultiplier } = view;
+  const isRest = phase === 'rest';
+  const restTitle = t(view.isOnFloor ? 'floorRestTitle' : 'restTitle');
+  const title = isRest ? restTitle : t(`exercises:${exerciseId}.name`);
+  const margin = isTablet ? SPACING.xxl : SPACING.md;
+
+  useAnnouncement(isRest ? title : `${t(`phases.${phase}`)}. ${title}`);
+
+  return (
+    <View style={[styles.stage, isSideBySide ? styles.leftStage : styles.topStage]}>
+      <View
+        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+        style={[
+          styles.overlay,
+          {
+            paddingTop: insets.top + (isTablet ? SPACING.lg : SPACING.xs),
+            paddingLeft: Math.max(insets.left, margin),
+            paddingRight: margin,
+          },
+        ]}
+      >
+        <PlayerHeader view={view} onOpenSound={onOpenSound} />
+        <Text
+          role="heading"
+          variant={titleVariant}
+          centered
+          style={{ marginTop: isCompact ? SPACING.xs : SPACING.sm }}
+        >
+          {title}
+        </Text>
+        {isEasier && (
+          <Text
+            variant={isTablet ? 'label' : 'footnoteStrong'}
+            color="accentText"
+            centered
+            maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+          >
+            {t(`exercises:${exerciseId}.easier`)}
+          </Text>
+        )}
+      </View>
+      <FigureViewport
+        exerciseId={exerciseId}
+        easier={isEasier}
+        motion={{ elapsedMs, running: isRunning, tempoMultiplier, secondSide: side === 'second' }}
+        showGuides={!isRest}
+        tone={isRest ? 'rest' : 'default'}
+        insetTop={overlayHeight}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden', borderBottomRightRadius: RADII.viewport },
+  topStage: { borderBottomLeftRadius: RADII.viewport },
+  leftStage: { borderTopRightRadius: RADII.viewport },
+  overlay: { zIndex: 1 },
+});

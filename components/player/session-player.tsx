@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { createStylesHook } from '@/hooks/use-theme';
+import { useWakeLock } from '@/hooks/use-wake-lock';
+import { getPlayerView } from '@/lib/player/player-view';
+import type { Session } from '@/lib/player/session';
+import type { SessionStatus } from '@/lib/player/session-controller';
+
+import { PauseSheet } from './pause-sheet';
+import { PlayerPanel } from './player-panel';
+import { PlayerStage } from './player-stage';
+import { SoundSettings } from './sound-settings';
+import { usePlayerLayout } from './use-player-layout';
+
+type Props = { session: Session; status: SessionStatus };
+
+export function SessionPlayer({ session, status }: Props): ReactElement {
+  const { t } = useTranslation(['player', 'common']);
+  const { isSideBySide } = usePlayerLayout();
+  const styles = useStyles();
+  const [isSoundOpen, setIsSoundOpen] = useState(false);
+  const view = getPlayerView(session);
+  const isRunning = status === 'running';
+  const closeSound = (): void => setIsSoundOpen(false);
+  useWakeLock();
+
+  return (
+    <View style={[styles.player, isSideBySide && styles.sideBySide]}>
+      <PlayerStage view={view} isRunning={isRunning} onOpenSound={() => setIsSoundOpen(true)} />
+      <PlayerPanel view={view} isRunning={isRunning} />
+      {status === 'paused' && <PauseSheet session={session} />}
+      {isRunning && isSoundOpen && (
+        <Sheet title={t('sound.title')} message={t('sound.message')} onClose={closeSound}>
+          <SoundSettings />
+          <Button label={t('common:done')} onPress={closeSound} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  player: { flex: 1, backgroundColor: colors.background },
+  sideBySide: { flexDirection: 'row' },
+}));
