@@ -36,7 +36,11 @@ function OpenPlayer({ navigation, route: { params: request } }: Props): ReactEle
   switch (status) {
     case 'openFailed':
       return (
-        <PlayerNotice kind={status} onLeave={leavePlayer} onRetry={() => controller.open(request)} />
+        <PlayerNotice
+          kind={status}
+          onLeave={leavePlayer}
+          onRetry={() => controller.open(request)}
+        />
       );
     case 'saveFailed':
       return <PlayerNotice kind={status} onLeave={leavePlayer} onRetry={controller.end} />;

@@ -15,6 +15,7 @@ import { useDeferSessionExpiry } from '@/hooks/use-account-status';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
 import { type RootScreenProps, useRootNavigation } from '@/hooks/use-root-navigation';
+import { loadWorkoutDetail } from '@/lib/progress/history';
 import type { Workout } from '@/lib/records';
 
 function SummaryForm({ workout }: { workout: Workout }): ReactElement {
@@ -47,11 +48,13 @@ function SummaryForm({ workout }: { workout: Workout }): ReactElement {
 export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation(['summary', 'player']);
   const { workoutId } = route.params;
-  const query = useDatabaseQuery(['summary', workoutId], (reader) => findWorkout(reader, workoutId));
+  const query = useDatabaseQuery(['summary', workoutId], (reader) =>
+    loadWorkoutDetail(reader, workoutId),
+  );
   useDeferSessionExpiry();
 
   if (query.data === undefined) return <QueryFallback query={query} />;
-  if (query.data) return <SummaryForm workout={query.data} />;
+  if (query.data) return <SummaryForm workout={query.data.workout} />;
   return (
     <Screen footer={<Button label={t('player:backToToday')} onPress={() => navigation.goBack()} />}>
       <EmptyState icon={Trash2} title={t('missingTitle')} message={t('missingMessage')} />

@@ -11,13 +11,15 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { getBreathCue } from '@/lib/catalog/exercise-texts';
-import { type BreathDirection, getBreathPhase } from '@/lib/figure/breathing';
+import { getAnimation } from '@/lib/figure/animations';
+import { getBreathPhase } from '@/lib/figure/breathing';
 import type { PlayerView } from '@/lib/player/player-view';
 
 import { Instruction } from './instruction';
 
 type LayerProps = {
   isCurrent: boolean;
+  isNext: boolean;
   /** Set when the breath changes before the next render. */
   switchDelayMs?: number;
   isOverlaid: boolean;
@@ -29,13 +31,19 @@ type Props = { view: PlayerView; isRunning: boolean };
 const RENDER_INTERVAL_MS = 1000;
 const FADE = { duration: 120, reduceMotion: ReduceMotion.Never };
 
-function Layer({ isCurrent, switchDelayMs, isOverlaid, children }: LayerProps): ReactElement {
+function Layer({
+  isCurrent,
+  isNext,
+  switchDelayMs,
+  isOverlaid,
+  children,
+}: LayerProps): ReactElement {
   const opacity = useSharedValue(Number(isCurrent));
   useEffect(() => {
     opacity.set(Number(isCurrent));
     if (switchDelayMs === undefined) return;
-    opacity.set(withDelay(switchDelayMs, withTiming(Number(!isCurrent), FADE), ReduceMotion.Never));
-  }, [opacity, isCurrent, switchDelayMs]);
+    opacity.set(withDelay(switchDelayMs, withTiming(Number(isNext), FADE), ReduceMotion.Never));
+  }, [opacity, isCurrent, isNext, switchDelayMs]);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
@@ -48,7 +56,7 @@ function Layer({ isCurrent, switchDelayMs, isOverlaid, children }: LayerProps): 
 }
 
 /**
- * React renders once a second, but a breath can change at any moment. Both texts are rendered, and
+ * React renders once a second, but a breath can change at any moment. Every text is rendered, and
  * the UI thread switches between them in step with the figure.
  */
 export function BreathInstruction({ view, isRunning }: Props): ReactElement {
@@ -56,22 +64,24 @@ export function BreathInstruction({ view, isRunning }: Props): ReactElement {
   const { t: translateExercise } = useTranslation('exercises');
   const { exerciseId, isEasier, elapsedMs, tempoMultiplier } = view;
   const current = getBreathPhase(exerciseId, isEasier, elapsedMs, tempoMultiplier);
-  const nextStartMs = elapsedMs + current.remainingMs + 1;
-  const directions: BreathDirection[] = current.direction === 'steady' ? ['steady'] : ['in', 'out'];
-  const isAboutToSwitch =
-    isRunning &&
-    current.remainingMs < RENDER_INTERVAL_MS &&
-    getBreathPhase(exerciseId, isEasier, nextStartMs, tempoMultiplier).direction !==
-      current.direction;
+  const next = getBreathPhase(
+    exerciseId,
+    isEasier,
+    elapsedMs + current.remainingMs,
+    tempoMultiplier,
+  );
+  const directions = new Set(getAnimation(exerciseId, isEasier).breathing.map(([name]) => name));
+  const isAboutToSwitch = isRunning && current.remainingMs < RENDER_INTERVAL_MS;
   // A rest is for breathing only, without the additions that a condition makes to the exercise.
   const conditions = view.phase === 'rest' ? [] : view.conditions;
 
   return (
     <View style={styles.layers}>
-      {directions.map((direction, layerIndex) => (
+      {[...directions].map((direction, layerIndex) => (
         <Layer
           key={direction}
           isCurrent={direction === current.direction}
+          isNext={direction === next.direction}
           switchDelayMs={isAboutToSwitch ? current.remainingMs : undefined}
           isOverlaid={layerIndex > 0}
         >

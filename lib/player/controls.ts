@@ -2,7 +2,14 @@ import { listSessionSteps } from '@/lib/plan/duration';
 import { applyLowEnergyMode } from '@/lib/plan/low-energy';
 
 import { getCurrentStep, type Session } from './session';
-import { assignTransfers, findBlockIndex, findNextBlockIndex, getStep, getStepMs, isOnFloor } from './timeline';
+import {
+  assignTransfers,
+  findBlockIndex,
+  findNextBlockIndex,
+  getStep,
+  getStepMs,
+  isOnFloor,
+} from './timeline';
 
 export const EXTRA_REST_SEC = 15;
 

@@ -59,7 +59,9 @@ export const player = {
     hapticsDescription: 'A light tap at each change',
   },
   openFailed: {
- title: 'The session could not start', message: 'Check that your phone has free space, then try again.' },
+    title: 'The session could not start',
+    message: 'Check that your phone has free space, then try again.',
+  },
   saveFailed: {
     title: 'Not saved yet',
     message: 'Your session is still here. Check that your phone has free space, then try again.',

@@ -60,7 +60,9 @@ export const player: typeof english = {
     hapticsDescription: 'Um toque leve a cada mudança',
   },
   openFailed: {
- title: 'Não foi possível começar', message: 'Confirme que o telemóvel tem espaço livre e tente novamente.' },
+    title: 'Não foi possível começar',
+    message: 'Confirme que o telemóvel tem espaço livre e tente novamente.',
+  },
   saveFailed: {
     title: 'Ainda não foi guardado',
     message:
