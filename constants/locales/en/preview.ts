@@ -1,1 +1,67 @@
-export const preview = {};
+export const preview = {
+  title: 'Your plan',
+  start: 'Start plan',
+  saveChanges: 'Save changes',
+  caution: {
+    title: 'Please read before you start',
+    body: 'With ME/CFS, long COVID or delayed symptoms, exercise can make you worse, often 12 to 48 hours later. Even ten minutes may be too much, and this plan is not suitable for severe illness.',
+    advice:
+      'Health guidelines advise against general or unsupervised programmes for ME/CFS. Talk to your care team first.',
+  },
+  restored: {
+    title_one: 'An exercise is back in your plan',
+    title_other: 'Some exercises are back in your plan',
+    body: 'These answers leave too few seated exercises without: {{exercises}}.',
+  },
+  madeForYou: 'Made for you',
+  effects: {
+    joints: { cause: 'Painful joints: {{joints}}', effect: 'No exercises that load them' },
+    noFloor: 'Getting to the floor is hard',
+    noMat: 'You have no mat',
+    noFloorEffect: 'No floor exercises',
+    short: { cause: 'You stand for short spells', effect: 'Up to 2 standing exercises' },
+    seated: { cause: 'You chose seated only', effect: 'Every exercise is on a chair' },
+    energy: 'Your usual energy: {{level}}',
+    standardRamp: 'Sessions grow gently, up to {{count}} minutes',
+    halvedRamp: 'Sessions grow slowly, up to {{count}} minutes',
+    fixedDuration: {
+      cause: 'You keep sessions the same length',
+      effect: '{{count}} minutes until you choose more',
+    },
+    delayedSymptoms: 'Small efforts make you worse later',
+    otherCondition: 'This changes no exercise, so ask your care team what suits you',
+    leftOut: 'You left out',
+    excludes: 'No {{movements}}',
+    prefers: 'More {{categories}}',
+    unchanged: 'Your other answers already cover this',
+    intensityCap: {
+      level1: 'Only the lightest movements',
+      level2: 'None of the hardest exercises',
+    },
+  },
+  /** Each follows "No". */
+  movements: {
+    upright: 'standing exercises',
+    overhead: 'overhead reaches',
+    spinalFlexion: 'rounding of the back',
+    spinalRotation: 'twists',
+    abdominalPressure: 'bracing of the belly',
+    singleLeg: 'standing on one leg',
+    endRangeStretch: 'held stretches',
+    fingerMotion: 'finger exercises',
+  },
+  movementSeparator: ' or ',
+  tips: 'Tips for you',
+  grid: {
+    title: '{{sessionCount}} sessions, {{weekCount}} weeks',
+    firstSession: 'It starts on {{date}}. Tap a session to see its exercises.',
+    hint: 'Tap a session to see its exercises.',
+    pausedHint: 'Dates return when you resume your plan. Tap a session to see its exercises.',
+    minutes: 'Length in minutes',
+    week: 'Week {{number}}',
+    session: 'Session {{index}}',
+    seated: 'Seated',
+    done: 'Done',
+    next: 'Next',
+  },
+};

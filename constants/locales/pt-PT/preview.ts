@@ -1,3 +1,68 @@
 import type { preview as english } from '../en/preview';
 
-export const preview: typeof english = {};
+export const preview: typeof english = {
+  title: 'O seu plano',
+  start: 'Começar o plano',
+  saveChanges: 'Guardar alterações',
+  caution: {
+    title: 'Leia antes de começar',
+    body: 'Com EM/SFC, COVID longa ou sintomas tardios, o exercício pode agravar os sintomas, muitas vezes 12 a 48 horas depois. Até dez minutos podem ser demasiado, e este plano não é adequado em caso de doença grave.',
+    advice:
+      'As orientações clínicas desaconselham programas genéricos ou sem supervisão na EM/SFC. Fale primeiro com a sua equipa de saúde.',
+  },
+  restored: {
+    title_one: 'Um exercício voltou ao seu plano',
+    title_other: 'Alguns exercícios voltaram ao seu plano',
+    body: 'Com estas respostas, ficariam poucos exercícios na cadeira sem: {{exercises}}.',
+  },
+  madeForYou: 'Feito para si',
+  effects: {
+    joints: { cause: 'Articulações com dor: {{joints}}', effect: 'Sem exercícios que as esforcem' },
+    noFloor: 'Descer ao chão é difícil',
+    noMat: 'Não tem tapete',
+    noFloorEffect: 'Sem exercícios no chão',
+    short: { cause: 'Fica de pé por pouco tempo', effect: 'Até 2 exercícios de pé' },
+    seated: { cause: 'Escolheu só na cadeira', effect: 'Todos os exercícios são na cadeira' },
+    energy: 'A sua energia habitual: {{level}}',
+    standardRamp: 'Os treinos crescem aos poucos, até {{count}} minutos',
+    halvedRamp: 'Os treinos crescem devagar, até {{count}} minutos',
+    fixedDuration: {
+      cause: 'Mantém a duração dos treinos',
+      effect: '{{count}} minutos até escolher mais',
+    },
+    delayedSymptoms: 'Piora depois de pequenos esforços',
+    otherCondition: 'Não altera os exercícios, por isso fale com a sua equipa de saúde',
+    leftOut: 'Deixou de fora',
+    excludes: 'Sem {{movements}}',
+    prefers: 'Mais {{categories}}',
+    unchanged: 'As suas outras respostas já têm isto em conta',
+    intensityCap: {
+      level1: 'Só os movimentos mais leves',
+      level2: 'Sem os exercícios mais exigentes',
+    },
+  },
+  movements: {
+    upright: 'exercícios de pé',
+    overhead: 'braços acima da cabeça',
+    spinalFlexion: 'flexões do tronco',
+    spinalRotation: 'rotações do tronco',
+    abdominalPressure: 'esforço abdominal',
+    singleLeg: 'apoio numa só perna',
+    endRangeStretch: 'alongamentos mantidos',
+    fingerMotion: 'exercícios de dedos',
+  },
+  movementSeparator: ' nem ',
+  tips: 'Dicas para si',
+  grid: {
+    title: '{{sessionCount}} treinos, {{weekCount}} semanas',
+    firstSession: 'Primeiro treino: {{date}}. Toque num treino para ver os exercícios.',
+    hint: 'Toque num treino para ver os exercícios.',
+    pausedHint: 'As datas voltam quando retomar o plano. Toque num treino para ver os exercícios.',
+    minutes: 'Duração em minutos',
+    week: 'Semana {{number}}',
+    session: 'Treino {{index}}',
+    seated: 'Na cadeira',
+    done: 'Feito',
+    next: 'Próximo',
+  },
+};

@@ -1,3 +1,104 @@
 import type { questionnaire as english } from '../en/questionnaire';
 
-export const questionnaire: typeof english = {};
+export const questionnaire: typeof english = {
+  progress: '{{number}} de {{total}}',
+  progressLabel: 'Pergunta {{number}} de {{total}}',
+  seePlan: 'Ver o meu plano',
+  privacy: 'Mais ninguém vê as suas respostas.',
+  yes: 'Sim',
+  no: 'Não',
+  unsure: 'Não sei bem',
+  chooseOne: 'Escolha uma resposta para continuar.',
+  conditions: {
+    name: 'Condições de saúde',
+    title: 'Com que condições vive?',
+    body: 'Escolha as que se aplicam, ou nenhuma.',
+    other: 'Outra',
+    otherTooLong: 'Encurte o texto para {{count}} caracteres ou menos.',
+    none: 'Nenhuma',
+  },
+  canUseFloor: {
+    name: 'Descer ao chão',
+    title: 'Consegue descer ao chão e levantar-se?',
+    body: 'Responda sim só se o fizer em segurança, sem ajuda.',
+    yesHint: 'Alguns treinos podem ter exercícios no chão',
+    noHint: 'Sem exercícios no chão',
+  },
+  painfulJoints: {
+    name: 'Articulações a poupar',
+    title: 'Que articulações quer poupar?',
+    body: 'Toque nas que doem. Ficam fora do plano.',
+    none: 'Nenhuma',
+    required: 'Escolha as articulações que doem, ou «Nenhuma».',
+    remaining: 'Para já, restam {{count}} de {{total}} exercícios',
+  },
+  relaxation: {
+    title: 'Uma rotina de relaxamento',
+    body: 'Com estas respostas, restam a respiração e alguns movimentos muito pequenos. Pode alterá-las quando quiser.',
+  },
+  hasMat: {
+    name: 'Tapete de exercício',
+    title: 'Tem um tapete de exercício?',
+    body: 'Só é preciso nos exercícios no chão. Para os outros, bastam uma cadeira firme e uma parede.',
+    noFloorNote: 'O seu plano não tem exercícios no chão. Esta resposta só conta se isso mudar.',
+  },
+  standing: {
+    name: 'Estar de pé',
+    title: 'Como é para si estar de pé?',
+    body: 'Pense num dia normal. Pode alterar mais tarde.',
+    options: {
+      ok: { label: 'Sem problema', hint: 'Exercícios de pé e na cadeira' },
+      short: { label: 'Por pouco tempo', hint: 'Até 2 exercícios de pé' },
+      seated: { label: 'Só na cadeira', hint: 'Todos os exercícios na cadeira' },
+    },
+    potsNote:
+      'Com POTS, sugerimos «Por pouco tempo». Os exercícios de pé já ficam de fora, e «Só na cadeira» retira também os do chão.',
+  },
+  weekdays: {
+    name: 'Dias',
+    title: 'Que quatro dias prefere?',
+    body: 'Se um dia não der, o treino passa para o seu dia seguinte.',
+    restDay: 'Descanso',
+    chosen: '{{count}} de {{total}} dias escolhidos',
+    tooFew_one: 'Escolha mais {{count}} dia.',
+    tooFew_other: 'Escolha mais {{count}} dias.',
+    tooMany_one: 'São mais de quatro. Retire {{count}} dia.',
+    tooMany_other: 'São mais de quatro. Retire {{count}} dias.',
+  },
+  energy: {
+    name: 'Energia habitual',
+    title: 'Como é a sua energia num dia normal?',
+    body: 'Define o ritmo a que o seu plano cresce.',
+    options: {
+      level1: 'Muito baixa',
+      level2: 'Baixa',
+      level3: 'Moderada',
+      level4: 'Boa',
+      level5: 'Muito boa',
+    },
+  },
+  delayedSymptoms: {
+    name: 'Piora após pequenos esforços',
+    title: 'Piora um ou dois dias depois de pequenos esforços?',
+    body: 'Por exemplo, um passeio curto ou um duche.',
+    sessionLength: 'Duração dos treinos',
+    fixedDuration: 'Manter a duração dos meus treinos',
+    fixedHint: 'Ficam em {{count}} minutos até escolher mais.',
+    growingHint: 'Caso contrário, crescem um pouco por semana.',
+    summary: {
+      fixed: '{{answer}}. Os treinos mantêm a duração.',
+      growing: '{{answer}}. Os treinos crescem aos poucos.',
+    },
+  },
+  overview: {
+    title: 'As suas respostas',
+    edit: 'Toque numa resposta para a alterar. Só mudam os treinos que faltam.',
+    create: 'O novo plano parte destas respostas. Toque nas que mudaram.',
+  },
+  discard: {
+    title: 'Descartar as alterações?',
+    body: 'O seu plano fica como está.',
+    keep: 'Continuar a editar',
+    confirm: 'Descartar alterações',
+  },
+};

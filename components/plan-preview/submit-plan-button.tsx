@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { useHasPlan } from '@/hooks/use-has-plan';
+import { useIsSettling } from '@/hooks/use-repeat-guard';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useWriteAction } from '@/hooks/use-write-action';
+import type { QuestionnaireMode } from '@/lib/navigation';
+import { submitAnswers } from '@/lib/questionnaire/draft';
+import type { Questionnaire } from '@/lib/records';
+
+type Props = { draft: Questionnaire; mode: QuestionnaireMode };
+
+export function SubmitPlanButton({ draft, mode }: Props): ReactElement {
+  const { t } = useTranslation('preview');
+  const navigation = useRootNavigation();
+  const hadPlan = useHasPlan().data;
+  // This button opens under the finger that tapped "See my plan".
+  const isSettling = useIsSettling();
+  const submit = useWriteAction(submitAnswers, () => {
+    // After the first plan, the root navigator switches to the tabs itself.
+    if (hadPlan) navigation.popTo('Tabs', { screen: 'Today' });
+  });
+  return (
+    <Button
+      label={t(mode === 'edit' ? 'saveChanges' : 'start')}
+      busy={submit.isPending}
+      onPress={() => {
+        if (!isSettling()) submit.run(draft, mode);
+      }}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useAction } from '@/hooks/use-action';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { useQuestionnaireForm } from '@/hooks/use-questionnaire-form';
+import { useRepeatGuard } from '@/hooks/use-repeat-guard';
+import { useWriteAction } from '@/hooks/use-write-action';
+import { type QuestionnaireDraft, saveDraft } from '@/lib/questionnaire/draft';
+import { type Step, STEPS } from '@/lib/questionnaire/steps';
+
+import { StepProgress } from './step-progress';
+import { StepScreen } from './step-screen';
+
+type Props = { initialDraft: QuestionnaireDraft };
+
+/** The eight steps in order. Every change is stored, so that a restart loses nothing. */
+export function FirstQuestionnaire({ initialDraft }: Props): ReactElement {
+  const { t } = useTranslation(['common', 'questionnaire']);
+  const { form, validateStep, openPreview } = useQuestionnaireForm(initialDraft.answers, 'create');
+  const [step, setStep] = useState(initialDraft.step);
+  const storeDraft = useWriteAction(saveDraft);
+  const stepIndex = STEPS.indexOf(step);
+  const previousStep = STEPS[stepIndex - 1];
+  const nextStep = STEPS[stepIndex + 1];
+
+  const storeAnswers = useEffectEvent(() => storeDraft.run({ answers: form.getValues(), step }));
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => storeAnswers() }),
+    [form],
+  );
+
+  function showStep(shownStep: Step): void {
+    setStep(shownStep);
+    storeDraft.run({ answers: form.getValues(), step: shownStep });
+  }
+
+  const advance = useAction(async () => {
+    if (!nextStep) await openPreview(showStep);
+    else if (await validateStep(step)) showStep(nextStep);
+  });
+  // Each step mounts its own buttons, so their guards do not see the previous step's tap.
+  const goForward = useRepeatGuard(advance.run);
+  const goBack = useRepeatGuard(() => showStep(previousStep ?? step));
+  const onBack = previousStep ? goBack : null;
+  useAndroidBack(onBack);
+
+  return (
+    <FormProvider {...form}>
+      <StepScreen
+        key={step}
+        step={step}
+        header={
+          <ScreenHeader onBack={onBack}>
+            <StepProgress number={stepIndex + 1} total={STEPS.length} />
+          </ScreenHeader>
+        }
+        action={
+          <Button label={t(nextStep ? 'continue' : 'questionnaire:seePlan')} onPress={goForward} />
+        }
+      />
+    </FormProvider>
+  );
+}

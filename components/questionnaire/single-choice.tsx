@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureThumbnail } from '@/components/figure/figure-thumbnail';
+import { FieldError } from '@/components/ui/field-error';
+import { OptionRow } from '@/components/ui/option-row';
+import { SIZES, SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
+import { useAnswerField } from '@/hooks/use-questionnaire-form';
+import type { ExerciseId } from '@/lib/catalog/types';
+import type { QuestionnaireInput } from '@/lib/questionnaire/schema';
+import type { Step } from '@/lib/questionnaire/steps';
+
+const THUMBNAIL_SIZES = { regular: 104, narrow: 64 };
+
+type Option<Value> = {
+  value: Value;
+  label: string;
+  description?: string;
+  /** The exercise that pictures the option. */
+  exerciseId?: ExerciseId;
+  leading?: ReactNode;
+};
+
+type Props<Name extends Step> = { name: Name; options: Option<QuestionnaireInput[Name]>[] };
+
+export function SingleChoice<Name extends Step>({ name, options }: Props<Name>): ReactElement {
+  const { t } = useTranslation('questionnaire');
+  const { isLargeText, isNarrow } = useLayout();
+  const field = useAnswerField(name);
+  const step: Step = name;
+  const thumbnailSize = THUMBNAIL_SIZES[isNarrow ? 'narrow' : 'regular'];
+  return (
+    <>
+      <FieldError message={field.isInvalid ? t('chooseOne') : undefined} />
+      <View role="radiogroup" aria-label={t(`${step}.title`)} style={styles.options}>
+        {options.map(({ value, label, description, exerciseId, leading }) => (
+          <OptionRow
+            key={label}
+            kind="radio"
+            label={label}
+            description={description}
+            leading={
+              exerciseId && !isLargeText ? (
+                <FigureThumbnail exerciseId={exerciseId} size={thumbnailSize} />
+              ) : (
+                leading
+              )
+            }
+            selected={field.value === value}
+            onPress={() => field.setValue(value)}
+            style={exerciseId ? styles.pictureOption : styles.option}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.xs },
+  option: { minHeight: SIZES.playerControl, paddingHorizontal: SPACING.md },
+  pictureOption: { paddingVertical: SPACING.sm },
+});
