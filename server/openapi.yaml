@@ -13,14 +13,14 @@ paths:
       operationId: getLiveness
       summary: Reports that the process serves requests.
       responses:
-        '204': { description: The process is live. }
+        '200': { description: The process is live. }
 
   /readyz:
     get:
       operationId: getReadiness
       summary: Reports that the database is reachable.
       responses:
-        '204': { description: The replica is ready. }
+        '200': { description: The replica is ready. }
         default: { $ref: '#/components/responses/Failure' }
 
   /auth/signup:

@@ -9,15 +9,15 @@ import (
 	"strings"
 	"time"
 
+	"github.com/caarlos0/env/v11"
+
 	"brando/server/internal/mail"
 	"brando/server/internal/server"
-
-	"github.com/caarlos0/env/v11"
 )
 
 const (
 	minSecretBytes = 32
-	// River holds one connection while it elects a leader or fetches jobs.
+	// One connection would make River's maintenance block every request.
 	minPoolSize       = 2
 	bcryptCost        = 12
 	heartbeatInterval = 30 * time.Second
@@ -26,7 +26,7 @@ const (
 
 type environment struct {
 	DatabaseURL          string       `env:"DATABASE_URL,notEmpty"`
-	DatabasePoolSize     int32        `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+	DatabasePoolSize     int32        `env:"DATABASE_POOL_SIZE" envDefault:"32"`
 	ListenAddress        string       `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
 	PublicURL            url.URL      `env:"PUBLIC_URL,notEmpty"`
 	TokenSecret          string       `env:"TOKEN_SECRET,notEmpty"`

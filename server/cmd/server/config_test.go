@@ -5,10 +5,10 @@ import (
 	"strings"
 	"testing"
 
-	"brando/server/internal/mail"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/mail"
 )
 
 func createVariables(overrides map[string]string) map[string]string {

@@ -10,9 +10,9 @@ import (
 	"os/signal"
 	"syscall"
 
-	"brando/server/internal/server"
-
 	"github.com/caarlos0/env/v11"
+
+	"brando/server/internal/server"
 )
 
 func main() {

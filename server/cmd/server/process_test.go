@@ -8,13 +8,13 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"brando/server/internal/testapi"
 	"brando/server/internal/testdb"
 	"brando/server/internal/testprocess"
 	"brando/server/internal/testsmtp"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 const (

@@ -3,9 +3,9 @@ package auth
 import (
 	"context"
 
-	"brando/server/internal/store"
-
 	"github.com/google/uuid"
+
+	"brando/server/internal/store"
 )
 
 // ChallengeRequest is the unvalidated input of a signup, reset or magic link request.

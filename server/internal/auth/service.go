@@ -7,9 +7,9 @@ import (
 	"log/slog"
 	"time"
 
-	"brando/server/internal/store"
-
 	"github.com/google/uuid"
+
+	"brando/server/internal/store"
 )
 
 // The expected failures of a Service.

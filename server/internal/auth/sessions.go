@@ -6,9 +6,9 @@ import (
 	"errors"
 	"time"
 
-	"brando/server/internal/store"
-
 	"github.com/google/uuid"
+
+	"brando/server/internal/store"
 )
 
 // Session is what a client receives when it signs in.

@@ -6,10 +6,10 @@ import (
 	"fmt"
 	"time"
 
-	"brando/server/internal/store"
-
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+
+	"brando/server/internal/store"
 )
 
 const (

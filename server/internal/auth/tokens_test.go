@@ -5,12 +5,12 @@ import (
 	"testing"
 	"time"
 
-	"brando/server/internal/store"
-
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/store"
 )
 
 func TestExpiredTokenKeepsItsIdentity(t *testing.T) {

@@ -10,7 +10,7 @@ import (
 const readinessTimeout = 2 * time.Second
 
 func (*handler) GetLiveness(context.Context, api.GetLivenessRequestObject) (api.GetLivenessResponseObject, error) {
-	return api.GetLiveness204Response{}, nil
+	return api.GetLiveness200Response{}, nil
 }
 
 func (h *handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
@@ -19,5 +19,5 @@ func (h *handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObj
 	if err := h.Store.Ping(ctx); err != nil {
 		return nil, err
 	}
-	return api.GetReadiness204Response{}, nil
+	return api.GetReadiness200Response{}, nil
 }

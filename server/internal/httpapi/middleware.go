@@ -9,13 +9,13 @@ import (
 	"strings"
 	"time"
 
-	"brando/server/internal/auth"
-
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 	nethttpmiddleware "github.com/oapi-codegen/nethttp-middleware"
+
+	"brando/server/internal/auth"
 )
 
 type identityKey struct{}

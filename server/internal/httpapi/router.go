@@ -7,16 +7,16 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
+	"github.com/go-chi/cors"
+
 	"brando/server/internal/api"
 	"brando/server/internal/auth"
 	"brando/server/internal/linkpage"
 	"brando/server/internal/live"
 	"brando/server/internal/records"
 	"brando/server/internal/store"
-
-	"github.com/go-chi/chi/v5"
-	"github.com/go-chi/chi/v5/middleware"
-	"github.com/go-chi/cors"
 )
 
 const (

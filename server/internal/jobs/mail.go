@@ -5,12 +5,12 @@ import (
 	"errors"
 	"time"
 
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+
 	"brando/server/internal/auth"
 	"brando/server/internal/mail"
 	"brando/server/internal/store"
-
-	"github.com/google/uuid"
-	"github.com/riverqueue/river"
 )
 
 // These attempts span the 15 minutes of a challenge. River's default backoff would make only five.

@@ -4,9 +4,9 @@ import (
 	"context"
 	"time"
 
-	"brando/server/internal/store"
-
 	"github.com/riverqueue/river"
+
+	"brando/server/internal/store"
 )
 
 const (

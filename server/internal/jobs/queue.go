@@ -8,15 +8,15 @@ import (
 	"log/slog"
 	"time"
 
-	"brando/server/internal/auth"
-	"brando/server/internal/mail"
-	"brando/server/internal/store"
-
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+
+	"brando/server/internal/auth"
+	"brando/server/internal/mail"
+	"brando/server/internal/store"
 )
 
 const (

@@ -9,9 +9,9 @@ import (
 	"html/template"
 	"net/http"
 
-	"brando/server/internal/api"
-
 	"github.com/go-chi/chi/v5"
+
+	"brando/server/internal/api"
 )
 
 const contentSecurityPolicy = "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; " +

@@ -6,11 +6,11 @@ import (
 	"regexp"
 	"testing"
 
-	"brando/server/internal/linkpage"
-
 	"github.com/go-chi/chi/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/linkpage"
 )
 
 func getPath(t *testing.T, path string) *httptest.ResponseRecorder {

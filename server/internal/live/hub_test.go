@@ -3,11 +3,11 @@ package live_test
 import (
 	"testing"
 
-	"brando/server/internal/live"
-	"brando/server/internal/store"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/live"
+	"brando/server/internal/store"
 )
 
 func TestSubscriptionsAreLimitedPerUser(t *testing.T) {

@@ -8,9 +8,9 @@ import (
 	"sync"
 	"time"
 
-	"brando/server/internal/store"
-
 	"github.com/google/uuid"
+
+	"brando/server/internal/store"
 )
 
 const (

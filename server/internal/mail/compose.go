@@ -7,9 +7,9 @@ import (
 	"net/url"
 	texttemplate "text/template"
 
-	"brando/server/internal/api"
-
 	gomail "github.com/wneessen/go-mail"
+
+	"brando/server/internal/api"
 )
 
 //go:embed templates

@@ -12,11 +12,11 @@ import (
 	"sync"
 	"testing"
 
-	"brando/server/internal/mail"
-	"brando/server/internal/testsmtp"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/mail"
+	"brando/server/internal/testsmtp"
 )
 
 const smtpPassword = "smtp password"

@@ -8,10 +8,10 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"github.com/getkin/kin-openapi/openapi3"
+
 	"brando/server/internal/api"
 	"brando/server/internal/store"
-
-	"github.com/getkin/kin-openapi/openapi3"
 )
 
 const (

@@ -8,13 +8,13 @@ import (
 	"testing"
 	"unicode/utf8"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"brando/server/internal/api"
 	"brando/server/internal/records"
 	"brando/server/internal/store"
 	"brando/server/internal/testapi"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 func newDecoder(tb testing.TB) *records.Decoder {

@@ -6,11 +6,11 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/require"
+
 	"brando/server/internal/api"
 	"brando/server/internal/testapi"
 	"brando/server/internal/testsmtp"
-
-	"github.com/stretchr/testify/require"
 )
 
 const (

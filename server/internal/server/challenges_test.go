@@ -8,10 +8,10 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+
 	"brando/server/internal/api"
 	"brando/server/internal/testapi"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestSignupCodeCreatesAnAccountWithThePassword(t *testing.T) {

@@ -5,14 +5,14 @@ import (
 	"testing"
 	"time"
 
-	"brando/server/internal/api"
-	"brando/server/internal/auth"
-	"brando/server/internal/testapi"
-
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/api"
+	"brando/server/internal/auth"
+	"brando/server/internal/testapi"
 )
 
 // dumpTables returns the rows of every table as text, by table name.

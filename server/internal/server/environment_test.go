@@ -12,15 +12,15 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
 	"brando/server/internal/mail"
 	"brando/server/internal/server"
 	"brando/server/internal/testapi"
 	"brando/server/internal/testdb"
 	"brando/server/internal/testsmtp"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"golang.org/x/crypto/bcrypt"
 )
 
 const (
@@ -101,7 +101,7 @@ func (e *environment) startReplica() (baseURL string, stop func()) {
 
 	baseURL = "http://" + listener.Addr().String()
 	client := testapi.NewClient(e.t, baseURL, "")
-	client.Get("/readyz").RequireStatus(http.StatusNoContent)
+	client.Get("/readyz").RequireStatus(http.StatusOK)
 	e.waitUntil("the replica listens for changes", func() bool { return e.countChangeListeners() > listenerCount })
 	if e.client == nil {
 		e.client = client

@@ -4,10 +4,10 @@ import (
 	"os"
 	"testing"
 
-	"brando/server/internal/testapi"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/testapi"
 )
 
 // The dump holds ownerEmail with ownerPassword, and the records of the JSON file.

@@ -5,10 +5,10 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+
 	"brando/server/internal/api"
 	"brando/server/internal/testapi"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestStreamSignalsAPushOfAnotherDevice(t *testing.T) {

@@ -5,9 +5,9 @@ import (
 	"strings"
 	"testing"
 
-	"brando/server/internal/api"
-
 	"github.com/stretchr/testify/assert"
+
+	"brando/server/internal/api"
 )
 
 func TestWrongPasswordAndUnknownAddressGetTheSameResponse(t *testing.T) {

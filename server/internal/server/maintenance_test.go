@@ -5,12 +5,12 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"brando/server/internal/api"
 	"brando/server/internal/store"
 	"brando/server/internal/testapi"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 // migrateDatabase lets a test seed rows before the periodic jobs of the first replica run.

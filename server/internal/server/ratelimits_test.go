@@ -6,10 +6,10 @@ import (
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
+
 	"brando/server/internal/api"
 	"brando/server/internal/testapi"
-
-	"github.com/stretchr/testify/assert"
 )
 
 func TestMailIsLimitedToOnePerMinute(t *testing.T) {

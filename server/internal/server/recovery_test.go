@@ -9,13 +9,13 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
 	"brando/server/internal/api"
 	"brando/server/internal/testapi"
 	"brando/server/internal/testproxy"
 	"brando/server/internal/testsmtp"
-
-	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 // proxyDatabase makes later replicas connect through the returned proxy.
@@ -53,7 +53,7 @@ func TestDatabaseOutageGetsStatus503AndKeepsLiveness(t *testing.T) {
 	proxy.StartOutage()
 	defer proxy.EndOutage()
 
-	device.Get("/healthz").RequireStatus(http.StatusNoContent)
+	device.Get("/healthz").RequireStatus(http.StatusOK)
 	for _, response := range []testapi.Response{
 		device.Get("/readyz"),
 		device.Get(pullPath),
@@ -79,7 +79,7 @@ func TestSyncStreamsAndMailRecoverFromADatabaseRestart(t *testing.T) {
 	proxy.EndOutage()
 
 	stream.WaitForChange()
-	device.Get("/readyz").RequireStatus(http.StatusNoContent)
+	device.Get("/readyz").RequireStatus(http.StatusOK)
 	device.Push(workout)
 	stream.WaitForChange()
 	assert.Equal(t, []testapi.Record{workout}, device.PullAll())
@@ -137,7 +137,7 @@ func TestScenario18RestoreAcceptsDeviceDataAndReplaysDeletions(t *testing.T) {
 	loggedHash := regexp.MustCompile(`"user_id_hash":"(\w+)"`).FindStringSubmatch(env.logs.String())[1]
 
 	env.db.Exec(`DELETE FROM users; DELETE FROM deleted_users; INSERT INTO users TABLE backup_users; INSERT INTO records TABLE backup_records`)
-	env.db.Exec(`TRUNCATE sessions, challenges`)
+	env.db.Exec(`TRUNCATE sessions, challenges, rate_counters, river_job`)
 	env.db.Exec(`INSERT INTO deleted_users VALUES (decode($1, 'hex')) ON CONFLICT DO NOTHING`, loggedHash)
 	env.db.Exec(`DELETE FROM users WHERE sha256(uuid_send(id)) IN (SELECT id_hash FROM deleted_users)`)
 
@@ -147,4 +147,21 @@ func TestScenario18RestoreAcceptsDeviceDataAndReplaysDeletions(t *testing.T) {
 	device.Push(workouts...)
 	assert.Equal(t, workouts, device.PullAll())
 	assert.Equal(t, 2, env.db.CountRows(`records`))
+}
+
+func TestMailJobOfAKilledReplicaRunsAgain(t *testing.T) {
+	t.Parallel()
+	env := newEnvironment(t)
+	proxy := env.proxySMTP()
+	proxy.StartOutage()
+	_, stop := env.startReplica()
+	env.postChallenge(magicPath, ownerEmail, "").RequireStatus(http.StatusAccepted)
+	stop()
+	env.db.Exec(`UPDATE river_job SET state = 'running', attempt = 1, attempted_at = now() - interval '61 seconds' WHERE kind = 'challenge_mail'`)
+	proxy.EndOutage()
+	env.waitUntil("the stopped replica has disconnected", func() bool { return env.countChangeListeners() == 0 })
+
+	env.startReplica()
+
+	assert.Equal(t, ownerEmail, env.smtp.ReceiveMessage().To)
 }

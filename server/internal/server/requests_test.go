@@ -6,10 +6,10 @@ import (
 	"strings"
 	"testing"
 
-	"brando/server/internal/api"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/api"
 )
 
 func TestEveryOperationOfTheSpecificationIsRouted(t *testing.T) {
@@ -21,7 +21,7 @@ func TestEveryOperationOfTheSpecificationIsRouted(t *testing.T) {
 	for path, item := range spec.Paths.Map() {
 		for method := range item.Operations() {
 			status := env.client.Send(method, path, nil).Status
-			assert.Contains(t, []int{http.StatusNoContent, http.StatusBadRequest, http.StatusUnauthorized}, status, "%s %s", method, path)
+			assert.Contains(t, []int{http.StatusOK, http.StatusBadRequest, http.StatusUnauthorized}, status, "%s %s", method, path)
 		}
 	}
 }

@@ -11,14 +11,14 @@ import (
 	"sync"
 	"time"
 
+	"github.com/jackc/pgx/v5/pgxpool"
+
 	"brando/server/internal/auth"
 	"brando/server/internal/httpapi"
 	"brando/server/internal/jobs"
 	"brando/server/internal/live"
 	"brando/server/internal/mail"
 	"brando/server/internal/store"
-
-	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 const (

@@ -4,11 +4,11 @@ import (
 	"net/http"
 	"testing"
 
-	"brando/server/internal/api"
-	"brando/server/internal/testapi"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/api"
+	"brando/server/internal/testapi"
 )
 
 func TestEverySecuredOperationRequiresAnActiveSession(t *testing.T) {

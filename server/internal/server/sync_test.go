@@ -6,13 +6,13 @@ import (
 	"strings"
 	"testing"
 
-	"brando/server/internal/api"
-	"brando/server/internal/store"
-	"brando/server/internal/testapi"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/api"
+	"brando/server/internal/store"
+	"brando/server/internal/testapi"
 )
 
 const yearMilliseconds = 365 * 24 * 60 * 60 * 1000

@@ -45,7 +45,7 @@ SELECT (SELECT count(*) FROM upserted_records), storage_exceeded FROM updated_us
 // for an inactive session, one row with a NULL body for an empty page, and at
 // most maxPageRecordCount + 1 rows. It is exported for the benchmark.
 const PullSQL = `
-SELECT sessions.expires_at, page.server_ts, page.body
+SELECT sessions.created_at, sessions.expires_at, page.server_ts, page.body
 FROM sessions LEFT JOIN LATERAL (
 	SELECT server_ts, body FROM records
 	WHERE user_id = sessions.user_id AND server_ts > $2::bigint
@@ -85,7 +85,7 @@ func (q Queries) PushRecords(ctx context.Context, sessionID uuid.UUID, records [
 	}
 
 	var result PushResult
-	err := q.db.QueryRow(ctx, PushSQL, sessionID, types, ids, deletedFlags, updatedAts, writeIDs, bodies).
+	err := q.db.QueryRow(ctx, PushSQL, toParameter(sessionID), types, ids, deletedFlags, updatedAts, writeIDs, bodies).
 		Scan(&result.UpsertedCount, &result.StorageExceeded)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return PushResult{}, ErrNoSession
@@ -107,12 +107,12 @@ func (q Queries) PullRecords(ctx context.Context, sessionID uuid.UUID, since int
 	var (
 		page                   = Page{Cursor: since}
 		recordCount, byteCount int
-		expiresAt              pgtype.Timestamptz
+		createdAt, expiresAt   pgtype.Timestamptz
 		serverTS               pgtype.Int8
 		body                   pgtype.DriverBytes
 	)
-	rows, _ := q.db.Query(ctx, PullSQL, sessionID, since) // ForEachRow returns the error.
-	_, err := pgx.ForEachRow(rows, []any{&expiresAt, &serverTS, &body}, func() error {
+	rows, _ := q.db.Query(ctx, PullSQL, toParameter(sessionID), since) // ForEachRow returns the error.
+	_, err := pgx.ForEachRow(rows, []any{&createdAt, &expiresAt, &serverTS, &body}, func() error {
 		if !serverTS.Valid {
 			return nil
 		}
@@ -132,7 +132,7 @@ func (q Queries) PullRecords(ctx context.Context, sessionID uuid.UUID, since int
 	if !expiresAt.Valid {
 		return Page{}, ErrNoSession
 	}
-	return page, q.renewSession(ctx, sessionID, expiresAt.Time)
+	return page, q.renewSession(ctx, sessionID, createdAt.Time, expiresAt.Time)
 }
 
 // UpdateStorageFlags sets users.storage_exceeded to whether the user's records
@@ -146,4 +146,9 @@ func (q Queries) UpdateStorageFlags(ctx context.Context, maxBytes int64, pushedA
 		UPDATE users SET storage_exceeded = usage.exceeded
 		FROM usage WHERE users.id = usage.id AND users.storage_exceeded <> usage.exceeded`,
 		maxBytes, pushedAfter.UnixMicro())
+}
+
+// toParameter lets pgx encode id directly, where uuid.UUID goes through driver.Valuer and a string.
+func toParameter(id uuid.UUID) pgtype.UUID {
+	return pgtype.UUID{Bytes: id, Valid: true}
 }

@@ -47,14 +47,14 @@ func (q Queries) DeleteUserSessions(ctx context.Context, userID uuid.UUID) error
 	return q.exec(ctx, "delete user sessions", `DELETE FROM sessions WHERE user_id = $1`, userID)
 }
 
-// renewSession slides the idle expiry of sessionID, at most once a day and
-// never beyond SessionLifetime. expiresAt is the expiry that the caller read.
-func (q Queries) renewSession(ctx context.Context, sessionID uuid.UUID, expiresAt time.Time) error {
-	if time.Until(expiresAt) > sessionIdleTimeout-24*time.Hour {
+// renewSession slides the idle expiry of sessionID, at most once a day and never
+// beyond SessionLifetime. On other calls it runs no statement.
+func (q Queries) renewSession(ctx context.Context, sessionID uuid.UUID, createdAt, expiresAt time.Time) error {
+	isRecentlyRenewed := time.Until(expiresAt) > sessionIdleTimeout-24*time.Hour
+	if isRecentlyRenewed || expiresAt.Sub(createdAt) >= SessionLifetime {
 		return nil
 	}
-	return q.exec(ctx, "renew session", `
-		UPDATE sessions SET expires_at = LEAST(now() + $2::interval, created_at + $3::interval)
-		WHERE id = $1 AND expires_at < created_at + $3::interval`,
+	return q.exec(ctx, "renew session",
+		`UPDATE sessions SET expires_at = LEAST(now() + $2::interval, created_at + $3::interval) WHERE id = $1`,
 		sessionID, sessionIdleTimeout, SessionLifetime)
 }

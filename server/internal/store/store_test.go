@@ -9,13 +9,13 @@ import (
 	"testing"
 	"time"
 
-	"brando/server/internal/store"
-	"brando/server/internal/testdb"
-
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/store"
+	"brando/server/internal/testdb"
 )
 
 func TestConcurrentMigrationsSucceed(t *testing.T) {

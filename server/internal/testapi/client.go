@@ -11,10 +11,10 @@ import (
 	"testing"
 	"time"
 
-	"brando/server/internal/api"
-
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/api"
 )
 
 const requestTimeout = time.Minute

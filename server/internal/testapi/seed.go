@@ -5,11 +5,11 @@ import (
 	"testing"
 	"time"
 
-	"brando/server/internal/auth"
-	"brando/server/internal/store"
-
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
+
+	"brando/server/internal/auth"
+	"brando/server/internal/store"
 )
 
 // TokenSecret is the TOKEN_SECRET of the servers that tests start.
