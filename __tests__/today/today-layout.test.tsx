@@ -12,7 +12,6 @@ function setWindow(width: number, height: number, fontScale = 1) {
 }
 
 afterEach(() => {
-  screen.unmount();
   Dimensions.set({ window: initialWindow });
 });
 
