@@ -65,8 +65,8 @@ function alternateArrows(arrows: Arrow[]): Arrow[] {
 function alternateHighlights(highlights: Highlight[]): Cycle['highlightGroups'] {
   if (highlights.every(({ side }) => !side)) return [{ highlights }];
   return [
-    { highlights, phaseRange: [0.02, 0.48] },
-    { highlights: highlights.map(mirrorHighlight), phaseRange: [0.52, 0.98] },
+    { highlights, phaseRange: [0, 0.5] },
+    { highlights: highlights.map(mirrorHighlight), phaseRange: [0.5, 1] },
   ];
 }
 

@@ -89,9 +89,9 @@ export function computeFrame(model: FigureModel, phase: number): string[] {
   return frame;
 }
 
-/** 1 inside `range`, and fading to 0 just outside it. `phase` wraps. */
+/** 0 outside `range`, and fading to 1 just inside it. `phase` wraps. */
 export function getPhaseOpacity(range: PhaseRange, phase: number): number {
   const offset = phase - (range[0] + range[1]) / 2;
-  const distance = Math.abs(offset - Math.round(offset)) - (range[1] - range[0]) / 2;
-  return clamp(1 - distance / FADE_PHASE_LENGTH, 0, 1);
+  const depth = (range[1] - range[0]) / 2 - Math.abs(offset - Math.round(offset));
+  return clamp(depth / FADE_PHASE_LENGTH, 0, 1);
 }

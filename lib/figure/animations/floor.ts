@@ -52,7 +52,7 @@ function tiltPelvis(angle: number): PosePatch {
 const lyingPelvicTilts: AnimationDefinition = {
   // The hands lie on the chest, where they leave the gap under the back in view.
   base: applyPatch(SUPINE, {
-    ...tiltPelvis(15),
+    ...tiltPelvis(23),
     both: {
       shoulder: [0, 0, 0],
       wrist: [7, -3, 1],
@@ -64,9 +64,9 @@ const lyingPelvicTilts: AnimationDefinition = {
   }),
   rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
   props: placeMat(72),
-  shot: shootFromSide(1),
-  keyframes: moveOutAndBack(tiltPelvis(-14)),
-  keyPhase: 0.04,
+  shot: { ...shootFromSide(0), camera: { yaw: 90, pitch: 0, target: [0, 6, -10] } },
+  keyframes: moveOutAndBack(tiltPelvis(-10)),
+  keyPhase: 0.08,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
@@ -75,7 +75,7 @@ const lyingPelvicTilts: AnimationDefinition = {
       [0, 35, -17],
     ]),
   ],
-  highlights: [{ bone: 'lowerBack', center: [0, 2, -4], radius: 16 }],
+  highlights: [{ bone: 'pelvis', center: [0, 4, 4], radius: 12 }],
   easier: { rangeScale: 0.55 },
 };
 

@@ -9,7 +9,7 @@ import {
   shootSeatedSide,
   zoomIn,
 } from './staging';
-import { KEY_PHASE, moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import { moveOutAndBack, pointOutAndBack, type Timing } from './timing';
 import type { Animation, AnimationDefinition } from './types';
 
 const BREATH_TIMING: Timing = { outward: [0.01, 0.44], back: [0.47, 1] };
@@ -31,7 +31,7 @@ const bellyBreathing: AnimationDefinition = {
     { body: { bellyBreath: 1, chestBreath: 0.25, thoracic: [5.5, 0, 0] } },
     BREATH_TIMING,
   ),
-  keyPhase: KEY_PHASE,
+  keyPhase: 0.43,
   breathing: SLOW_BREATH,
   arrows: [
     pointOutAndBack(
@@ -56,7 +56,7 @@ const ribBreathing: AnimationDefinition = {
   shot: shootSeatedFront(18),
   closeUp: zoomIn(shootSeatedFront(0, 7), [0, 88, 0], 98),
   keyframes: moveOutAndBack({ body: { ribBreath: 1, chestBreath: 0.3 } }, BREATH_TIMING),
-  keyPhase: KEY_PHASE,
+  keyPhase: 0.43,
   breathing: SLOW_BREATH,
   arrows: [1, -1].map((sign) =>
     pointOutAndBack(

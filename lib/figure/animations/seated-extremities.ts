@@ -1,7 +1,9 @@
 import { applyPatch } from '../rig/pose';
 import {
   createRig,
+  LEFT_ARM,
   placeChair,
+  RIGHT_ARM,
   SEATED,
   SEATED_SUPPORTED,
   shootSeatedFront,
@@ -9,6 +11,7 @@ import {
   zoomIn,
 } from './staging';
 import {
+  BREATHE_IN_FIRST,
   BREATHE_STEADILY,
   KEY_PHASE,
   moveOutAndBack,
@@ -87,11 +90,11 @@ const fingerFans: AnimationDefinition = {
     detail: 'hands',
   },
   keyframes: [
-    { phase: 0, holdUntil: 0.06, both: { fingerCurl: 0.78, fingerSpread: 0 } },
+    { phase: 0, holdUntil: 0.06, both: { fingerCurl: 0.72, fingerSpread: 0 } },
     { phase: 0.42, holdUntil: 0.56, both: { fingerCurl: 0, fingerSpread: 1 } },
   ],
   keyPhase: KEY_PHASE,
-  breathing: BREATHE_STEADILY,
+  breathing: BREATHE_IN_FIRST,
   arrows: [1, -1].map((sign) =>
     pointOutAndBack(
       [
@@ -109,14 +112,19 @@ const fingerFans: AnimationDefinition = {
 const wristBends: AnimationDefinition = {
   base: applyPatch(FOREARMS_ON_THIGHS, {
     body: { pelvis: [27, 0, 0] },
-    both: { wrist: [0.5, 2, 46], palmNormal: [-0.22, -1, 0], fingerCurl: 0.1, fingerSpread: 0.25 },
+    both: {
+      wrist: [0.5, 1.2, 45.5],
+      palmNormal: [-0.22, -1, 0],
+      fingerCurl: 0.1,
+      fingerSpread: 0.25,
+    },
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(-4),
   shot: shootSeatedSide(66),
   closeUp: {
-    ...shootSeatedSide(70),
-    camera: { yaw: 80, pitch: 14, target: [0, 55, 51] },
+    camera: { yaw: 85, pitch: 8, target: [0, 55, 50] },
+    drawOrder: ['leftLeg', ...LEFT_ARM, 'rightLeg', ...RIGHT_ARM],
     size: 56,
     detail: 'hands',
   },
@@ -130,8 +138,8 @@ const wristBends: AnimationDefinition = {
   arrows: [
     {
       curve: { side: 'left', bone: 'hand', point: [0, 0, 22] },
-      during: [-0.2, 0.23],
-      reversedDuring: [0.3, 0.72],
+      during: [-0.22, 0.28],
+      reversedDuring: [0.28, 0.78],
     },
   ],
   highlights: [{ side: 'right', bone: 'hand', center: [0, 0, 0], radius: 9 }],
@@ -140,18 +148,17 @@ const wristBends: AnimationDefinition = {
 
 const toeLifts: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, {
-    left: { ankle: [10, 7.5, 47] },
-    right: { ankle: [10, 7.5, 41] },
+    both: { ankle: [11, 7.5, 44] },
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(0),
   shot: shootSeatedSide(62),
   closeUp: {
-    camera: { yaw: 74, pitch: 20, target: [0, 6.5, 52] },
+    camera: { yaw: 60, pitch: 17, target: [0, 6.5, 50] },
     drawOrder: ['leftLeg', 'rightLeg'],
-    size: 48,
+    size: 52,
   },
-  keyframes: moveOutAndBack({ both: { toeLift: 44 } }),
+  keyframes: moveOutAndBack({ both: { toeLift: 40 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,
   arrows: [pointOutAndBack({ side: 'left', bone: 'toes', point: [0, 0, 10] })],

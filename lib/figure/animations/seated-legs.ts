@@ -28,9 +28,9 @@ const seatedMarch: AnimationDefinition = {
   breathing: BREATHE_STEADILY,
   arrows: [
     pointOutAndBack([
-      [4, 42, 66],
-      [4, 53, 67],
-      [4, 64, 63],
+      [0, 42, 70],
+      [0, 53, 71],
+      [0, 64, 67],
     ]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [0, 1.5, 17], radius: 17 }],
@@ -54,8 +54,8 @@ const seatedKneeOpeners: AnimationDefinition = {
     ]),
   ),
   highlights: [
-    { side: 'left', bone: 'thigh', center: [5, 0, 6], radius: 14 },
-    { side: 'right', bone: 'thigh', center: [-5, 0, 6], radius: 14 },
+    { side: 'left', bone: 'thigh', center: [7, 0, 16], radius: 11 },
+    { side: 'right', bone: 'thigh', center: [-7, 0, 16], radius: 11 },
   ],
   easier: { rangeScale: 0.5 },
 };
@@ -105,11 +105,11 @@ const seatedHeelToeRocks: AnimationDefinition = {
     {
       curve: {
         points: [
-          [-12, 4, 32],
-          [-12, 20, 32],
+          [-12, 5, 34],
+          [-12, 21, 34],
         ],
       },
-      during: [0.02, 0.36],
+      during: [0, 0.34],
     },
     {
       curve: {
@@ -119,7 +119,7 @@ const seatedHeelToeRocks: AnimationDefinition = {
           [8, 21, 67],
         ],
       },
-      during: [0.52, 0.86],
+      during: [0.5, 0.84],
     },
   ],
   highlights: [{ side: 'right', bone: 'foot', center: [0, 3, 3], radius: 13 }],
@@ -136,7 +136,7 @@ function hingeForward(angle: number): PosePatch {
 const LEG_FORWARD = applyPatch(SEATED, {
   body: { root: [0, SEATED_HIP_HEIGHT + 0.6, 0] },
   left: { ankle: [11, 7.5, 38], wrist: [2.5, 2.4, 21] },
-  right: { ankle: [10, 7.5, 70.6], forefootLift: 30, wrist: [3, 2.9, 15] },
+  right: { ankle: [10, 7.5, 72.6], forefootLift: 42, wrist: [3, 2.9, 15] },
 });
 
 const seatedHamstringStretch: AnimationDefinition = {
@@ -145,16 +145,25 @@ const seatedHamstringStretch: AnimationDefinition = {
   props: placeChair(-19),
   shot: shootSeatedSide(76),
   keyframes: moveOutAndBack(hingeForward(21), STRETCH_TIMING),
-  keyPhase: KEY_PHASE,
+  keyPhase: 0.28,
   breathing: [
     ['out', 0.27],
     ['steady', 0.75],
     ['in', 1],
   ],
-  arrows: [pointOutAndBack({ bone: 'head', point: [0, 0, 22] }, STRETCH_TIMING)],
+  arrows: [
+    pointOutAndBack(
+      [
+        [0, 122, 44],
+        [0, 115, 54],
+        [0, 103, 60],
+      ],
+      STRETCH_TIMING,
+    ),
+  ],
   highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.6, 23], radius: 16 }],
   easier: {
-    base: applyPatch(LEG_FORWARD, { right: { ankle: [10, 7.5, 66], forefootLift: 22 } }),
+    base: applyPatch(LEG_FORWARD, { right: { ankle: [10, 7.5, 68], forefootLift: 30 } }),
     keyframes: moveOutAndBack(hingeForward(11), STRETCH_TIMING),
   },
 };

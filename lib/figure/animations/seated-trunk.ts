@@ -1,8 +1,10 @@
 import type { Vector } from '../geometry/vector';
 import { applyPatch } from '../rig/pose';
 import {
+  CHAIR,
   createRig,
   placeChair,
+  RIGHT_ARM,
   SEATED,
   SEATED_HIP_HEIGHT,
   SEATED_SUPPORTED,
@@ -46,7 +48,7 @@ const sitTall: AnimationDefinition = {
     },
     SIT_TALL_TIMING,
   ),
-  keyPhase: KEY_PHASE,
+  keyPhase: 0.36,
   breathing: [
     ['in', 0.35],
     ['steady', 0.665],
@@ -64,6 +66,7 @@ const sitTall: AnimationDefinition = {
       body: { thoracic: [5, 0, 0], head: [2, 0, 0], chestBreath: 1 },
       both: { shoulder: [0, 0, -0.8] },
     }),
+    keyPhase: KEY_PHASE,
     breathing: BREATHE_IN_FIRST,
     arrows: [pointOutAndBack(LENGTHEN_ARROW)],
   },
@@ -98,9 +101,9 @@ const seatedCatCow: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [0, 125, 26],
-      [0, 121, 38],
-      [0, 107, 43],
+      [0, 127, 34],
+      [0, 122, 46],
+      [0, 108, 51],
     ]),
   ],
   highlights: [{ bone: 'waist', center: [0, 2, -3], radius: 17 }],
@@ -113,7 +116,20 @@ const seatedTwist: AnimationDefinition = {
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),
-  shot: shootSeatedFront(20),
+  shot: {
+    ...shootSeatedFront(16),
+    drawOrder: [
+      ...CHAIR,
+      'pelvis',
+      'leftLeg',
+      'rightLeg',
+      'leftUpperArm',
+      'torso',
+      'leftForearm',
+      ...RIGHT_ARM,
+      'glow',
+    ],
+  },
   keyframes: moveOutAndBack({
     body: { lumbar: [0, -7, 0], thoracic: [3, -26, 0], head: [-2, -7, 0] },
   }),
@@ -121,12 +137,12 @@ const seatedTwist: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [-24, 99, 16],
-      [-40, 97, 8],
-      [-39, 104, -8],
+      [-25, 101, 0],
+      [-39, 100, 0],
+      [-45, 109, 0],
     ]),
   ],
-  highlights: [{ bone: 'ribs', center: [0, -4, 0], radius: 21 }],
+  highlights: [{ bone: 'waist', center: [0, 2, 0], radius: 15 }],
   easier: { rangeScale: 0.5 },
 };
 
@@ -149,9 +165,9 @@ const seatedWeightShifts: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [-24, 122, 0],
-      [-35, 119, 0],
-      [-44, 111, 0],
+      [-31, 120, 0],
+      [-41, 117, 0],
+      [-49, 109, 0],
     ]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [-4, 4, 0], radius: 15 }],

@@ -12,7 +12,6 @@ import {
   BREATHE_IN_FIRST,
   BREATHE_OUT_FIRST,
   KEY_PHASE,
-  moveAlongArc,
   moveOutAndBack,
   pointOutAndBack,
   type Timing,
@@ -39,10 +38,12 @@ const neckTurns: AnimationDefinition = {
       [-28, 113, 0],
     ]),
   ],
-  highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 10 }],
+  highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 11 }],
   easier: { keyframes: turnHead(20) },
 };
 
+/** Wider than a cycle, so that the arrow never fades. */
+const ALWAYS: Arrow['during'] = [-1, 2];
 const SHOULDER_CIRCLE: Arrow['curve'] = {
   points: [
     [-16, 98, -19],
@@ -75,7 +76,7 @@ const shoulderRolls: AnimationDefinition = {
   ],
   keyPhase: 0.48,
   breathing: BREATHE_IN_FIRST,
-  arrows: [{ curve: SHOULDER_CIRCLE, during: [0, 1] }],
+  arrows: [{ curve: SHOULDER_CIRCLE, during: ALWAYS }],
   highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 12 }],
   easier: { rangeScale: 0.5 },
 };
@@ -83,7 +84,7 @@ const shoulderRolls: AnimationDefinition = {
 const OPEN_CHEST: PosePatch = {
   body: { thoracic: [-8, 0, 0], head: [3, 0, 0], chestBreath: 1, ribBreath: 0.3 },
   both: {
-    wrist: [35, -36, -8],
+    wrist: [33, -38, -8],
     palmNormal: [0, 0, 1],
     shoulder: [0.6, 0, -2.2],
     fingerSpread: 0.55,
@@ -94,7 +95,7 @@ const CHEST_OPENER_TIMING: Timing = { outward: [0.02, 0.31], back: [0.685, 1] };
 
 function pointAtHands(timing?: Timing): Arrow[] {
   return (['left', 'right'] as const).map((side) =>
-    pointOutAndBack({ side, bone: 'hand', point: [0, 0, 24] }, timing),
+    pointOutAndBack({ side, bone: 'hand', point: [0, 0, 22] }, timing),
   );
 }
 
@@ -103,7 +104,7 @@ const chestOpener: AnimationDefinition = {
     body: { thoracic: [6, 0, 0], head: [-4, 0, 0] },
     both: {
       ...HANGING_ARM,
-      wrist: [12, -47, 16],
+      wrist: [9, -46, 20],
       palmNormal: [-1, 0, 0.45],
       elbowPole: [0.1, -0.4, -1],
     },
@@ -112,17 +113,21 @@ const chestOpener: AnimationDefinition = {
   props: placeChair(-8),
   shot: shootSeatedFront(12),
   keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
-  keyPhase: KEY_PHASE,
+  keyPhase: 0.34,
   breathing: [
     ['in', 0.33],
     ['steady', 0.685],
     ['out', 1],
   ],
   arrows: pointAtHands(CHEST_OPENER_TIMING),
-  highlights: [{ bone: 'chest', center: [0, -2, 6], radius: 20 }],
+  highlights: [
+    { side: 'left', bone: 'upperArm', center: [0, 0, 0], radius: 11 },
+    { side: 'right', bone: 'upperArm', center: [0, 0, 0], radius: 11 },
+  ],
   easier: {
     rangeScale: 0.55,
     keyframes: moveOutAndBack(OPEN_CHEST),
+    keyPhase: KEY_PHASE,
     breathing: BREATHE_IN_FIRST,
     arrows: pointAtHands(),
   },
@@ -170,33 +175,44 @@ const seatedRow: AnimationDefinition = {
   },
 };
 
-/** The hand starts beside the shoulder and rises outside the face. `range` 1 is the full reach. */
+/** The hand passes the shoulder, then rises outside the face. `range` 1 is the full reach. */
 function reachUp(range: number): Animation['keyframes'] {
-  return moveAlongArc((progress) => {
-    const lift = progress * range;
-    return {
-      body: { chestBreath: lift },
-      right: {
-        wrist: [11 + 7 * Math.sin(Math.PI * lift) - 2 * lift, 51.5 * lift - 2, 17 - 9 * lift],
-        shoulder: [-0.8 * lift, 3 * lift, 0],
-        elbowPole: [0.45 + 0.55 * lift, 0.7 * lift - 1, 0.3],
-        fingerSpread: 0.15 + 0.35 * progress,
-      },
-    };
+  const raiseHand = (lift: number): PosePatch => ({
+    body: { chestBreath: lift },
+    right: {
+      wrist: [10 + 5 * Math.sin(Math.PI * lift) - lift, 51.5 * lift - 2, 20 - 12 * lift],
+      palmNormal: [-0.45, -0.15, 1],
+      shoulder: [-0.8 * lift, 3 * lift, 0],
+      elbowPole: [0.45 + 0.4 * lift, 0.7 * lift - 1, 0.4],
+      fingerSpread: 0.4,
+    },
   });
+  const offThigh: PosePatch = {
+    right: { wrist: [4, -21, 27], palmNormal: [-0.4, -1, 0.5], elbowPole: [0.4, -0.8, -0.5] },
+  };
+  // A short reach spends more of its time below the shoulder.
+  const shoulderPhase = 0.34 - 0.12 * range;
+  const rising: Animation['keyframes'] = [
+    { phase: shoulderPhase * 0.6, ...offThigh },
+    { phase: shoulderPhase, ...raiseHand(0) },
+    { phase: shoulderPhase + (0.45 - shoulderPhase) * 0.45, ...raiseHand(range / 2) },
+  ];
+  const lowering = rising.map((keyframe) => ({ ...keyframe, phase: 1 - keyframe.phase })).reverse();
+  return [
+    { phase: 0 },
+    ...rising,
+    { phase: 0.45, holdUntil: 0.54, ...raiseHand(range) },
+    ...lowering,
+  ];
 }
 
+/** For the 'shoulder' anchor, which lets a hand leave the thigh. */
+const HANDS_IN_LAP = applyPatch(SEATED, {
+  both: { wrist: [-2, -33, 21], fingerDirection: [0, 0, 0], elbowPole: [0.35, -0.4, -1] },
+});
+
 const overheadReach: AnimationDefinition = {
-  base: applyPatch(SEATED, {
-    both: {
-      wrist: [11, -2, 17],
-      fingerDirection: [0.04, 0.9, 0.15],
-      palmNormal: [-0.45, 0, 1],
-      elbowPole: [0.45, -1, 0.3],
-      fingerCurl: 0.1,
-      fingerSpread: 0.15,
-    },
-  }),
+  base: HANDS_IN_LAP,
   rig: createRig('shoulder'),
   props: placeChair(-4),
   shot: shootSeatedFront(10),
@@ -222,15 +238,7 @@ const overheadReach: AnimationDefinition = {
 };
 
 const elbowBends: AnimationDefinition = {
-  base: applyPatch(SEATED, {
-    both: {
-      wrist: [-1, -32.5, 25],
-      fingerDirection: [0, 0, 0],
-      palmNormal: [-0.55, 1, 0],
-      elbowPole: [0.22, -0.5, -1],
-      fingerCurl: 0.16,
-    },
-  }),
+  base: applyPatch(HANDS_IN_LAP, { both: { wrist: [-1, -33.5, 25], palmNormal: [-0.55, 1, 0] } }),
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-3),
   shot: shootSeatedSide(62),

@@ -103,7 +103,7 @@ export const LEFT_ARM: DrawSlot[] = ['leftUpperArm', 'leftForearm'];
 export const RIGHT_ARM: DrawSlot[] = ['rightUpperArm', 'rightForearm'];
 export const CHAIR: DrawSlot[] = ['chairBack', 'chairSeat'];
 /** Everything that is nearer than the left limbs, seen from the figure's right. */
-export const NEAR_BODY: DrawSlot[] = ['pelvis', 'rightLeg', 'torso', 'glow', ...RIGHT_ARM];
+export const NEAR_BODY: DrawSlot[] = ['pelvis', 'rightLeg', 'torso', ...RIGHT_ARM, 'glow'];
 
 const SEATED_TARGET: Vector = [0, 72, 15];
 
@@ -126,9 +126,9 @@ export function shootSeatedFront(yaw: number, pitch = 6): Shot {
       'leftLeg',
       'rightLeg',
       'torso',
-      'glow',
       ...LEFT_ARM,
       ...RIGHT_ARM,
+      'glow',
     ],
     showsLap: true,
   };

@@ -20,15 +20,15 @@ import {
 import type { AnimationDefinition, Shot } from './types';
 
 const THROUGH_CHAIR: Shot = {
-  camera: { yaw: 27, pitch: 3, target: [0, 88, 10] },
+  camera: { yaw: 22, pitch: 3, target: [0, 88, 10] },
   drawOrder: [
     'leftLeg',
     'pelvis',
     'rightLeg',
     'torso',
-    'glow',
     'leftUpperArm',
     'rightUpperArm',
+    'glow',
     ...CHAIR,
     'leftForearm',
     'rightForearm',
@@ -61,8 +61,8 @@ const sideSteps: AnimationDefinition = {
     {
       curve: {
         points: [
-          [-36, 24, 0],
-          [-60, 24, 0],
+          [-42, 124, 0],
+          [-66, 124, 0],
         ],
       },
       during: [0.06, 0.86],
@@ -74,8 +74,8 @@ const sideSteps: AnimationDefinition = {
     keyframes: moveOutAndBack({ body: { root: [-9, 84.6, 2], pelvis: [0, 0, -1] } }),
     arrows: [
       pointOutAndBack([
-        [-38, 80, 0],
-        [-56, 80, 0],
+        [-40, 124, 0],
+        [-58, 124, 0],
       ]),
     ],
   },
@@ -88,21 +88,21 @@ const sideLegRaises: AnimationDefinition = {
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
   shot: THROUGH_CHAIR,
-  keyframes: moveOutAndBack({ body: OVER_LEFT_FOOT, right: { hipAbduction: 20 } }),
+  keyframes: moveOutAndBack({ body: OVER_LEFT_FOOT, right: { hipAbduction: 22, footYaw: 0 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [-42, 0, 0],
-      [-55, 5, 0],
-      [-63, 17, 0],
+      [-48, 1, 0],
+      [-60, 7, 0],
+      [-66, 20, 0],
     ]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [-3, 0, 6], radius: 16 }],
   easier: {
     keyframes: moveOutAndBack({
       body: OVER_LEFT_FOOT,
-      right: { ankle: [31, 7.5, 0], heelLift: 30 },
+      right: { ankle: [28, 7.5, 0], heelLift: 24 },
     }),
     arrows: [
       pointOutAndBack([

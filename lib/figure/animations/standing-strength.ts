@@ -24,15 +24,15 @@ import {
 } from './timing';
 import type { Animation, AnimationDefinition } from './types';
 
-const LEG_LENGTH = STANDING_HIP_HEIGHT - ANKLE_HEIGHT;
+const LEG_LENGTH = STANDING_HIP_HEIGHT - ANKLE_HEIGHT + 0.15;
 
 const LEANING: PosePatch = {
   body: { pelvis: [32, 0, 0], thoracic: [3, 0, 0], head: [-18, 0, 0] },
-  both: { wrist: [3, -27, 25] },
+  both: { wrist: [2, -27.5, 17] },
 };
 const LIFTING_OFF: PosePatch = {
   body: { root: [0, 60, 8], pelvis: [41, 0, 0], thoracic: [0, 0, 0], head: [-20, 0, 0] },
-  both: { wrist: [3, -36, 29] },
+  both: { wrist: [3, -34, 25] },
 };
 const RISING: PosePatch = {
   body: { root: [0, 78, 19], pelvis: [25, 0, 0], thoracic: [0, 0, 0], head: [-12, 0, 0] },
@@ -84,7 +84,22 @@ const sitToStand: AnimationDefinition = {
   easier: {
     keyframes: moveOutAndBack(LEANING),
     keyPhase: KEY_PHASE,
-    arrows: [pointOutAndBack({ bone: 'head', point: [0, 6, 20] })],
+    arrows: [
+      pointOutAndBack([
+        [0, 126, 42],
+        [0, 119, 54],
+        [0, 106, 61],
+      ]),
+      {
+        curve: {
+          points: [
+            [0, 26, 60],
+            [0, 8, 60],
+          ],
+        },
+        during: [0.28, 0.6],
+      },
+    ],
   },
 };
 
@@ -169,7 +184,7 @@ const wallPushUps: AnimationDefinition = {
       [0, 128, 1],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 5], radius: 16 }],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 13], radius: 12 }],
   easier: { keyframes: leanToWall(12, 2.8, 6.4) },
 };
 

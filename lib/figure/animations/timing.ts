@@ -9,6 +9,8 @@ export type Timing = { outward: PhaseRange; back: PhaseRange };
 
 const DEFAULT_TIMING: Timing = { outward: [0.04, 0.45], back: [0.54, 1] };
 const ARC_STEP_COUNT = 4;
+/** How far into a hold the outward arrow stays. */
+const ARROW_LINGER = 0.09;
 
 export const KEY_PHASE = 0.46;
 
@@ -60,7 +62,7 @@ export function pointOutAndBack(
 ): Arrow {
   return {
     curve: Array.isArray(curve) ? { points: curve } : curve,
-    during: [outward[0], outward[1] + 0.02],
-    reversedDuring: [back[0] + 0.02, back[1] - 0.04],
+    during: [outward[0], Math.min(back[0], outward[1] + ARROW_LINGER)],
+    reversedDuring: back,
   };
 }

@@ -14,16 +14,24 @@ const HEAD_LENGTH = 0.03;
 const STROKE_WIDTH = 0.0115;
 
 const HEAD_ANGLE_RADIANS = 0.66;
-/** Denser in the middle, where an eased movement covers most of its distance. */
-const SAMPLE_FRACTIONS = [0, 0.38, 0.62, 1];
+const SAMPLE_COUNT = 15;
 
-/** Enlarges a short curve about its middle, so that a small movement still has a legible arrow. */
-function extendCurve(points: Point[], minLength: number): Point[] {
-  const first = points[0]!;
-  const last = points[points.length - 1]!;
-  const factor = Math.max(1, minLength / Math.hypot(last.x - first.x, last.y - first.y));
-  const middle = interpolatePoint(first, last, 0.5);
-  return points.map((point) => interpolatePoint(middle, point, factor));
+function getDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+/** One quadratic curve along `samples`, enlarged to `minLength` so that a small movement shows. */
+function fitCurve(samples: Point[], minLength: number): Point[] {
+  const first = samples[0]!;
+  const last = samples[samples.length - 1]!;
+  const chordMiddle = interpolatePoint(first, last, 0.5);
+  const apex = samples.reduce((nearest, sample) =>
+    getDistance(sample, chordMiddle) < getDistance(nearest, chordMiddle) ? sample : nearest,
+  );
+  const factor = Math.max(1, minLength / getDistance(first, last));
+  return [first, interpolatePoint(chordMiddle, apex, 2), last].map((point) =>
+    interpolatePoint(chordMiddle, point, factor),
+  );
 }
 
 export function projectArrows(
@@ -36,8 +44,9 @@ export function projectArrows(
     const points =
       'points' in curve
         ? curve.points.map((point) => projectPoint(view, ...point))
-        : extendCurve(
-            SAMPLE_FRACTIONS.map((fraction) => {
+        : fitCurve(
+            Array.from({ length: SAMPLE_COUNT }, (_, index) => {
+              const fraction = index / (SAMPLE_COUNT - 1);
               const skeleton = solveAt(during[0] + (during[1] - during[0]) * fraction);
               return projectPoint(getBone(skeleton, curve), ...curve.point);
             }),

@@ -29,7 +29,7 @@ import {
   toPathBox,
   type Extent,
 } from './bounds';
-import { createStroke } from './paint';
+import { createStroke, mixColors } from './paint';
 import {
   createChairBackLayers,
   createChairSeatLayers,
@@ -91,11 +91,16 @@ function createHighlightLayers(
     layers.halo.push({
       part,
       pathName: 'outer',
-      paint: { fill: guideColor, opacity: 0.2 },
+      paint: { fill: guideColor, opacity: 0.09 },
       phaseRange,
     });
     for (const pathName of ['outer', 'inner']) {
-      layers.glow.push({ part, pathName, paint: { fill: '#FFFFFF', opacity: 0.13 }, phaseRange });
+      layers.glow.push({
+        part,
+        pathName,
+        paint: { fill: mixColors(guideColor, '#FFFFFF', 0.42), opacity: 0.17 },
+        phaseRange,
+      });
     }
   }
   return layers;
@@ -142,7 +147,7 @@ export function composeDrawing(
     appearance,
     palette,
     scheme,
-    farShade: clamp((skeletons[0]!.pelvis.x[2] * -1 - 0.2) * 2, 0, 1),
+    farShade: clamp((shot.camera.yaw - 28) / 20, 0, 1) * (shot.camera.yaw < 135 ? 1 : 0),
     showsLap: shot.showsLap ?? false,
     barefoot,
     detail: closeUp?.detail,

@@ -1,0 +1,65 @@
+import { EXERCISE_IDS, type ExerciseId } from '@/lib/catalog/types';
+import { APPEARANCES } from '@/lib/figure/appearance';
+import { createCycle } from '@/lib/figure/cycle';
+import { IDENTITY_FRAME } from '@/lib/figure/geometry/projection';
+import {
+  clamp,
+  dot,
+  getLength,
+  RADIANS_PER_DEGREE,
+  subtract,
+  type Vector,
+} from '@/lib/figure/geometry/vector';
+import { samplePose } from '@/lib/figure/rig/clip';
+import { solveSkeleton, type Side, type Skeleton } from '@/lib/figure/rig/skeleton';
+import type { AppearanceName } from '@/lib/figure/types';
+
+export const APPEARANCE_NAMES = Object.keys(APPEARANCES) as AppearanceName[];
+
+export const ANIMATION_CASES = EXERCISE_IDS.flatMap((exerciseId) =>
+  [false, true].map((easier) => ({
+    exerciseId,
+    easier,
+    name: easier ? `${exerciseId} (easier)` : exerciseId,
+  })),
+);
+
+export function listPhases(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index / count);
+}
+
+/** World-space skeletons at evenly spaced phases of one cycle. */
+export function sampleSkeletons(
+  exerciseId: ExerciseId,
+  easier: boolean,
+  appearance: AppearanceName = 'medium',
+  count = 100,
+): Skeleton[] {
+  const { clip, animation } = createCycle(exerciseId, easier);
+  const { build } = APPEARANCES[appearance];
+  return listPhases(count).map((phase) =>
+    solveSkeleton(IDENTITY_FRAME, samplePose(clip, phase), animation.rig, build),
+  );
+}
+
+export function listSides(skeletons: Skeleton[]): Side[] {
+  return skeletons.flatMap(({ left, right }) => [left, right]);
+}
+
+export function getDistance(from: Vector, to: Vector): number {
+  return getLength(subtract(to, from));
+}
+
+/** The angle in degrees between two unit vectors. */
+export function getAngle(from: Vector, to: Vector): number {
+  return Math.acos(clamp(dot(from, to), -1, 1)) / RADIANS_PER_DEGREE;
+}
+
+/** The angle in degrees of `direction`, measured from the axis `zero` toward the axis `toward`. */
+export function getPlaneAngle(direction: Vector, zero: Vector, toward: Vector): number {
+  return Math.atan2(dot(direction, toward), dot(direction, zero)) / RADIANS_PER_DEGREE;
+}
+
+export function getSpread(values: number[]): number {
+  return Math.max(...values) - Math.min(...values);
+}
