@@ -48,7 +48,7 @@ export const APPEARANCES: Record<AppearanceName, Appearance> = {
     skinShade: '#CB8A64',
     hair: {
       light: { base: '#4A2C24', sheen: '#6E4436' },
-      dark: { base: '#84503A', sheen: '#B57A58' },
+      dark: { base: '#84503A', sheen: '#A96E4E' },
     },
     eyes: '#35201B',
     brows: '#4A2C24',
@@ -73,7 +73,7 @@ export const APPEARANCES: Record<AppearanceName, Appearance> = {
     skinShade: '#834F34',
     hair: {
       light: { base: '#261C1E', sheen: '#4A3838' },
-      dark: { base: '#4F3A38', sheen: '#9A7C72' },
+      dark: { base: '#5C4240', sheen: '#8A6A63' },
     },
     eyes: '#1F1210',
     brows: '#261C1E',

@@ -2,7 +2,7 @@ import type { Shot } from './animations/types';
 import { createCycle, type Cycle } from './cycle';
 import type { PartLayer } from './drawing/body-layers';
 import { composeDrawing, type Composition } from './drawing/composition';
-import { tracePart, type FigureModel, type Part } from './frame';
+import { getPhaseOpacity, tracePart, type FigureModel, type Part } from './frame';
 import type { Box, Drawing, FigureOptions, Layer } from './types';
 
 /** A drawing at its key pose, with the data that animates it. */
@@ -10,6 +10,9 @@ export type Scene = Drawing & { model: FigureModel; cycleMs: number; keyPhase: n
 
 /** Space around the figure in a thumbnail, as a fraction of its size. */
 const THUMBNAIL_MARGIN = 0.04;
+
+/** Too fine to see in a thumbnail. */
+const FINE_PATH_NAMES = new Set(['shadow', 'earFolds', 'strands', 'glints', 'ankleBone']);
 
 function getShot({ animation }: Cycle, prefersCloseUp: boolean): Shot {
   return (prefersCloseUp && animation.closeUp) || animation.shot;
@@ -30,16 +33,14 @@ function createPathSampler(
   };
 }
 
-function drawKeyPose(options: FigureOptions, prefersCloseUp: boolean): Drawing {
+function drawKeyPose(options: FigureOptions, isThumbnail: boolean): Drawing {
   const cycle = createCycle(options.exerciseId, options.easier);
   const phases = [cycle.keyPhase];
-  const composition = composeDrawing(cycle, getShot(cycle, prefersCloseUp), phases, options);
+  const composition = composeDrawing(cycle, getShot(cycle, isThumbnail || options.guideColor !== undefined), phases, options);
   const samplePaths = createPathSampler(composition, phases);
   const layers = composition.layers
-    .filter(
-      ({ phaseRange }) =>
-        !phaseRange || (phaseRange[0] <= cycle.keyPhase && cycle.keyPhase <= phaseRange[1]),
-    )
+    .filter(({ phaseRange }) => !phaseRange || getPhaseOpacity(phaseRange, cycle.keyPhase) > 0)
+    .filter((layer) => !(isThumbnail && 'part' in layer && FINE_PATH_NAMES.has(layer.pathName)))
     .map((layer) => ({
       paint: layer.paint,
       path: 'part' in layer ? samplePaths(layer)[0]! : layer.path,
@@ -50,7 +51,7 @@ function drawKeyPose(options: FigureOptions, prefersCloseUp: boolean): Drawing {
 }
 
 export function createStill(options: FigureOptions): Drawing {
-  return drawKeyPose(options, options.guideColor !== undefined);
+  return drawKeyPose(options, false);
 }
 
 function expandToSquare({ x, y, width, height }: Box): Box {

@@ -11,7 +11,7 @@ import {
 import type { AnimationDefinition, Props, Shot } from './types';
 
 const SUPINE = applyPatch(STANDING, {
-  body: { root: [0, 10, -50], pelvis: [-90, 0, 0], head: [9, 0, 0] },
+  body: { root: [0, 9.7, -50], pelvis: [-90, 0, 0], head: [2, 0, 0] },
   both: {
     ankle: [10, 7.5, 46],
     kneePole: [0.05, 1, 0],
@@ -20,7 +20,7 @@ const SUPINE = applyPatch(STANDING, {
     wrist: [25, 2.3, 6.4],
     fingerDirection: [0, -0.05, 1],
     palmNormal: [0, -1, 0],
-    elbowPole: [1, 0, -0.35],
+    elbowPole: [1, 0, -0.1],
     fingerCurl: 0.03,
   },
 });
@@ -52,7 +52,7 @@ function tiltPelvis(angle: number): PosePatch {
 const lyingPelvicTilts: AnimationDefinition = {
   // The hands lie on the chest, where they leave the gap under the back in view.
   base: applyPatch(SUPINE, {
-    ...tiltPelvis(23),
+    ...tiltPelvis(19),
     both: {
       shoulder: [0, 0, 0],
       wrist: [7, -3, 1],
@@ -65,7 +65,7 @@ const lyingPelvicTilts: AnimationDefinition = {
   rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
   props: placeMat(72),
   shot: { ...shootFromSide(0), camera: { yaw: 90, pitch: 0, target: [0, 6, -10] } },
-  keyframes: moveOutAndBack(tiltPelvis(-10)),
+  keyframes: moveOutAndBack(tiltPelvis(-17)),
   keyPhase: 0.08,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
@@ -103,7 +103,7 @@ const bridge: AnimationDefinition = {
   props: placeMat(72),
   shot: shootFromSide(9),
   keyframes: moveOutAndBack({
-    body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [28, 0, 0] },
+    body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [23, 0, 0] },
   }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
@@ -128,13 +128,13 @@ const bridge: AnimationDefinition = {
 // In the side-lying space, the figure's left is down and the hip centre is the origin.
 const clamshell: AnimationDefinition = {
   base: applyPatch(STANDING, {
-    body: { root: [0, 0, 0], lumbar: [0, 0, -4], thoracic: [4, 0, -3], head: [0, -8, 22] },
+    body: { root: [0, 0, 0], lumbar: [0, 0, -3], thoracic: [4, 0, 0], head: [2, -6, 26] },
     both: { footPitch: 52, footYaw: 0, fingerCurl: 0.08 },
     left: {
       ankle: [12.6, -56, 0],
       kneePole: [0.04, 0, 1],
-      wrist: [13.5, 69, -1],
-      elbowPole: [0.2, 0.5, 1],
+      wrist: [13.5, 65, -5],
+      elbowPole: [0.08, 0.5, 1],
       palmNormal: [-1, 0, 0],
     },
     right: {
@@ -149,18 +149,14 @@ const clamshell: AnimationDefinition = {
   rig: createRig('world', { sideLyingHeight: 17.5 }),
   props: { mat: { x: [-82, 86], z: [-24, 46] } },
   shot: {
-    camera: { yaw: 14, pitch: 17, target: [0, 18, 10] },
+    camera: { yaw: 10, pitch: 15, target: [0, 18, 10] },
     drawOrder: ['leftLeg', 'pelvis', 'rightLeg', ...LEFT_ARM, 'torso', 'glow', ...RIGHT_ARM],
   },
   keyframes: moveOutAndBack({ right: { kneePole: [0.72, 0, 0.7], footRoll: -14 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
-      [-50, 32, 24],
-      [-52, 45, 22],
-      [-46, 56, 16],
-    ]),
+    pointOutAndBack([[-60, 38, 24], [-59, 50, 22], [-51, 59, 16]]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 16 }],
   easier: { rangeScale: 0.5 },
@@ -219,7 +215,7 @@ const birdDog: AnimationDefinition = {
   ],
   highlights: [{ bone: 'waist', center: [0, 0, 0], radius: 19 }],
   easier: {
-    keyframes: moveOutAndBack({ right: { ankle: [9, 8.5, -68], footPitch: 136 } }),
+    keyframes: moveOutAndBack({ right: { ankle: [9, 8.5, -68], footPitch: 142 } }),
     arrows: [
       pointOutAndBack([
         [0, 34, -52],

@@ -5,7 +5,7 @@ import {
   placeChair,
   SEATED,
   SEATED_SUPPORTED,
-  shootSeatedFront,
+  shootPortrait, shootSeatedFront, 
   shootSeatedSide,
   zoomIn,
 } from './staging';
@@ -49,7 +49,7 @@ const bellyBreathing: AnimationDefinition = {
 const ribBreathing: AnimationDefinition = {
   base: applyPatch(SEATED, {
     body: { eyesClosed: 1 },
-    both: { wrist: [4.5, 2.6, 15], elbowPole: [1, 0, -0.7] },
+    both: { wrist: [4, 2.6, 19], elbowPole: [0.9, 0, -1] },
   }),
   rig: createRig('thigh'),
   props: placeChair(-2),
@@ -98,7 +98,7 @@ const pursedLipBreathing: AnimationDefinition = {
   rig: createRig('thigh'),
   props: placeChair(0),
   shot: shootSeatedSide(64),
-  closeUp: { ...zoomIn(shootSeatedSide(64), [0, 110, 4], 58), detail: 'face' },
+  closeUp: shootPortrait({ yaw: 66, pitch: 3, target: [0, 112, 4] }, 54),
   ...timePursedBreath(1 / 3),
   arrows: [],
   highlights: [],

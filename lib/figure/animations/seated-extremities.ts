@@ -6,9 +6,7 @@ import {
   RIGHT_ARM,
   SEATED,
   SEATED_SUPPORTED,
-  shootSeatedFront,
-  shootSeatedSide,
-  zoomIn,
+  shootPortrait, shootSeatedFront, shootSeatedSide,
 } from './staging';
 import {
   BREATHE_IN_FIRST,
@@ -37,7 +35,7 @@ const smileAndBrowLifts: AnimationDefinition = {
   rig: createRig('thigh'),
   props: placeChair(-2),
   shot: shootSeatedFront(18),
-  closeUp: { ...zoomIn(shootSeatedFront(0, 3), [0, 114.5, 3], 46), detail: 'face' },
+  closeUp: shootPortrait({ yaw: 0, pitch: 3, target: [0, 114.5, 3] }, 46),
   keyframes: [
     { phase: 0, holdUntil: 0.03 },
     { phase: 0.17, holdUntil: 0.32, body: { browLift: 1 } },
@@ -77,20 +75,19 @@ const FINGER_TIMING: Timing = { outward: [0.06, 0.46], back: [0.56, 0.98] };
 
 const fingerFans: AnimationDefinition = {
   base: applyPatch(FOREARMS_ON_THIGHS, {
-    both: { wrist: [0.5, 1.2, 37], palmNormal: [-0.12, 1, 0], fingerCurl: 0.3, fingerSpread: 0.15 },
+    both: { ankle: [11, 7.5, 34], wrist: [0.5, 1.2, 37], palmNormal: [-0.12, 1, 0], fingerCurl: 0.3, fingerSpread: 0.15 },
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(-4),
   shot: shootSeatedSide(50),
   // The hands as their owner sees them.
   closeUp: {
-    camera: { yaw: 180, pitch: 76, target: [0, 55, 42] },
+    camera: { yaw: 180, pitch: 76, target: [0, 55, 43.5] },
     drawOrder: ['leftLeg', 'rightLeg', 'leftForearm', 'rightForearm'],
-    size: 52,
-    detail: 'hands',
+    size: 48, detail: 'hands',
   },
   keyframes: [
-    { phase: 0, holdUntil: 0.06, both: { fingerCurl: 0.72, fingerSpread: 0 } },
+    { phase: 0, holdUntil: 0.06, both: { fingerCurl: 0.8, fingerSpread: 0 } },
     { phase: 0.42, holdUntil: 0.56, both: { fingerCurl: 0, fingerSpread: 1 } },
   ],
   keyPhase: KEY_PHASE,
@@ -148,13 +145,13 @@ const wristBends: AnimationDefinition = {
 
 const toeLifts: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, {
-    both: { ankle: [11, 7.5, 44] },
+    left: { ankle: [10, 7.5, 48] }, right: { ankle: [10, 7.5, 39] },
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(0),
   shot: shootSeatedSide(62),
   closeUp: {
-    camera: { yaw: 60, pitch: 17, target: [0, 6.5, 50] },
+    camera: { yaw: 82, pitch: 13, target: [0, 8, 51] },
     drawOrder: ['leftLeg', 'rightLeg'],
     size: 52,
   },

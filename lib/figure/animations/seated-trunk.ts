@@ -124,10 +124,7 @@ const seatedTwist: AnimationDefinition = {
       'leftLeg',
       'rightLeg',
       'leftUpperArm',
-      'torso',
-      'leftForearm',
-      ...RIGHT_ARM,
-      'glow',
+      'torso', 'glow', 'leftForearm', ...RIGHT_ARM,
     ],
   },
   keyframes: moveOutAndBack({
@@ -148,7 +145,7 @@ const seatedTwist: AnimationDefinition = {
 
 const seatedWeightShifts: AnimationDefinition = {
   base: applyPatch(SEATED, {
-    both: { ankle: [19, 7.5, 40], kneePole: [0.3, 1, 1], footYaw: 16, elbowPole: [0.7, 0, -1] },
+    both: { ankle: [19, 7.5, 40], kneePole: [0.3, 1, 1], footYaw: 16, fingerDirection: [-0.4, -0.2, 1] },
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),

@@ -1,10 +1,9 @@
 import { applyPatch, type PosePatch } from '../rig/pose';
 import {
   createRig,
-  HANGING_ARM,
-  placeChair,
+  HANGING_ARM, moveGlowToFront, placeChair,
   SEATED,
-  shootSeatedFront,
+  shootPortrait, shootSeatedFront, 
   shootSeatedSide,
   zoomIn,
 } from './staging';
@@ -27,16 +26,12 @@ const neckTurns: AnimationDefinition = {
   rig: createRig('thigh'),
   props: placeChair(-2),
   shot: shootSeatedFront(12),
-  closeUp: { ...zoomIn(shootSeatedFront(0, 2), [0, 105, 0], 72), detail: 'face' },
+  closeUp: shootPortrait({ yaw: 0, pitch: 3.5, target: [0, 108.5, 0] }, 64),
   keyframes: turnHead(45),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
-      [-15, 108.5, 6],
-      [-23, 108.5, 4],
-      [-28, 113, 0],
-    ]),
+    pointOutAndBack([[-15, 107, 6], [-23, 107, 4], [-27, 112, 0]]),
   ],
   highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 11 }],
   easier: { keyframes: turnHead(20) },
@@ -59,7 +54,7 @@ const shoulderRolls: AnimationDefinition = {
   rig: createRig('shoulder', { headYaw: -14 }),
   props: placeChair(-7),
   shot: shootSeatedSide(56, 'hanging'),
-  closeUp: zoomIn(shootSeatedSide(56, 'hanging'), [0, 96, -5], 88),
+  closeUp: zoomIn(moveGlowToFront(shootSeatedSide(56, 'hanging')), [0, 96, -5], 88),
   keyframes: [
     { phase: 0, both: { shoulder: [0, -0.8, 0] } },
     {
@@ -77,7 +72,7 @@ const shoulderRolls: AnimationDefinition = {
   keyPhase: 0.48,
   breathing: BREATHE_IN_FIRST,
   arrows: [{ curve: SHOULDER_CIRCLE, during: ALWAYS }],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 12 }],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 10 }],
   easier: { rangeScale: 0.5 },
 };
 
@@ -110,8 +105,7 @@ const chestOpener: AnimationDefinition = {
     },
   }),
   rig: createRig('shoulder'),
-  props: placeChair(-8),
-  shot: shootSeatedFront(12),
+  props: placeChair(-8), shot: moveGlowToFront(shootSeatedFront(12)),
   keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
   keyPhase: 0.34,
   breathing: [
@@ -147,7 +141,7 @@ const seatedRow: AnimationDefinition = {
   }),
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-12),
-  shot: shootSeatedSide(68, 'hanging'),
+  shot: moveGlowToFront(shootSeatedSide(68, 'hanging')),
   keyframes: moveOutAndBack({
     body: { thoracic: [5, 0, 0], head: [-3, 0, 0] },
     both: { wrist: [0, -9, 49], shoulder: [0, 0, 2.4] },
@@ -160,7 +154,7 @@ const seatedRow: AnimationDefinition = {
       [0, 100, 60],
     ]),
   ],
-  highlights: [{ bone: 'chest', center: [0, -2, -7], radius: 14 }],
+  highlights: [{ bone: 'chest', center: [0, -1, -8], radius: 12 }],
   easier: {
     keyframes: [
       { phase: 0, holdUntil: 0.04, both: { wrist: [5.5, -26, 13] } },
@@ -215,7 +209,7 @@ const overheadReach: AnimationDefinition = {
   base: HANDS_IN_LAP,
   rig: createRig('shoulder'),
   props: placeChair(-4),
-  shot: shootSeatedFront(10),
+  shot: moveGlowToFront(shootSeatedFront(10)),
   keyframes: reachUp(1),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_IN_FIRST,
@@ -225,7 +219,7 @@ const overheadReach: AnimationDefinition = {
       [-47, 144, 10],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2], radius: 12 }],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2], radius: 10 }],
   easier: {
     keyframes: reachUp(0.3),
     arrows: [

@@ -1,4 +1,5 @@
 // Start poses, rigs and shots that several exercises share.
+import type { Camera } from '../geometry/projection';
 import type { Vector } from '../geometry/vector';
 import { applyPatch, type Pose, type SidePose } from '../rig/pose';
 import type { HandAnchor, Rig } from '../rig/skeleton';
@@ -58,7 +59,7 @@ export const STANDING: Pose = {
 /** For the 'thigh' anchor. */
 const HAND_ON_THIGH: Partial<SidePose> = {
   wrist: [2.5, 2.6, 19],
-  fingerDirection: [-0.15, -0.17, 1],
+  fingerDirection: [-0.24, -0.19, 1],
   palmNormal: [-0.25, -1, 0],
   elbowPole: [0.4, 0, -1],
   fingerCurl: 0.12,
@@ -103,7 +104,7 @@ export const LEFT_ARM: DrawSlot[] = ['leftUpperArm', 'leftForearm'];
 export const RIGHT_ARM: DrawSlot[] = ['rightUpperArm', 'rightForearm'];
 export const CHAIR: DrawSlot[] = ['chairBack', 'chairSeat'];
 /** Everything that is nearer than the left limbs, seen from the figure's right. */
-export const NEAR_BODY: DrawSlot[] = ['pelvis', 'rightLeg', 'torso', ...RIGHT_ARM, 'glow'];
+export const NEAR_BODY: DrawSlot[] = ['pelvis', 'rightLeg', 'torso', 'glow', ...RIGHT_ARM];
 
 const SEATED_TARGET: Vector = [0, 72, 15];
 
@@ -126,12 +127,20 @@ export function shootSeatedFront(yaw: number, pitch = 6): Shot {
       'leftLeg',
       'rightLeg',
       'torso',
-      ...LEFT_ARM,
-      ...RIGHT_ARM,
-      'glow',
-    ],
+      'glow', ...LEFT_ARM, ...RIGHT_ARM],
     showsLap: true,
   };
+}
+
+/** For a highlight on the shoulder, which must cover the sleeve. */
+export function moveGlowToFront(shot: Shot): Shot {
+  return { ...shot, drawOrder: [...shot.drawOrder.filter((slot) => slot !== 'glow'), 'glow'] };
+}
+
+/** A close-up of the head and shoulders. */
+export function shootPortrait(camera: Camera, size: number): CloseUp {
+  const drawOrder: DrawSlot[] = camera.yaw === 0 ? ['torso', 'leftUpperArm', 'rightUpperArm'] : ['torso', 'rightUpperArm'];
+  return { camera, drawOrder, size, detail: 'face' };
 }
 
 export function zoomIn(shot: Shot, target: Vector, size: number): CloseUp {

@@ -8,7 +8,10 @@ import type { PhaseRange } from '../types';
 
 export type BreathDirection = 'in' | 'out' | 'steady';
 
-/** What can be ordered in depth. A forearm includes its hand, and the torso includes the head. */
+/**
+ * What can be ordered in depth. A forearm includes its hand, and the torso includes the head.
+ * 'glow' is the part of the highlight that tints whatever is behind it.
+ */
 export type DrawSlot =
   | 'chairBack'
   | 'chairSeat'

@@ -67,19 +67,17 @@ export function createLegLayers(side: SideName, style: BodyStyle): PartLayer[] {
     : bindPaints(
         { kind: 'shoe', side },
         {
-          ankle: { fill: skin },
+          
           sole: { fill: palette.sole },
           shoe: { fill: mixColors(palette.shoe, palette.shoeShade, shade) },
         },
       );
-  const leg = bindPaints(
-    { kind: showsLap ? 'legWithLap' : 'leg', side },
-    {
-      trousers: { fill: mixColors(palette.trousers, palette.trousersShade, shade) },
-      lap: { fill: palette.trousersLight },
-    },
-  );
-  return [...foot, ...leg];
+  const leg: Part = { kind: showsLap ? 'legWithLap' : 'leg', side };
+  return [
+    ...bindPaints(leg, { ankle: { fill: skin } }),
+    ...foot,
+    ...bindPaints(leg, { trousers: { fill: mixColors(palette.trousers, palette.trousersShade, shade) }, lap: { fill: palette.trousersLight } }),
+  ];
 }
 
 export function createPelvisLayers({ palette, showsLap }: BodyStyle): PartLayer[] {
@@ -110,8 +108,7 @@ export function createForearmLayers(side: SideName, style: BodyStyle): PartLayer
   if (style.detail === 'hands') {
     const paints = {
       palm: { fill: skin },
-      palmCreases: createStroke(line, 0.2),
-      ...createDigitPaints(skin, line),
+      palmCreases: createStroke(line, 0.2), ...createDigitPaints(skin, line), fingertips: createStroke(line, 0.2),
     };
     return [...forearm, ...bindPaints({ kind: 'detailedHand', side }, paints)];
   }
@@ -134,7 +131,7 @@ export function createTorsoLayers({ appearance, scheme, detail }: BodyStyle): Pa
       { kind: 'shirt' },
       { shirt: { fill: shirt }, shade: { fill: mixColors(shirt, shirtShade, 0.55) } },
     ),
-    ...(scheme === 'dark' ? bindPaints(head, { backHair: createStroke(hair.sheen, 1) }) : []),
+    ...(scheme === 'dark' ? bindPaints(head, { backHair: createStroke(hair.sheen, 0.9) }) : []),
     ...bindPaints(head, { backHair: { fill: hair.base } }),
     ...bindPaints({ kind: 'neck' }, { skin: { fill: skin }, shade: { fill: skinShade } }),
     ...bindPaints(head, {
@@ -148,7 +145,7 @@ export function createTorsoLayers({ appearance, scheme, detail }: BodyStyle): Pa
       lips: createStroke(lips, 0.36, lips),
       mouthOpening: { fill: eyes },
       hair: { fill: hair.base },
-      strands: createStroke(hair.sheen, lineWidth),
+      strands: createStroke(mixColors(hair.base, hair.sheen, 0.75), lineWidth),
       ears: { fill: skin },
       earFolds: createStroke(skinShade, lineWidth),
     }),

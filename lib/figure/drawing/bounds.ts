@@ -51,7 +51,7 @@ export function projectBodyLimits({ head, pelvis, ribs, left, right }: Skeleton)
       projectSphere(side.hand, 0, 0, 10, 10),
       projectSphere(side.shin, 0, 0, 0, 7.5),
       projectSphere(side.foot, 0, -3, -1, 7),
-      projectSphere(side.toes, 0, 0, 3, 6),
+      projectSphere(side.toes, 0, 0, 3, 7.5),
     ]),
   ];
 }

@@ -91,14 +91,14 @@ function createHighlightLayers(
     layers.halo.push({
       part,
       pathName: 'outer',
-      paint: { fill: guideColor, opacity: 0.09 },
+      paint: { fill: guideColor, opacity: 0.11 },
       phaseRange,
     });
     for (const pathName of ['outer', 'inner']) {
       layers.glow.push({
         part,
         pathName,
-        paint: { fill: mixColors(guideColor, '#FFFFFF', 0.42), opacity: 0.17 },
+        paint: { fill: mixColors(guideColor, '#FFFFFF', 0.42), opacity: 0.2 },
         phaseRange,
       });
     }
@@ -213,10 +213,8 @@ export function composeDrawing(
             bindPaints({ kind: 'footShadow', side }, footShadow),
           )),
       ...shot.drawOrder.flatMap((slot) =>
-        slot === 'glow'
-          ? [...highlight.glow, ...createOverlayLayers(cycle, options)]
-          : createSlotLayers(slot, style, chair),
-      ),
+        slot === 'glow' ? highlight.glow : createSlotLayers(slot, style, chair)),
+ ...createOverlayLayers(cycle, options),
       ...(guideColor
         ? arrows.map((arrow) => createArrowLayer(arrow, guideColor, pictureSize))
         : []),

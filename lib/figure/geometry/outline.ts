@@ -17,36 +17,45 @@ import { clamp, type Frame, type Vector } from './vector';
 const EPSILON = 1e-6;
 
 /**
- * Smooth convex hull of `ellipses`: a spline inside their tangents in `directionCount` directions.
+ * Smooth convex hull of `ellipses`: a spline inside their tangents in `directionCount` directions
+ * (an even number).
  * The directions turn with `axis`, so the shape does not wobble as it rotates.
  */
 export function traceHull(ellipses: Ellipse[], axis: Vector, directionCount: number): string {
   const stepCos = Math.cos((2 * Math.PI) / directionCount);
   const stepSin = Math.sin((2 * Math.PI) / directionCount);
   const axisLength = Math.hypot(axis[0] + EPSILON, axis[1]);
-  const corners: Point[] = [];
+  const halfCount = directionCount / 2;
+  const corners = new Array<Point>(directionCount);
   let normalX = (axis[0] + EPSILON) / axisLength;
   let normalY = axis[1] / axisLength;
   let previousX = 0;
   let previousY = 0;
-  let previousSupport = 0;
-  for (let direction = 0; direction <= directionCount; direction++) {
-    let support = -Infinity;
+  let previousMax = 0;
+  let previousMin = 0;
+  // Each direction yields two opposite tangents, at the largest and the smallest distance.
+  for (let direction = 0; direction <= halfCount; direction++) {
+    let max = -Infinity;
+    let min = Infinity;
     for (let index = 0; index < ellipses.length; index++) {
       const { x, y, xx, xy, yy } = ellipses[index]!;
-      const extent = Math.sqrt(
-        normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY,
-      );
-      const distance = x * normalX + y * normalY + extent;
-      if (distance > support) support = distance;
+      const center = x * normalX + y * normalY;
+      const extent = Math.sqrt(normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY);
+      if (center + extent > max) max = center + extent;
+      if (center - extent < min) min = center - extent;
     }
     if (direction > 0) {
-      corners.push({
-        x: (previousSupport * normalY - support * previousY) / stepSin,
-        y: (support * previousX - previousSupport * normalX) / stepSin,
-      });
+      corners[direction - 1] = {
+        x: (previousMax * normalY - max * previousY) / stepSin,
+        y: (max * previousX - previousMax * normalX) / stepSin,
+      };
+      corners[direction - 1 + halfCount] = {
+        x: (previousMin * normalY - min * previousY) / stepSin,
+        y: (min * previousX - previousMin * normalX) / stepSin,
+      };
     }
-    previousSupport = support;
+    previousMax = max;
+    previousMin = min;
     previousX = normalX;
     previousY = normalY;
     normalX = previousX * stepCos - previousY * stepSin;

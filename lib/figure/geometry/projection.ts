@@ -62,9 +62,10 @@ export function projectEllipsoid(
 ): Ellipse {
   const { x, y, z } = frame;
   const center = projectSphere(frame, localX, localY, localZ, 1);
-  const varianceX = (radiusX * center.radius) ** 2;
-  const varianceY = (radiusY * center.radius) ** 2;
-  const varianceZ = (radiusZ * center.radius) ** 2;
+  const zoomSquared = center.radius * center.radius;
+  const varianceX = radiusX * radiusX * zoomSquared;
+  const varianceY = radiusY * radiusY * zoomSquared;
+  const varianceZ = radiusZ * radiusZ * zoomSquared;
   return {
     x: center.x,
     y: center.y,

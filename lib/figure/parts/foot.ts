@@ -1,17 +1,13 @@
 'worklet';
 
-import { traceBone, traceHull, traceLoft, type Profile } from '../geometry/outline';
+import { traceHull, traceLoft } from '../geometry/outline';
 import { traceClosedSpline, traceSpline } from '../geometry/path';
 import { projectEllipsoid, projectPoint, projectSphere, type Point } from '../geometry/projection';
 import { dot, moveFrame, subtract, transformPoint, type Frame } from '../geometry/vector';
-import { BONE_LENGTHS } from '../rig/proportions';
+
 import type { Side } from '../rig/skeleton';
 import { traceDigits, type Digit, type DigitPaths } from './digits';
 
-const ANKLE: Profile = [
-  [31, 0, 2.9],
-  [38, 0, 2.6],
-];
 /** From the big toe outward. `inward` and `start` place the base relative to the ball of the foot. */
 const TOES = [
   { inward: 2.7, start: 0.6, length: 5.2, radius: 1.3 },
@@ -21,25 +17,24 @@ const TOES = [
   { inward: -3.6, start: -1, length: 3.5, radius: 0.76 },
 ];
 
-export type ShoePaths = Record<'ankle' | 'sole' | 'shoe', string>;
+export type ShoePaths = Record<'sole' | 'shoe', string>;
 
-export function traceShoe({ shin, foot, toes }: Side): ShoePaths {
-  const ball = projectEllipsoid(toes, 0, 1.5, -0.5, 4.3, 2.2, 3.4);
-  const ballSole = projectEllipsoid(toes, 0, -0.4, -0.5, 4.7, 1.6, 3.4);
+export function traceShoe({ foot, toes }: Side): ShoePaths {
+  const ball = projectEllipsoid(toes, 0, 1.6, -0.5, 4.6, 2.3, 3.6);
+  const ballSole = projectEllipsoid(toes, 0, -0.4, -0.5, 4.9, 1.6, 3.6);
   const upper = [
-    projectEllipsoid(foot, 0, -3.7, -1.9, 3.5, 2, 3.7),
-    projectEllipsoid(foot, 0, -0.6, 0.3, 3.2, 1.1, 3.9),
-    projectEllipsoid(shin, 0, 0, BONE_LENGTHS.shin - 0.8, 3.1, 3.1, 0.3),
+    projectEllipsoid(foot, 0, -3.9, -1.9, 3.7, 2, 3.9),
+    projectEllipsoid(foot, 0, -0.4, 0.1, 3.4, 1.2, 4),
     ball,
   ];
   return {
-    ankle: traceBone(shin, ANKLE, 1),
+    
     sole:
       traceHull([projectEllipsoid(foot, 0, -5.9, -1.9, 3.8, 1.6, 4), ballSole], foot.y, 8) +
-      traceHull([ballSole, projectEllipsoid(toes, 0, -0.3, 3.6, 4, 1.6, 3.8)], toes.y, 8),
+      traceHull([ballSole, projectEllipsoid(toes, 0, -0.3, 3.6, 4.2, 1.6, 3.8)], toes.y, 8),
     shoe:
       traceHull(upper, foot.y, 12) +
-      traceHull([ball, projectEllipsoid(toes, 0, 1.2, 3.4, 3.7, 1.7, 3.7)], toes.y, 8),
+      traceHull([ball, projectEllipsoid(toes, 0, 1.2, 3.4, 4, 1.8, 3.8)], toes.y, 8),
   };
 }
 

@@ -56,10 +56,10 @@ export const HAIR_SHAPES: Record<HairStyle, HairShape> = {
       [286, -14], [298, 4], [316, 21], [338, 30],
     ]),
     strands: [
-      toUnitVectors([[-24, 46], [-34, 58], [-46, 42]]),
-      toUnitVectors([[14, 48], [26, 60], [36, 44]]),
-      toUnitVectors([[-74, 24], [-84, 38], [-92, 20]]),
-      toUnitVectors([[-112, 0], [-122, 14], [-130, -4]]),
+      toUnitVectors([[-12, 48], [-24, 58], [-38, 46]]),
+      toUnitVectors([[12, 48], [24, 58], [38, 46]]),
+      toUnitVectors([[-70, 28], [-82, 38], [-94, 26]]),
+      toUnitVectors([[70, 28], [82, 38], [94, 26]]),
     ],
   },
   short: {

@@ -64,7 +64,7 @@ function traceCurls(head: Frame): string {
   const points: Point[] = [];
   for (let step = 0; step < 2 * CURL_COUNT; step++) {
     const angle = rotation + (step * Math.PI) / CURL_COUNT;
-    const radius = center.radius * (step % 2 ? 12.4 : 10.4);
+    const radius = center.radius * (step % 2 ? 12.5 : 10.9);
     points.push({ x: center.x + Math.cos(angle) * radius, y: center.y + Math.sin(angle) * radius });
   }
   return traceClosedSpline(points);

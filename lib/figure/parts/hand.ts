@@ -1,9 +1,9 @@
 'worklet';
 
 import { traceHull } from '../geometry/outline';
-import { traceSpline } from '../geometry/path';
+import { continueHalfEllipse, formatPoint, traceSpline } from '../geometry/path';
 import { projectEllipsoid, projectPoint, projectSphere, type Circle } from '../geometry/projection';
-import { RADIANS_PER_DEGREE } from '../geometry/vector';
+import { clamp, RADIANS_PER_DEGREE } from '../geometry/vector';
 import type { Side } from '../rig/skeleton';
 import { traceDigits, type Digit, type DigitPaths } from './digits';
 
@@ -75,7 +75,7 @@ function projectDigits(side: Side): Digit[] {
 
 function tracePalm({ hand, sign }: Side, directionCount: number): string {
   const masses = [
-    projectEllipsoid(hand, 0, 0, 0, 2.15, 1.9, 1.2),
+    projectEllipsoid(hand, 0, 0, -0.4, 2.3, 2, 1.2),
     projectEllipsoid(hand, -1.3 * sign, -0.5, 4.2, 2.8, 1.5, 2.6),
     projectEllipsoid(hand, 1.4 * sign, -0.3, 5.4, 2.2, 1.3, 3.2),
     projectEllipsoid(hand, -0.4 * sign, 0, 8, 3.2, 1.1, 1.7),
@@ -93,7 +93,24 @@ export function traceHand(side: Side): HandPaths {
   return { palm: tracePalm(side, 8), fingers };
 }
 
-export type DetailedHandPaths = DigitPaths & Record<'palm' | 'palmCreases', string>;
+export type DetailedHandPaths = DigitPaths & Record<'palm' | 'palmCreases' | 'fingertips', string>;
+
+/** The pads of fingers that curl back toward the wrist, where they lie over their own outlines. */
+function traceFingertips({ hand, pose }: Side, fingers: Digit[]): string {
+  const size = clamp((pose.fingerCurl - 0.5) * 6, 0, 1);
+  const length = Math.hypot(hand.z[0], hand.z[1]);
+  const towardWristX = -hand.z[0] / length;
+  const towardWristY = -hand.z[1] / length;
+  let path = '';
+  for (let index = 0; size > 0 && index < fingers.length; index++) {
+    const tip = fingers[index]!.joints[PHALANGES.length]!;
+    const radius = tip.radius * 1.1 * size;
+    const sideX = towardWristY * radius;
+    const sideY = -towardWristX * radius;
+    path += 'M' + formatPoint(tip.x + sideX, tip.y + sideY) + continueHalfEllipse(tip, sideX, sideY, towardWristX * radius, towardWristY * radius);
+  }
+  return path;
+}
 
 /** For close-ups: tapered, outlined fingers in depth order. */
 export function traceDetailedHand(side: Side): DetailedHandPaths {
@@ -111,5 +128,7 @@ export function traceDetailedHand(side: Side): DetailedHandPaths {
         projectPoint(hand, 2.6 * sign, -1, 6.1),
       ])
     : '';
-  return { ...traceDigits(projectDigits(side)), palm: tracePalm(side, 16), palmCreases };
+  const digits = projectDigits(side);
+ const fingertips = isPalmVisible ? traceFingertips(side, digits.slice(1)) : '';
+ return { ...traceDigits(digits), palm: tracePalm(side, 16), palmCreases, fingertips };
 }

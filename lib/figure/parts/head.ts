@@ -21,7 +21,7 @@ function traceSkull(head: Frame, jawWidth: number, lipPurse: number): string {
   ];
   const nose = [
     projectEllipsoid(head, 0, 0.4, 8, 0.6, 0.6, 0.6),
-    projectEllipsoid(head, 0, -2.3, 9.2, 1, 1, 1.1),
+    projectEllipsoid(head, 0, -2.3, 9.5, 1.05, 1.05, 1.15),
     projectEllipsoid(head, 0, -2.8, 8, 1.2, 0.9, 1),
   ];
   const pursedLips =

@@ -24,6 +24,7 @@ const THIGH: Profile = [
   [36, 0.1, 5.9],
   [41, 0, 5.5],
 ];
+const ANKLE: Profile = [[31, 0, 2.9], [39.5, 0, 2.6]];
 const SHIN: Profile = [
   [0, 0, 5.5],
   [5, -0.2, 5.1],
@@ -36,7 +37,7 @@ export function getGluteCenter(pelvis: Frame, sign: SideSign, build: Build): Vec
   return transformPoint(pelvis, (build.hipWidth - GLUTE_RADIUS * build.legGirth) * sign, 0.3, -2.2);
 }
 
-export type LegPaths = Record<'trousers' | 'lap', string>;
+export type LegPaths = Record<'ankle' | 'trousers' | 'lap', string>;
 
 /** `showsLap` is for a thigh that points at the camera, whose lit top surface gives it depth. */
 export function traceLeg(
@@ -58,8 +59,9 @@ export function traceLeg(
     projectEllipsoid(shin, 0, -0.2 * girth, 27, 3.75 * girth, 3.75 * girth, 0),
     projectEllipsoid(shin, 0, 0, 33.5, 3.3 * girth, 3.3 * girth, 0),
   ]);
-  const lowerLeg = traceBone(shin, SHIN, girth) + cuff.path;
-  if (!showsLap) return { trousers: lowerLeg + traceBone(drawnThigh, THIGH, girth), lap: '' };
+  const ankle = traceBone(shin, ANKLE, 1);
+ const lowerLeg = traceBone(shin, SHIN, girth) + cuff.path;
+  if (!showsLap) return { ankle, trousers: lowerLeg + traceBone(drawnThigh, THIGH, girth), lap: '' };
 
   const hipRadius = GLUTE_RADIUS * girth;
   const kneeRadius = 5.6 * girth;
@@ -87,8 +89,7 @@ export function traceLeg(
     projectEllipsoid(drawnThigh, 0, 4.4 * girth, 20, 6.8 * girth, 3.6 * girth, 8),
     projectEllipsoid(thigh, 0, 2.6 * girth, BONE_LENGTHS.thigh, 4.6 * girth, 2.8 * girth, 4.4),
   ];
-  return {
-    trousers: lowerLeg + traceHull([hip, middle, knee], thigh.y, 12),
+  return { ankle, trousers: lowerLeg + traceHull([hip, middle, knee], thigh.y, 12),
     lap: traceHull(lapTop, thigh.y, 12),
   };
 }

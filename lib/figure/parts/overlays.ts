@@ -74,20 +74,18 @@ export function traceAir({ head: frame, pose }: Skeleton, phase: number): Record
         ? projectPoint(
             head,
             0,
-            -5.7 - 2 * distance + fan * (0.5 + 3 * distance ** 2),
-            12.2 + 12 * distance,
+            -5.7 - 1.5 * distance + fan * (1.1 + 2.6 * distance ** 2), 12.6 + 12 * distance,
           )
         : projectPoint(
             head,
             0,
-            -4 - (5 - 3 * fan) * distance ** 1.5 + fan * 0.5,
-            11.8 + (8 + fan) * distance,
+            -4 - (4.5 - 2.6 * fan) * distance ** 1.6 + fan * 1.1, 12.4 + fan * 0.5 + 9 * distance,
           );
     };
     for (let dash = 0; dash < 2; dash++) {
-      const travel = (((phase * AIR_DASH_RATE + line * 0.3 + dash * 0.5) % 1) + 1) % 1;
+      const travel = (((phase * AIR_DASH_RATE + line * 0.17 + dash * 0.5) % 1) + 1) % 1;
       const middle = (isExhaling ? travel : 1 - travel) * 1.3 - 0.15;
-      const halfLength = 0.22 * strength;
+      const halfLength = 0.2 * strength;
       if (middle + halfLength <= 0 || middle - halfLength >= 1) continue;
       lines += traceSpline([
         projectOnLine(middle - halfLength),

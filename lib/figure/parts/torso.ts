@@ -160,7 +160,7 @@ export type NeckPaths = Record<'skin' | 'shade', string>;
 export function traceNeck({ collar, neck, head }: Skeleton, build: Build): NeckPaths {
   const radius = 4 * build.jawWidth;
   const rings = [
-    projectNeckRing(collar, 0.3, 0.8, 38, radius + 2.2, 7),
+    projectNeckRing(collar, 0.2, 1.2, 38, radius + 2.2, 6.5),
     projectNeckRing(neck, 3, 0.2, 26, radius, radius + 0.5),
     projectNeckRing(neck, 6, 0.3, 0, radius, radius),
     projectEllipsoid(head, 0, -4, -1.5, radius, 1, radius),
