@@ -5,13 +5,13 @@ import { parseArgs } from 'node:util';
 import { chromium, type Page } from '@playwright/test';
 import { z } from 'zod';
 
-import { COLORS } from '@/constants/design-tokens';
+import { COLORS, type ColorScheme } from '@/constants/design-tokens';
 import { getChromiumLaunchOptions } from '@/dev/stack/chromium';
 import { EXERCISE_IDS } from '@/lib/catalog/types';
 import { computeFrame } from '@/lib/figure/frame';
 import { createScene, type Scene } from '@/lib/figure/scene';
 import { formatViewBox, renderFigureSvg, renderLayers } from '@/lib/figure/svg';
-import type { ColorScheme, FigureOptions } from '@/lib/figure/types';
+import type { FigureOptions } from '@/lib/figure/types';
 import { layOutViewport } from '@/lib/figure/viewport-layout';
 
 const OUTPUT_DIRECTORY = 'screenshots/figure';

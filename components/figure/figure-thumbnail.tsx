@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADII } from '@/constants/design-tokens';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useTheme } from '@/hooks/use-theme';
 import type { ExerciseId } from '@/lib/catalog/types';
@@ -16,8 +17,6 @@ type FigureThumbnailProps = {
   /** Defaults to the appearance chosen in Settings. */
   appearance?: AppearanceName;
 };
-
-const MAX_CORNER_RADIUS = 16;
 
 export const FigureThumbnail = memo(function FigureThumbnail({
   exerciseId,
@@ -35,7 +34,7 @@ export const FigureThumbnail = memo(function FigureThumbnail({
   const tileStyle = {
     width: size,
     height: size,
-    borderRadius: Math.min(MAX_CORNER_RADIUS, size / 4),
+    borderRadius: Math.min(RADII.thumbnail, size / 4),
     backgroundColor: colors.figureBackground,
   };
 

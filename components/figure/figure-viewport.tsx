@@ -15,6 +15,7 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 
+import { DURATIONS_MS } from '@/constants/design-tokens';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useTheme } from '@/hooks/use-theme';
 import type { ExerciseId } from '@/lib/catalog/types';
@@ -53,10 +54,9 @@ type FigureViewportProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-const CROSS_FADE_MS = 300;
 // A fade is the one transition that Reduce Motion keeps.
-const FADE_IN = FadeIn.duration(CROSS_FADE_MS).reduceMotion(ReduceMotion.Never);
-const FADE_OUT = FadeOut.duration(CROSS_FADE_MS).reduceMotion(ReduceMotion.Never);
+const FADE_IN = FadeIn.duration(DURATIONS_MS.crossFade).reduceMotion(ReduceMotion.Never);
+const FADE_OUT = FadeOut.duration(DURATIONS_MS.crossFade).reduceMotion(ReduceMotion.Never);
 
 /** Counts the times that `elapsedMs` went backward, which happens when a phase starts. */
 function useRestartCount(elapsedMs: number): number {

@@ -1,4 +1,6 @@
-import type { AppearanceName, ColorScheme } from './types';
+import type { ColorScheme } from '@/constants/design-tokens';
+
+import type { AppearanceName } from './types';
 
 /** Builds differ in girth only, so that every pose fits every appearance. Widths are half widths. */
 export type Build = {

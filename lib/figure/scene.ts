@@ -36,7 +36,12 @@ function createPathSampler(
 function drawKeyPose(options: FigureOptions, isThumbnail: boolean): Drawing {
   const cycle = createCycle(options.exerciseId, options.easier);
   const phases = [cycle.keyPhase];
-  const composition = composeDrawing(cycle, getShot(cycle, isThumbnail || options.guideColor !== undefined), phases, options);
+  const composition = composeDrawing(
+    cycle,
+    getShot(cycle, isThumbnail || options.guideColor !== undefined),
+    phases,
+    options,
+  );
   const samplePaths = createPathSampler(composition, phases);
   const layers = composition.layers
     .filter(({ phaseRange }) => !phaseRange || getPhaseOpacity(phaseRange, cycle.keyPhase) > 0)

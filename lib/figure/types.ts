@@ -1,7 +1,7 @@
+import type { ColorScheme } from '@/constants/design-tokens';
 import type { ExerciseId } from '@/lib/catalog/types';
 
 export type AppearanceName = 'medium' | 'full' | 'senior';
-export type ColorScheme = 'light' | 'dark';
 
 /** Start and end, as fractions of one cycle. */
 export type PhaseRange = [start: number, end: number];

@@ -156,7 +156,11 @@ const clamshell: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([[-60, 38, 24], [-59, 50, 22], [-51, 59, 16]]),
+    pointOutAndBack([
+      [-60, 38, 24],
+      [-59, 50, 22],
+      [-51, 59, 16],
+    ]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 16 }],
   easier: { rangeScale: 0.5 },

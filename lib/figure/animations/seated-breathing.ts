@@ -5,7 +5,8 @@ import {
   placeChair,
   SEATED,
   SEATED_SUPPORTED,
-  shootPortrait, shootSeatedFront, 
+  shootPortrait,
+  shootSeatedFront,
   shootSeatedSide,
   zoomIn,
 } from './staging';

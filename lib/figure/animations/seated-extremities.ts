@@ -6,7 +6,9 @@ import {
   RIGHT_ARM,
   SEATED,
   SEATED_SUPPORTED,
-  shootPortrait, shootSeatedFront, shootSeatedSide,
+  shootPortrait,
+  shootSeatedFront,
+  shootSeatedSide,
 } from './staging';
 import {
   BREATHE_IN_FIRST,
@@ -75,7 +77,13 @@ const FINGER_TIMING: Timing = { outward: [0.06, 0.46], back: [0.56, 0.98] };
 
 const fingerFans: AnimationDefinition = {
   base: applyPatch(FOREARMS_ON_THIGHS, {
-    both: { ankle: [11, 7.5, 34], wrist: [0.5, 1.2, 37], palmNormal: [-0.12, 1, 0], fingerCurl: 0.3, fingerSpread: 0.15 },
+    both: {
+      ankle: [11, 7.5, 34],
+      wrist: [0.5, 1.2, 37],
+      palmNormal: [-0.12, 1, 0],
+      fingerCurl: 0.3,
+      fingerSpread: 0.15,
+    },
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(-4),
@@ -84,10 +92,11 @@ const fingerFans: AnimationDefinition = {
   closeUp: {
     camera: { yaw: 180, pitch: 76, target: [0, 55, 43.5] },
     drawOrder: ['leftLeg', 'rightLeg', 'leftForearm', 'rightForearm'],
-    size: 48, detail: 'hands',
+    size: 48,
+    detail: 'hands',
   },
   keyframes: [
-    { phase: 0, holdUntil: 0.06, both: { fingerCurl: 0.8, fingerSpread: 0 } },
+    { phase: 0, holdUntil: 0.06, both: { fingerCurl: 0.73, fingerSpread: 0 } },
     { phase: 0.42, holdUntil: 0.56, both: { fingerCurl: 0, fingerSpread: 1 } },
   ],
   keyPhase: KEY_PHASE,
@@ -145,7 +154,8 @@ const wristBends: AnimationDefinition = {
 
 const toeLifts: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, {
-    left: { ankle: [10, 7.5, 48] }, right: { ankle: [10, 7.5, 39] },
+    left: { ankle: [10, 7.5, 48] },
+    right: { ankle: [10, 7.5, 39] },
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(0),

@@ -22,18 +22,18 @@ const seatedMarch: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, { both: { wrist: [4, 2.4, 14] } }),
   rig: createRig('thigh', { headYaw: -12 }),
   props: placeChair(0),
-  shot: shootSeatedSide(58),
+  shot: shootSeatedSide(50),
   keyframes: moveOutAndBack({ right: { hipFlexion: 15, footPitch: 17 } }),
-  keyPhase: KEY_PHASE,
+  keyPhase: 1 + KEY_PHASE,
   breathing: BREATHE_STEADILY,
   arrows: [
     pointOutAndBack([
-      [0, 42, 70],
-      [0, 53, 71],
-      [0, 64, 67],
+      [0, 42, 78],
+      [0, 53, 79],
+      [0, 64, 75],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1.5, 17], radius: 17 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1.5, 14], radius: 14 }],
   easier: { rangeScale: 0.32 },
 };
 

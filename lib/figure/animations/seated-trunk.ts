@@ -124,7 +124,10 @@ const seatedTwist: AnimationDefinition = {
       'leftLeg',
       'rightLeg',
       'leftUpperArm',
-      'torso', 'glow', 'leftForearm', ...RIGHT_ARM,
+      'torso',
+      'glow',
+      'leftForearm',
+      ...RIGHT_ARM,
     ],
   },
   keyframes: moveOutAndBack({
@@ -145,7 +148,12 @@ const seatedTwist: AnimationDefinition = {
 
 const seatedWeightShifts: AnimationDefinition = {
   base: applyPatch(SEATED, {
-    both: { ankle: [19, 7.5, 40], kneePole: [0.3, 1, 1], footYaw: 16, fingerDirection: [-0.4, -0.2, 1] },
+    both: {
+      ankle: [19, 7.5, 40],
+      kneePole: [0.3, 1, 1],
+      footYaw: 16,
+      fingerDirection: [-0.4, -0.2, 1],
+    },
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),

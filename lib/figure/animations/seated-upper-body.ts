@@ -1,9 +1,12 @@
 import { applyPatch, type PosePatch } from '../rig/pose';
 import {
   createRig,
-  HANGING_ARM, moveGlowToFront, placeChair,
+  HANGING_ARM,
+  moveGlowToFront,
+  placeChair,
   SEATED,
-  shootPortrait, shootSeatedFront, 
+  shootPortrait,
+  shootSeatedFront,
   shootSeatedSide,
   zoomIn,
 } from './staging';
@@ -31,7 +34,11 @@ const neckTurns: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([[-15, 107, 6], [-23, 107, 4], [-27, 112, 0]]),
+    pointOutAndBack([
+      [-15, 107, 6],
+      [-23, 107, 4],
+      [-27, 112, 0],
+    ]),
   ],
   highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 11 }],
   easier: { keyframes: turnHead(20) },
@@ -62,7 +69,7 @@ const shoulderRolls: AnimationDefinition = {
       body: { thoracic: [7, 0, 0], head: [-5, 0, 0] },
       both: { shoulder: [-0.8, 2.8, 3.8] },
     },
-    { phase: 0.48, body: { chestBreath: 0.8 }, both: { shoulder: [-0.6, 6, 0] } },
+    { phase: 0.48, body: { chestBreath: 0.8 }, both: { shoulder: [-0.4, 5.3, 0] } },
     {
       phase: 0.73,
       body: { thoracic: [-3, 0, 0], head: [2, 0, 0], chestBreath: 1 },
@@ -105,7 +112,8 @@ const chestOpener: AnimationDefinition = {
     },
   }),
   rig: createRig('shoulder'),
-  props: placeChair(-8), shot: moveGlowToFront(shootSeatedFront(12)),
+  props: placeChair(-8),
+  shot: moveGlowToFront(shootSeatedFront(12)),
   keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
   keyPhase: 0.34,
   breathing: [

@@ -127,7 +127,10 @@ export function shootSeatedFront(yaw: number, pitch = 6): Shot {
       'leftLeg',
       'rightLeg',
       'torso',
-      'glow', ...LEFT_ARM, ...RIGHT_ARM],
+      'glow',
+      ...LEFT_ARM,
+      ...RIGHT_ARM,
+    ],
     showsLap: true,
   };
 }
@@ -139,7 +142,8 @@ export function moveGlowToFront(shot: Shot): Shot {
 
 /** A close-up of the head and shoulders. */
 export function shootPortrait(camera: Camera, size: number): CloseUp {
-  const drawOrder: DrawSlot[] = camera.yaw === 0 ? ['torso', 'leftUpperArm', 'rightUpperArm'] : ['torso', 'rightUpperArm'];
+  const drawOrder: DrawSlot[] =
+    camera.yaw === 0 ? ['torso', 'leftUpperArm', 'rightUpperArm'] : ['torso', 'rightUpperArm'];
   return { camera, drawOrder, size, detail: 'face' };
 }
 

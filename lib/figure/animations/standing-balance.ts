@@ -26,7 +26,9 @@ const THROUGH_CHAIR: Shot = {
     'pelvis',
     'rightLeg',
     'torso',
-    'glow', 'leftUpperArm', 'rightUpperArm',
+    'glow',
+    'leftUpperArm',
+    'rightUpperArm',
     ...CHAIR,
     'leftForearm',
     'rightForearm',
@@ -138,7 +140,8 @@ const tandemStand: AnimationDefinition = {
   base: applyPatch(STANDING, {
     both: { ankle: [7, 7.5, 0], footYaw: 2, kneePole: [0, 0.3, 1] },
     left: {
-      wrist: [30, 90.6, 22], fingerDirection: [0.68, -0.08, 0.73],
+      wrist: [30, 90.6, 22],
+      fingerDirection: [0.68, -0.08, 0.73],
       palmNormal: [0, -1, 0],
       elbowPole: [-0.15, -0.2, -1],
       fingerCurl: 0.6,

@@ -61,7 +61,7 @@ export type Animation = {
   /** Replaces `shot` in thumbnails and wherever guides are shown. */
   closeUp?: CloseUp;
   keyframes: Keyframe[];
-  /** The phase that still pictures show. */
+  /** The phase that still pictures show. Above 1, it lies in the mirrored repetition. */
   keyPhase: number;
   /** Each direction lasts until its phase; the last phase is 1. */
   breathing: [direction: BreathDirection, until: number][];

@@ -1,8 +1,10 @@
+import type { ColorScheme } from '@/constants/design-tokens';
+
 import type { CloseUp } from '../animations/types';
 import type { Appearance } from '../appearance';
 import type { Part } from '../frame';
 import type { Palette } from '../palette';
-import type { ColorScheme, Paint, PhaseRange } from '../types';
+import type { Paint, PhaseRange } from '../types';
 import { createStroke, mixColors } from './paint';
 
 /** A layer whose path is one of the paths of `part`. */
@@ -67,7 +69,6 @@ export function createLegLayers(side: SideName, style: BodyStyle): PartLayer[] {
     : bindPaints(
         { kind: 'shoe', side },
         {
-          
           sole: { fill: palette.sole },
           shoe: { fill: mixColors(palette.shoe, palette.shoeShade, shade) },
         },
@@ -76,7 +77,10 @@ export function createLegLayers(side: SideName, style: BodyStyle): PartLayer[] {
   return [
     ...bindPaints(leg, { ankle: { fill: skin } }),
     ...foot,
-    ...bindPaints(leg, { trousers: { fill: mixColors(palette.trousers, palette.trousersShade, shade) }, lap: { fill: palette.trousersLight } }),
+    ...bindPaints(leg, {
+      trousers: { fill: mixColors(palette.trousers, palette.trousersShade, shade) },
+      lap: { fill: palette.trousersLight },
+    }),
   ];
 }
 
@@ -108,7 +112,9 @@ export function createForearmLayers(side: SideName, style: BodyStyle): PartLayer
   if (style.detail === 'hands') {
     const paints = {
       palm: { fill: skin },
-      palmCreases: createStroke(line, 0.2), ...createDigitPaints(skin, line), fingertips: createStroke(line, 0.2),
+      palmCreases: createStroke(line, 0.2),
+      ...createDigitPaints(skin, line),
+      fingertips: createStroke(line, 0.2),
     };
     return [...forearm, ...bindPaints({ kind: 'detailedHand', side }, paints)];
   }

@@ -213,8 +213,9 @@ export function composeDrawing(
             bindPaints({ kind: 'footShadow', side }, footShadow),
           )),
       ...shot.drawOrder.flatMap((slot) =>
-        slot === 'glow' ? highlight.glow : createSlotLayers(slot, style, chair)),
- ...createOverlayLayers(cycle, options),
+        slot === 'glow' ? highlight.glow : createSlotLayers(slot, style, chair),
+      ),
+      ...createOverlayLayers(cycle, options),
       ...(guideColor
         ? arrows.map((arrow) => createArrowLayer(arrow, guideColor, pictureSize))
         : []),

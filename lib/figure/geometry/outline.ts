@@ -40,7 +40,9 @@ export function traceHull(ellipses: Ellipse[], axis: Vector, directionCount: num
     for (let index = 0; index < ellipses.length; index++) {
       const { x, y, xx, xy, yy } = ellipses[index]!;
       const center = x * normalX + y * normalY;
-      const extent = Math.sqrt(normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY);
+      const extent = Math.sqrt(
+        normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY,
+      );
       if (center + extent > max) max = center + extent;
       if (center - extent < min) min = center - extent;
     }

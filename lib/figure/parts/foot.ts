@@ -28,7 +28,6 @@ export function traceShoe({ foot, toes }: Side): ShoePaths {
     ball,
   ];
   return {
-    
     sole:
       traceHull([projectEllipsoid(foot, 0, -5.9, -1.9, 3.8, 1.6, 4), ballSole], foot.y, 8) +
       traceHull([ballSole, projectEllipsoid(toes, 0, -0.3, 3.6, 4.2, 1.6, 3.8)], toes.y, 8),

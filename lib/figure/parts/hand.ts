@@ -107,7 +107,10 @@ function traceFingertips({ hand, pose }: Side, fingers: Digit[]): string {
     const radius = tip.radius * 1.1 * size;
     const sideX = towardWristY * radius;
     const sideY = -towardWristX * radius;
-    path += 'M' + formatPoint(tip.x + sideX, tip.y + sideY) + continueHalfEllipse(tip, sideX, sideY, towardWristX * radius, towardWristY * radius);
+    path +=
+      'M' +
+      formatPoint(tip.x + sideX, tip.y + sideY) +
+      continueHalfEllipse(tip, sideX, sideY, towardWristX * radius, towardWristY * radius);
   }
   return path;
 }
@@ -129,6 +132,6 @@ export function traceDetailedHand(side: Side): DetailedHandPaths {
       ])
     : '';
   const digits = projectDigits(side);
- const fingertips = isPalmVisible ? traceFingertips(side, digits.slice(1)) : '';
- return { ...traceDigits(digits), palm: tracePalm(side, 16), palmCreases, fingertips };
+  const fingertips = isPalmVisible ? traceFingertips(side, digits.slice(1)) : '';
+  return { ...traceDigits(digits), palm: tracePalm(side, 16), palmCreases, fingertips };
 }

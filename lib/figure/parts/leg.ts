@@ -24,7 +24,10 @@ const THIGH: Profile = [
   [36, 0.1, 5.9],
   [41, 0, 5.5],
 ];
-const ANKLE: Profile = [[31, 0, 2.9], [39.5, 0, 2.6]];
+const ANKLE: Profile = [
+  [31, 0, 2.9],
+  [39.5, 0, 2.6],
+];
 const SHIN: Profile = [
   [0, 0, 5.5],
   [5, -0.2, 5.1],
@@ -60,8 +63,9 @@ export function traceLeg(
     projectEllipsoid(shin, 0, 0, 33.5, 3.3 * girth, 3.3 * girth, 0),
   ]);
   const ankle = traceBone(shin, ANKLE, 1);
- const lowerLeg = traceBone(shin, SHIN, girth) + cuff.path;
-  if (!showsLap) return { ankle, trousers: lowerLeg + traceBone(drawnThigh, THIGH, girth), lap: '' };
+  const lowerLeg = traceBone(shin, SHIN, girth) + cuff.path;
+  if (!showsLap)
+    return { ankle, trousers: lowerLeg + traceBone(drawnThigh, THIGH, girth), lap: '' };
 
   const hipRadius = GLUTE_RADIUS * girth;
   const kneeRadius = 5.6 * girth;
@@ -89,7 +93,9 @@ export function traceLeg(
     projectEllipsoid(drawnThigh, 0, 4.4 * girth, 20, 6.8 * girth, 3.6 * girth, 8),
     projectEllipsoid(thigh, 0, 2.6 * girth, BONE_LENGTHS.thigh, 4.6 * girth, 2.8 * girth, 4.4),
   ];
-  return { ankle, trousers: lowerLeg + traceHull([hip, middle, knee], thigh.y, 12),
+  return {
+    ankle,
+    trousers: lowerLeg + traceHull([hip, middle, knee], thigh.y, 12),
     lap: traceHull(lapTop, thigh.y, 12),
   };
 }

@@ -74,12 +74,14 @@ export function traceAir({ head: frame, pose }: Skeleton, phase: number): Record
         ? projectPoint(
             head,
             0,
-            -5.7 - 1.5 * distance + fan * (1.1 + 2.6 * distance ** 2), 12.6 + 12 * distance,
+            -5.7 - 1.5 * distance + fan * (1.1 + 2.6 * distance ** 2),
+            12.6 + 12 * distance,
           )
         : projectPoint(
             head,
             0,
-            -4 - (4.5 - 2.6 * fan) * distance ** 1.6 + fan * 1.1, 12.4 + fan * 0.5 + 9 * distance,
+            -4 - (4.5 - 2.6 * fan) * distance ** 1.6 + fan * 1.1,
+            12.4 + fan * 0.5 + 9 * distance,
           );
     };
     for (let dash = 0; dash < 2; dash++) {

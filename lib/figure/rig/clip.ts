@@ -34,8 +34,8 @@ function createTracks(group: keyof Pose, poses: Pose[], phases: number[]): Track
   const samples = poses.map((pose): Channels => pose[group]);
   return Object.entries(samples[0]!).flatMap(([channel, firstValue]) => {
     // Unpatched channels share the base pose's value, so most are ruled out by identity.
- if (samples.every((sample) => sample[channel] === firstValue)) return [];
- const components = typeof firstValue === 'number' ? [undefined] : [0, 1, 2];
+    if (samples.every((sample) => sample[channel] === firstValue)) return [];
+    const components = typeof firstValue === 'number' ? [undefined] : [0, 1, 2];
     return components.flatMap((component) => {
       const values = samples.map((sample) => {
         const value = sample[channel]!;
