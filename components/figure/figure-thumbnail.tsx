@@ -34,7 +34,7 @@ export const FigureThumbnail = memo(function FigureThumbnail({
   const tileStyle = {
     width: size,
     height: size,
-    borderRadius: Math.min(RADII.thumbnail, size / 4),
+    borderRadius: Math.min(RADII.input, size / 4),
     backgroundColor: colors.figureBackground,
   };
 
