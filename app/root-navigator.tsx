@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { HealthPrivacyRouter } from '@/components/health/health-privacy-router';
 import { ReminderResponseRouter } from '@/components/reminders/reminder-response-router';
+import { TodayLinkRouter } from '@/components/shell/today-link-router';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { useAccountStatus } from '@/hooks/use-account-status';
 import { useHasPlan } from '@/hooks/use-has-plan';
@@ -98,6 +99,7 @@ export function RootNavigator(): ReactElement | null {
       </Stack.Navigator>
       <HealthPrivacyRouter />
       {hasTabs && <ReminderResponseRouter />}
+      {hasTabs && <TodayLinkRouter />}
     </NavigationContainer>
   );
 }
