@@ -20,6 +20,11 @@ export const common = {
   rounds_other: '{{count}} rounds',
   sessionOfTotal: 'Session {{index}} of {{total}}',
   listPair: '{{first}} and {{last}}',
+  unsaved: {
+    title: 'Save your changes?',
+    discard: 'Leave without saving',
+    keepEditing: 'Keep editing',
+  },
   tabs: { Today: 'Today', Exercises: 'Exercises', Progress: 'Progress', Settings: 'Settings' },
   errors: {
     action: 'That did not go through. Nothing was lost, so you can try again.',

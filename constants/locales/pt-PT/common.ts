@@ -22,6 +22,11 @@ export const common: typeof english = {
   rounds_other: '{{count}} rondas',
   sessionOfTotal: 'Treino {{index}} de {{total}}',
   listPair: '{{first}} e {{last}}',
+  unsaved: {
+    title: 'Guardar as alterações?',
+    discard: 'Sair sem guardar',
+    keepEditing: 'Continuar a editar',
+  },
   tabs: { Today: 'Hoje', Exercises: 'Exercícios', Progress: 'Progresso', Settings: 'Definições' },
   errors: {
     action: 'Não foi possível concluir. Nada se perdeu e pode tentar de novo.',
