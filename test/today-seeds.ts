@@ -1,12 +1,9 @@
 import { addHours } from 'date-fns/addHours';
 
 import type { CheckInAnswer } from '@/lib/plan/check-in';
-import { generateSessions } from '@/lib/plan/generate';
-import { CHECKPOINT } from '@/lib/player/checkpoint';
-import { advanceSession, createSession } from '@/lib/player/session';
 import type { Plan, Workout } from '@/lib/records';
 
-import { createQuestionnaire, createSeed, createWorkout, TEST_NOW } from './fixtures';
+import { createSeed } from './fixtures';
 
 type PlanSeed = ReturnType<typeof createSeed>;
 
@@ -39,23 +36,6 @@ export function createRepeatedWorseSeed(): PlanSeed {
   return changeLastWorkouts(createSeed({ doneCount: 10 }), 2, (workout) =>
     answerAfter(workout, 21, 'worse'),
   );
-}
-
-/** A check-in is due, and the process ended four minutes into session 11. */
-export function createInterruptedSeed(): PlanSeed {
-  const seed = createCheckInSeed();
-  const questionnaire = createQuestionnaire();
-  const content = generateSessions(questionnaire)[10];
-  if (!content) throw new Error('The generated plan has no session 11');
-  const prepared = {
-    plannedSessionId: '1:11',
-    index: 11,
-    content,
-    lowEnergy: false,
-    questionnaire,
-  };
-  const session = createSession(prepared, createWorkout('2027-01-28').id, TEST_NOW);
-  return { ...seed, deviceValues: [[CHECKPOINT, advanceSession(session, 240_000)]] };
 }
 
 /** At `TEST_NOW`, eight comfortable sessions of a fixed duration have their 48-hour answer. */

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/render-app';
-import {
-  createCheckInSeed,
-  createInterruptedSeed,
-  createOfferSeed,
-  createRepeatedWorseSeed,
-} from '@/test/today-seeds';
+import { createInterruptedSeed } from '@/test/session-builders';
+import { createCheckInSeed, createOfferSeed, createRepeatedWorseSeed } from '@/test/today-seeds';
+import { PHONE_WINDOW, setWindow } from '@/test/window';
 
 const QUESTION = 'How have you felt since your last session?';
 const TODAY_IN_WEEK = /^Thursday 28 January, today/;
@@ -16,6 +13,8 @@ async function answerWorse() {
   await app.press('Worse');
   return app;
 }
+
+beforeAll(() => setWindow(PHONE_WINDOW));
 
 describe('check-in', () => {
   it.each(['Same', 'Dismiss'])('replaces the week strip until %s is pressed', async (name) => {
@@ -61,7 +60,9 @@ describe('check-in', () => {
 });
 
 it('gives an interrupted session the card and the primary action', async () => {
-  await renderApp({ seed: createInterruptedSeed() });
+  await renderApp({
+    seed: { ...createCheckInSeed(), deviceValues: createInterruptedSeed(240).deviceValues },
+  });
   expect(await screen.findByRole('button', { name: 'Resume session' })).toBeOnTheScreen();
   expect(screen.queryByText(QUESTION)).toBeNull();
   expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();

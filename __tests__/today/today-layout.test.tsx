@@ -1,39 +1,29 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { createSeed } from '@/test/fixtures';
 import { renderApp } from '@/test/render-app';
 import { createCheckInSeed } from '@/test/today-seeds';
-
-const initialWindow = Dimensions.get('window');
-
-function setWindow(width: number, height: number, fontScale = 1) {
-  Dimensions.set({ window: { width, height, fontScale, scale: 2 } });
-}
-
-afterEach(() => {
-  Dimensions.set({ window: initialWindow });
-});
+import { setWindow } from '@/test/window';
 
 it.each([
   ['landscape', 1180, 820],
   ['portrait', 820, 1180],
 ])('a tablet in %s lists the exercises on the screen', async (_name, width, height) => {
-  setWindow(width, height);
+  setWindow({ width, height });
   await renderApp({ seed: createSeed() });
   expect(await screen.findByRole('button', { name: /Shoulder rolls/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'See the 5 exercises' })).toBeNull();
 });
 
 it('two columns keep the week beside the check-in', async () => {
-  setWindow(1180, 820);
+  setWindow({ width: 1180, height: 820 });
   await renderApp({ seed: createCheckInSeed() });
   expect(await screen.findByRole('button', { name: 'Better' })).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Thursday 28 January, today/)).toBeOnTheScreen();
 });
 
 it('a small phone with large text keeps every action', async () => {
-  setWindow(320, 568, 2);
+  setWindow({ width: 320, height: 568, fontScale: 2 });
   await renderApp({ seed: createCheckInSeed() });
   for (const name of ['Worse', 'Sore today?', '2-min routine', 'Pause plan', 'Start session']) {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();

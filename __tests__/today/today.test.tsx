@@ -5,10 +5,13 @@ import { JOINTS } from '@/lib/catalog/types';
 import { createSeed } from '@/test/fixtures';
 import { renderApp } from '@/test/render-app';
 import { changePlan } from '@/test/today-seeds';
+import { PHONE_WINDOW, setWindow } from '@/test/window';
 
 const FRIDAY = new Date('2027-01-29T09:00:00Z');
 
 const findButton = (name: string) => screen.findByRole('button', { name });
+
+beforeAll(() => setWindow(PHONE_WINDOW));
 
 describe('Today', () => {
   it('shows the due session and the week', async () => {

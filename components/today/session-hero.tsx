@@ -15,6 +15,8 @@ import { useIsTablet } from './use-is-tablet';
 
 /** Keeps the text above the figure's floor band. */
 const FLOOR_CLEARANCE = 40;
+/** Beside the figure the title does not scale, so that no word is wider than this and breaks. */
+const LONGEST_TITLE_WORD_WIDTH = 132;
 
 type LengthProps = { content: SessionContent };
 
@@ -67,7 +69,11 @@ export function SessionHero({ caption, content }: Props): ReactElement {
           <Text variant="footnoteStrong" color="accentText">
             {caption}
           </Text>
-          <Text role="heading" variant={isTablet ? 'largeTitle' : phoneTitleVariant}>
+          <Text
+            role="heading"
+            variant={isTablet ? 'largeTitle' : phoneTitleVariant}
+            allowFontScaling={isStacked}
+          >
             {t(getSessionTitleKey(content.titleKey))}
           </Text>
         </View>
@@ -85,7 +91,8 @@ const useStyles = createStylesHook((colors) => ({
   texts: { justifyContent: 'space-between', gap: SPACING.xxs },
   textsBesideFigure: {
     flexGrow: 1,
-    width: '52%',
+    width: '44%',
+    minWidth: LONGEST_TITLE_WORD_WIDTH + SPACING.lg,
     paddingTop: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingBottom: FLOOR_CLEARANCE,

@@ -13,6 +13,7 @@ import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useWriteAction } from '@/hooks/use-write-action';
+import { formatJoints } from '@/lib/catalog/exclusion-text';
 import { getExercise } from '@/lib/catalog/exercises';
 import { type Joint, JOINTS } from '@/lib/catalog/types';
 import { formatList } from '@/lib/format';
@@ -26,7 +27,6 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
   const { locale } = usePreferences();
   const { isLargeText } = useLayout();
   const toggle = useWriteAction(toggleSoreJoint);
-  const painfulNames = painfulJoints.map((joint) => t(`common:joints.${joint}`).toLowerCase());
   const restoredNames = session.restoredExerciseIds.map((id) => t(getExercise(id).nameKey));
 
   return (
@@ -42,9 +42,9 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
           />
         ))}
       </View>
-      {painfulNames.length > 0 && (
+      {painfulJoints.length > 0 && (
         <Text variant="footnote" centered>
-          {t('sore.alwaysLeftOut', { joints: painfulNames.join(', ') })}
+          {t('sore.alwaysLeftOut', { joints: formatJoints(painfulJoints, locale) })}
         </Text>
       )}
       {restoredNames.length > 0 && (

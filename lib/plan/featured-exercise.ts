@@ -3,7 +3,9 @@ import type { Exercise, ExerciseId } from '@/lib/catalog/types';
 
 import type { SessionContent } from './duration';
 
-function scoreProminence({ position, intensity, jointsLoaded }: Exercise): number {
+function scoreProminence({ position, intensity, jointsLoaded, tags }: Exercise): number {
+  // A rounded back, drawn still, reads as dejection.
+  if (tags.includes('spinalFlexion')) return 0;
   return (position === 'seated' ? 0 : 100) + intensity * 10 + jointsLoaded.length;
 }
 
