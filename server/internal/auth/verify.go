@@ -36,6 +36,7 @@ func (s *Service) VerifyChallenge(ctx context.Context, proof Proof) (Verificatio
 	activatesPassword := hasPassword && isRequester
 
 	var session Session
+	var isNewUser bool
 	err = s.Store.WithAddressLock(ctx, challenge.Email, func(tx store.Tx) error {
 		// A concurrent verification may have consumed the challenge.
 		if _, err := tx.GetChallengeByID(ctx, challenge.ID); err != nil {
@@ -44,8 +45,8 @@ func (s *Service) VerifyChallenge(ctx context.Context, proof Proof) (Verificatio
 		if err := s.deleteChallenges(ctx, tx, challenge.Email); err != nil {
 			return err
 		}
-		user, isNewUser, err := getOrCreateUser(ctx, tx, challenge.Email)
-		if err != nil {
+		var user store.User
+		if user, isNewUser, err = getOrCreateUser(ctx, tx, challenge.Email); err != nil {
 			return err
 		}
 		if activatesPassword {
@@ -59,7 +60,7 @@ func (s *Service) VerifyChallenge(ctx context.Context, proof Proof) (Verificatio
 	if err != nil {
 		return Verification{}, mapMissingChallenge(err)
 	}
-	if activatesPassword {
+	if activatesPassword && !isNewUser {
 		s.OnSessionsRevoked(session.UserID)
 	}
 	return Verification{Session: session, PasswordDiscarded: hasPassword && !isRequester}, nil

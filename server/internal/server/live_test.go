@@ -111,3 +111,13 @@ func TestScenario25StreamIsSignaledAfterTheListenerReconnects(t *testing.T) {
 	stream.WaitForChange()
 	assert.Equal(t, []testapi.Record{workout}, tablet.PullAll())
 }
+
+func TestStreamSignalsAPasswordReset(t *testing.T) {
+	t.Parallel()
+	env := startEnvironment(t)
+	stream := env.seedDevice(ownerEmail).OpenStream()
+
+	env.verifyChallenge(env.requestChallenge(resetPath, ownerEmail, otherPassword).getCodeProof())
+
+	assert.Equal(t, testapi.ChangedMessage, stream.ReadMessage())
+}
