@@ -1,7 +1,9 @@
 import type { Seed } from '@/dev/seed';
+import { toLocalDate } from '@/lib/dates';
 import type { ReminderSettings } from '@/lib/records';
 
-import { createQuestionnaire, createSeed, type SeedOptions } from './fixtures';
+import { createQuestionnaire, createSeed, type SeedOptions, TEST_NOW } from './fixtures';
+import { changePlan } from './today-seeds';
 
 /** Monday and Thursday at 18:00, chosen under the plan of `createQuestionnaire()`. */
 export function createReminderSettings(
@@ -21,4 +23,9 @@ export function createReminderSeed(
   options: SeedOptions = {},
 ): Seed {
   return { ...createSeed(options), reminderSettings: createReminderSettings(settings) };
+}
+
+/** The account just after "Start plan". */
+export function createNewPlanSeed(): Seed {
+  return changePlan(createSeed(), { createdOn: toLocalDate(TEST_NOW) });
 }

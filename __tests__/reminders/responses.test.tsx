@@ -1,0 +1,184 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { readCheckpoint } from '@/lib/player/checkpoint';
+import { chooseLowEnergy, pausePlan } from '@/lib/plan/plan-actions';
+import { saveRecord } from '@/db/records';
+import type { ReminderResponse } from '@/lib/reminders/notifier';
+import { createWorkout } from '@/test/fixtures';
+import { createReminderDevice, listReminderTimes } from '@/test/reminder-device';
+import { createReminderSeed } from '@/test/reminder-fixtures';
+import { openRemindersScreen } from '@/test/reminder-screens';
+import { renderApp, type TestApp } from '@/test/render-app';
+import type { Transaction } from '@/lib/database';
+
+const WEEKLY_TIMES = ['1 18:00', '4 18:00'];
+
+type AppOptions = { doneCount?: number; prepare?: (transaction: Transaction) => Promise<unknown> };
+
+async function createDevice({ doneCount = 3, prepare }: AppOptions = {}) {
+  const services = await createReminderDevice({ seed: createReminderSeed({}, { doneCount }) });
+  if (prepare) await services.database.write(prepare);
+  return services;
+}
+
+async function startApp(options?: AppOptions) {
+  return renderApp(await createDevice(options));
+}
+
+async function respond(app: TestApp, action: ReminderResponse['action']) {
+  act(() => app.services.notifier.respond(action));
+  // One step for the response, and one for the screen that it opens.
+  await app.advance(0);
+  await app.advance(0);
+}
+
+function findSession({ services }: TestApp) {
+  return services.database.read(readCheckpoint);
+}
+
+test('a tap opens Today from another screen', async () => {
+  const app = await openRemindersScreen(await startApp());
+
+  await respond(app, 'open');
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(await findSession(app)).toBeNull();
+});
+
+test.each([
+  ['start', false],
+  ['startLowEnergy', true],
+] as const)('the action %s starts the session with lowEnergy %s', async (action, lowEnergy) => {
+  const app = await startApp();
+
+  await respond(app, action);
+
+  expect(screen.getByRole('button', { name: 'End session' })).toBeOnTheScreen();
+  expect(await findSession(app)).toMatchObject({ plannedSessionId: '1:4', lowEnergy });
+});
+
+test('Start keeps the low-energy mode that Today has selected', async () => {
+  const app = await startApp({ prepare: (transaction) => chooseLowEnergy(transaction, true) });
+
+  await respond(app, 'start');
+
+  expect(await findSession(app)).toMatchObject({ lowEnergy: true });
+});
+
+test('an action that launches the app is handled, and not again at the next launch', async () => {
+  const services = await createDevice();
+  services.notifier.respond('start');
+
+  const app = await renderApp(services);
+  expect(await screen.findByRole('button', { name: 'End session' })).toBeOnTheScreen();
+
+  await app.restart();
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+});
+
+test.each<[string, AppOptions]>([
+  ['Plan finished', { doneCount: 28 }],
+  ['Plan paused', { prepare: pausePlan }],
+  [
+    'Done for today',
+    {
+      prepare: (transaction) =>
+        saveRecord(
+          transaction,
+          'workout',
+          createWorkout('2027-01-28', { plannedSessionId: '1:4' }),
+        ),
+    },
+  ],
+])('Start only opens Today when it shows "%s"', async (title, options) => {
+  const app = await startApp(options);
+  await app.press('Settings', 'tab');
+
+  await respond(app, 'start');
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(await findSession(app)).toBeNull();
+});
+
+test('Start asks about an unsaved edit instead of discarding it', async () => {
+  const app = await openRemindersScreen(await startApp());
+  await app.press('Friday', 'checkbox');
+
+  await respond(app, 'start');
+
+  expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
+  expect(await findSession(app)).toBeNull();
+});
+
+describe('Remind me in an hour', () => {
+  test('adds one reminder and confirms its time', async () => {
+    const app = await startApp();
+
+    await respond(app, 'snooze');
+
+    expect(listReminderTimes(app.services)).toEqual([
+      ...WEEKLY_TIMES,
+      'snoozed 2027-01-28T10:41:00.000Z',
+    ]);
+    expect(screen.getByText('You will get another reminder around 10:41.')).toBeOnTheScreen();
+  });
+
+  test('is cancelled by starting a session', async () => {
+    const app = await startApp();
+    await respond(app, 'snooze');
+    await app.press('OK');
+
+    await app.press('Start session');
+
+    expect(listReminderTimes(app.services)).toEqual(WEEKLY_TIMES);
+  });
+
+  test('promises nothing while the plan is paused', async () => {
+    const app = await startApp({ prepare: pausePlan });
+
+    await respond(app, 'snooze');
+
+    expect(screen.queryByText('No rush')).toBeNull();
+    expect(listReminderTimes(app.services)).toEqual([]);
+  });
+
+  test('shows the failure when it cannot be scheduled', async () => {
+    const app = await startApp();
+    app.services.notifier.state.isFailing = true;
+
+    await respond(app, 'snooze');
+
+    expect(await screen.findByText('Reminders could not be set')).toBeOnTheScreen();
+  });
+});
+
+describe('during a session', () => {
+  async function startSession() {
+    const app = await startApp();
+    await app.press('Start session');
+    return app;
+  }
+
+  test.each(['open', 'startLowEnergy', 'snooze'] as const)(
+    'the response %s changes nothing',
+    async (action) => {
+      const app = await startSession();
+
+      await respond(app, action);
+
+      expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+      expect(await findSession(app)).toMatchObject({ lowEnergy: false });
+      expect(listReminderTimes(app.services)).toEqual(WEEKLY_TIMES);
+    },
+  );
+
+  test('reminders are suppressed until the player closes', async () => {
+    const app = await startSession();
+    expect(app.services.notifier.state.areRemindersSuppressed).toBe(true);
+
+    await app.press('End session');
+    await app.press('End without saving');
+
+    expect(app.services.notifier.state.areRemindersSuppressed).toBe(false);
+  });
+});
