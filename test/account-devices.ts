@@ -5,6 +5,7 @@ import { TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
 import type { Login } from '@/dev/test-logins';
 import { type AccountController, createAccountController } from '@/lib/account/account-controller';
 import type { Transaction } from '@/lib/database';
+import { saveEffortNote } from '@/lib/progress/effort-note';
 import type { Workout } from '@/lib/records';
 
 import { createTestServices, type TestServices, type TestServicesOptions } from './test-services';
@@ -86,4 +87,43 @@ export async function pushFromElsewhere(
   const { token } = await api.logIn(TEST_USER);
   await api.pushRecords(token, records);
   await settleSync();
+}
+
+/** Delays the response of the next call of `method`. The returned function delivers it. */
+export function holdNextResponse(
+  { api }: TestServices,
+  method: 'pullRecords' | 'pushRecords',
+): () => Promise<void> {
+  const sendRequest = api[method] as (...args: unknown[]) => Promise<unknown>;
+  let deliver: () => void;
+  const delivery = new Promise<void>((resolve) => (deliver = resolve));
+  Object.assign(api, {
+    async [method](...args: unknown[]) {
+      Object.assign(api, { [method]: sendRequest });
+      const response = await sendRequest(...args);
+      await delivery;
+      return response;
+    },
+  });
+  return () => {
+    deliver();
+    return settleSync();
+  };
+}
+
+export function editNote(device: TestServices, workoutId: string, note: string): Promise<void> {
+  return writeAndSync(device, (transaction) =>
+    saveEffortNote(transaction, workoutId, { effort: null, note }),
+  );
+}
+
+/** A device without a change stream, which learns of changes only by polling. */
+export async function startPollingDevice(
+  options: TestServicesOptions = {},
+): Promise<AccountDevice> {
+  const services = await createTestServices(options);
+  services.api.streamChanges = () => Promise.reject(new Error('The stream is unavailable'));
+  const device = await startAccount(services);
+  await signIn(device);
+  return device;
 }
