@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { useNavigation } from '@react-navigation/native';
 import { createContext, use } from 'react';
 
 import { usePreferences } from '@/hooks/use-preferences';
@@ -27,11 +27,15 @@ export function useSignIn(): SignInFlow {
   return flow;
 }
 
+export function useAuthenticationNavigation(): NativeStackNavigationProp<AuthenticationParams> {
+  return useNavigation<NativeStackNavigationProp<AuthenticationParams>>();
+}
+
 /** Returns the function that has a code mailed and opens the screen that takes it. */
 export function useSendCode(): (request: ChallengeRequest) => Promise<void> {
   const services = useServices();
   const { locale } = usePreferences();
-  const navigation = useNavigation<NativeStackNavigationProp<AuthenticationParams>>();
+  const navigation = useAuthenticationNavigation();
   return async (request) => {
     await requestChallenge(services, request, locale);
     navigation.navigate('CheckEmail', request);

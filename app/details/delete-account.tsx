@@ -8,11 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { FormHeading } from '@/components/account/form-heading';
+import { FormScreen } from '@/components/account/form-screen';
 import { IconLine } from '@/components/account/icon-line';
 import { RequestFailureBanner } from '@/components/account/request-failure-banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -41,9 +41,9 @@ export function DeleteAccountScreen(): ReactElement {
   }
 
   return (
-    <Screen
+    <FormScreen
       header={<ScreenHeader title={t('deletion.action')} />}
-      footer={
+      primaryButton={
         <>
           <RequestFailureBanner failure={deletion.failure} action="deletion" />
           <Button
@@ -54,13 +54,15 @@ export function DeleteAccountScreen(): ReactElement {
             busy={deletion.isPending}
             onPress={deleteAccount}
           />
-          <Button
-            variant="neutral"
-            label={t('deletion.cancel')}
-            disabled={deletion.isPending}
-            onPress={() => navigation.goBack()}
-          />
         </>
+      }
+      secondaryButton={
+        <Button
+          variant="neutral"
+          label={t('deletion.cancel')}
+          disabled={deletion.isPending}
+          onPress={() => navigation.goBack()}
+        />
       }
     >
       <FormHeading title={t('deletion.title')}>{t('deletion.subtitle')}</FormHeading>
@@ -84,7 +86,7 @@ export function DeleteAccountScreen(): ReactElement {
         autoCorrect={false}
         returnKeyType="done"
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -6,9 +6,10 @@ import { Keyboard } from 'react-native';
 
 import { CredentialFields } from '@/components/account/credential-fields';
 import { FormHeading } from '@/components/account/form-heading';
+import { FormScreen } from '@/components/account/form-screen';
+import { PendingCodeLink } from '@/components/account/pending-code-link';
 import { RequestFailureBanner } from '@/components/account/request-failure-banner';
 import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useRequest } from '@/hooks/use-request';
 import { type AuthenticationScreenProps, useSendCode } from '@/hooks/use-sign-in';
@@ -32,9 +33,13 @@ export function ForgotPasswordScreen({
   const request = useRequest(() => form.handleSubmit(submitPassword)());
 
   return (
-    <Screen
+    <FormScreen
       header={<ScreenHeader onBack={() => navigation.popTo('SignIn')} />}
-      footer={<Button label={t('reset.action')} busy={request.isPending} onPress={request.run} />}
+      banner={<RequestFailureBanner failure={request.failure} action="signIn" />}
+      links={<PendingCodeLink />}
+      primaryButton={
+        <Button label={t('reset.action')} busy={request.isPending} onPress={request.run} />
+      }
     >
       <FormHeading title={t('reset.title')}>{t('reset.subtitle')}</FormHeading>
       <CredentialFields
@@ -45,7 +50,6 @@ export function ForgotPasswordScreen({
         onEdit={request.clearFailure}
         onSubmit={() => request.run()}
       />
-      <RequestFailureBanner failure={request.failure} action="signIn" />
-    </Screen>
+    </FormScreen>
   );
 }

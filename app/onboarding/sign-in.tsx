@@ -7,11 +7,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CredentialFields } from '@/components/account/credential-fields';
 import { FormHeading } from '@/components/account/form-heading';
+import { FormScreen } from '@/components/account/form-screen';
 import { LinkButton } from '@/components/account/link-button';
+import { PendingCodeLink } from '@/components/account/pending-code-link';
 import { RequestFailureBanner } from '@/components/account/request-failure-banner';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useAccountState } from '@/hooks/use-account';
@@ -81,27 +82,46 @@ export function SignInScreen({ navigation }: AuthenticationScreenProps<'SignIn'>
 
   const headingKey = expiredEmail && !isSignUp ? 'expired' : mode;
   return (
-    <Screen
+    <FormScreen
       header={
         <ScreenHeader onBack={expiredEmail ? null : () => navigation.popTo('Welcome')}>
           <View style={styles.headerEnd}>{expiredEmail && <SignOutButton />}</View>
         </ScreenHeader>
       }
-      footer={
+      banner={<RequestFailureBanner failure={failure} action="signIn" />}
+      links={
         <>
-          <Button
-            label={t(`${mode}.action`)}
-            busy={passwordRequest.isPending}
-            onPress={() => runRequest(passwordRequest)}
-          />
-          <Button
-            variant="secondary"
-            icon={Mail}
-            label={t('signIn.emailCode')}
-            busy={codeRequest.isPending}
-            onPress={() => runRequest(codeRequest)}
-          />
+          <PendingCodeLink />{' '}
+          {isSignUp ? (
+            <LinkButton
+              label={t('signUp.privacy')}
+              onPress={() => rootNavigation.navigate('Privacy')}
+            />
+          ) : (
+            <LinkButton
+              label={t('signIn.forgotPassword')}
+              onPress={() =>
+                navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+              }
+            />
+          )}
         </>
+      }
+      primaryButton={
+        <Button
+          label={t(`${mode}.action`)}
+          busy={passwordRequest.isPending}
+          onPress={() => runRequest(passwordRequest)}
+        />
+      }
+      secondaryButton={
+        <Button
+          variant="secondary"
+          icon={Mail}
+          label={t('signIn.emailCode')}
+          busy={codeRequest.isPending}
+          onPress={() => runRequest(codeRequest)}
+        />
       }
     >
       <FormHeading title={t(`${headingKey}.title`)}>{t(`${headingKey}.subtitle`)}</FormHeading>
@@ -118,19 +138,7 @@ export function SignInScreen({ navigation }: AuthenticationScreenProps<'SignIn'>
         onEdit={clearFailures}
         onSubmit={() => runRequest(passwordRequest)}
       />
-      <RequestFailureBanner failure={failure} action="signIn" />
-      {isSignUp ? (
-        <LinkButton
-          label={t('signUp.privacy')}
-          onPress={() => rootNavigation.navigate('Privacy')}
-        />
-      ) : (
-        <LinkButton
-          label={t('signIn.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-        />
-      )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -45,7 +45,7 @@ export function CodeField({ code, error, onChange }: Props): ReactElement {
         <TextInput
           aria-label={t('checkEmail.codeLabel')}
           value={code}
-          onChangeText={(text) => onChange(parseCode(text))}
+          onChangeText={(text) => onChange(parseCode(text, code))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           // The text is invisible, so a tap must not move the insertion point into it.

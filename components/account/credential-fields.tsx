@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +38,13 @@ export function CredentialFields({
     fieldState: passwordState,
   } = useController({ control: form.control, name: 'password' });
 
+  const { setFocus } = form;
+  // Focus scrolls the field and its error into view.
+  useEffect(() => {
+    if (failure?.code === 'invalid_email') setFocus('email');
+    if (failure?.code === 'invalid_credentials') setFocus('password');
+  }, [failure, setFocus]);
+
   const emailError = failure?.code === 'invalid_email' ? 'emailInvalid' : emailState.error?.message;
   const passwordError =
     failure?.code === 'invalid_credentials' ? 'passwordWrong' : passwordState.error?.message;
@@ -55,7 +62,7 @@ export function CredentialFields({
           email.onChange(text);
           onEdit();
         }}
-        onSubmitEditing={() => form.setFocus('password')}
+        onSubmitEditing={() => setFocus('password')}
         autoCapitalize="none"
         autoComplete="username"
         autoCorrect={false}

@@ -42,9 +42,11 @@ export const loginSchema = z.object({
 });
 export const newCredentialsSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
-/** The code's digits in typed or pasted text. */
-export function parseCode(text: string): string {
-  return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+/** The code's digits in `text`. A whole code pasted after `previousCode` replaces it. */
+export function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isReplacement = digits.length === previousCode.length + CODE_LENGTH;
+  return isReplacement ? digits.slice(-CODE_LENGTH) : digits.slice(0, CODE_LENGTH);
 }
 
 /** The English word is accepted in every language. */

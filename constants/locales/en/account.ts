@@ -16,6 +16,7 @@ export const account = {
     subtitle: 'Sign in to keep your plan and history on all your devices.',
     action: 'Sign in',
     emailCode: 'E-mail me a code instead',
+    enterCode: 'I already have a code',
     forgotPassword: 'Forgot password',
     offline: 'Signing in needs a connection.',
     unreachable: 'Check your connection, then try again.',
@@ -74,7 +75,7 @@ export const account = {
     title: 'Sign in to this account?',
     accept: 'Yes, sign in',
     passwordDiscarded:
-      'This link does not belong to the latest request on this device, so the password chosen with it was not saved. To set one, use “Forgot password” next time you sign in.',
+      'The new password was not saved, because this link was requested elsewhere or is not the newest. You can set one later with “Forgot password”.',
     loss: 'This device holds changes from {{email}} that have not synced: {{changes}}. Signing in deletes them.',
     discardChanges: 'Delete them and sign in',
   },

@@ -18,6 +18,7 @@ export const account: typeof english = {
     subtitle: 'Inicie sessão para ter o seu plano e histórico em todos os dispositivos.',
     action: 'Iniciar sessão',
     emailCode: 'Receber código por e-mail',
+    enterCode: 'Já tenho um código',
     forgotPassword: 'Esqueci-me da palavra-passe',
     offline: 'Precisa de ligação para iniciar sessão.',
     unreachable: 'Verifique a sua ligação e tente novamente.',
@@ -77,7 +78,7 @@ export const account: typeof english = {
     title: 'Iniciar sessão nesta conta?',
     accept: 'Sim, iniciar sessão',
     passwordDiscarded:
-      'Esta ligação não pertence ao último pedido feito neste dispositivo, por isso a palavra-passe escolhida não foi guardada. Para definir uma, use «Esqueci-me da palavra-passe» da próxima vez que iniciar sessão.',
+      'A nova palavra-passe não foi guardada, porque esta ligação foi pedida noutro dispositivo ou não é a mais recente. Pode definir uma mais tarde em «Esqueci-me da palavra-passe».',
     loss: 'Este dispositivo tem alterações de {{email}} por sincronizar: {{changes}}. Iniciar sessão elimina-as.',
     discardChanges: 'Eliminar e iniciar sessão',
   },
