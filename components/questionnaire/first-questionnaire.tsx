@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SignOutButton } from '@/components/account/sign-out-button';
 import { Button } from '@/components/ui/button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useAction } from '@/hooks/use-action';
@@ -61,7 +62,9 @@ export function FirstQuestionnaire({ initialDraft }: Props): ReactElement {
         action={
           <Button label={t(nextStep ? 'continue' : 'questionnaire:seePlan')} onPress={goForward} />
         }
-      />
+      >
+        {!previousStep && <SignOutButton />}
+      </StepScreen>
     </FormProvider>
   );
 }

@@ -1,0 +1,44 @@
+import { JOINTS } from '@/lib/catalog/types';
+import { createSeed } from '@/test/fixtures';
+import { startsWith } from '@/test/starts-with';
+
+import { tap } from '../device';
+import { defineScenario } from './scenario';
+
+defineScenario('exercise library', async ({ page, texts, open, capture }) => {
+  const { common, library, exercises } = texts;
+  await open({ seed: createSeed({ answers: { painfulJoints: ['wrists'], conditions: ['ms'] } }) });
+  await tap(page, common.tabs.Exercises, 'tab');
+  await capture('exercises');
+
+  await tap(page, library.filters.joint);
+  await capture('exercises-joint-filter');
+  await tap(page, common.joints.ankles, 'radio');
+  await capture('exercises-filtered');
+
+  await tap(page, startsWith(exercises['wall-push-ups'].name));
+  await capture('exercise-excluded');
+  await tap(page, common.back);
+
+  await tap(page, startsWith(exercises['sit-to-stand'].name));
+  await capture('exercise');
+  await tap(page, startsWith(library.detail.easier), 'switch');
+  await tap(page, library.detail.pause);
+  await tap(page, startsWith(library.leaveOut.title), 'switch');
+  await capture('exercise-left-out');
+  await tap(page, common.back);
+
+  await page.getByRole('textbox', { name: library.search }).fill('yoga');
+  await capture('exercises-no-results');
+});
+
+defineScenario('refusal to leave out an exercise', async ({ page, texts, open, capture }) => {
+  const { common, library, exercises } = texts;
+  await open({
+    seed: createSeed({ answers: { painfulJoints: [...JOINTS], conditions: ['lupus'] } }),
+  });
+  await tap(page, common.tabs.Exercises, 'tab');
+  await tap(page, startsWith(exercises['toe-lifts'].name));
+  await tap(page, startsWith(library.leaveOut.title), 'switch');
+  await capture('exercise-leave-out-refused');
+});
