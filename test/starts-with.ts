@@ -1,4 +1,4 @@
-/** Matches an accessible name by its first words. `text` holds no regular expression syntax. */
+/** Matches an accessible name by its first words. `text` is not escaped. */
 export function startsWith(text: string): RegExp {
   return new RegExp(`^${text}`);
 }
