@@ -1,4 +1,5 @@
 import type { Seed } from '@/dev/seed';
+import { EXERCISES } from '@/lib/catalog/exercises';
 import type { AchievementCode, Workout } from '@/lib/records';
 
 import { createSeed, type SeedOptions } from './fixtures';
@@ -16,6 +17,14 @@ const UNLOCKING_SESSION_COUNTS: Record<AchievementCode, number> = {
   '10-sessions': 10,
   'half-plan': 14,
   'plan-complete': 28,
+};
+
+const LOW_ENERGY_CONTENT = {
+  activeSec: 540,
+  rounds: 2,
+  exerciseIds: EXERCISES.filter(({ position }) => position === 'seated')
+    .slice(0, 5)
+    .map(({ id }) => id),
 };
 
 const NOTES = [
@@ -46,7 +55,7 @@ function varyWorkout(workout: Workout, age: number): Workout {
   return {
     ...workout,
     lowEnergy,
-    activeSec: lowEnergy ? 540 : workout.activeSec,
+    ...(lowEnergy && LOW_ENERGY_CONTENT),
     effort: 2 + (age % 3),
     note: age % 4 === 0 ? NOTES[age % NOTES.length] : undefined,
     checkIns: workout.checkIns?.map((checkIn) => ({

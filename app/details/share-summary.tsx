@@ -32,7 +32,7 @@ export function ShareSummaryScreen(): ReactElement {
   const { locale } = usePreferences();
   const today = toLocalDate(useNow());
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
-  const query = useDatabaseQuery(['summary', today, options], (reader) =>
+  const query = useDatabaseQuery(['sharedSummary', today, options], (reader) =>
     loadSummary(reader, today, options),
   );
   const share = useAction(async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AccountSection } from '@/components/account/account-section';
 import { AppSection } from '@/components/settings/app-section';
 import { DataSection } from '@/components/settings/data-section';
 import { PlanSection } from '@/components/settings/plan-section';
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactElement {
         </View>
         <View style={columnStyle}>
           <DataSection />
+          <AccountSection />
           <ListGroup>
             <ListRow
               icon={Info}

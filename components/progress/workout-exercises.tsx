@@ -14,10 +14,19 @@ import type { Workout } from '@/lib/records';
 
 type Props = { workout: Workout };
 
-const THUMBNAILS_PER_ROW = 5;
-const THUMBNAIL_GAP = 6;
-/** The screen's margins, the card's border and padding, and the gaps of one row. */
-const RESERVED_WIDTH = 2 * (SPACING.lg + 1 + SPACING.xs) + (THUMBNAILS_PER_ROW - 1) * THUMBNAIL_GAP;
+const MAX_THUMBNAIL_SIZE = 72;
+const THUMBNAIL_GAP = SPACING.xxs;
+/** The screen's margins, and the card's border and padding. */
+const RESERVED_WIDTH = 2 * (SPACING.lg + 1 + SPACING.xs);
+
+/** Rows of equal length, with thumbnails no smaller than a touch target. */
+function getGridLayout(count: number, availableWidth: number): { size: number; width: number } {
+  const paddedWidth = availableWidth + THUMBNAIL_GAP;
+  const maxColumnCount = Math.floor(paddedWidth / (SIZES.target + THUMBNAIL_GAP));
+  const columnCount = Math.ceil(count / Math.ceil(count / maxColumnCount));
+  const size = Math.min(MAX_THUMBNAIL_SIZE, Math.floor(paddedWidth / columnCount) - THUMBNAIL_GAP);
+  return { size, width: columnCount * (size + THUMBNAIL_GAP) };
+}
 
 export function WorkoutExercises({ workout }: Props): ReactElement | null {
   const { t } = useTranslation(['exercises']);
@@ -28,34 +37,32 @@ export function WorkoutExercises({ workout }: Props): ReactElement | null {
   const exerciseIds = [...new Set(workout.exerciseIds)].filter(isExerciseId);
   if (exerciseIds.length === 0) return null;
 
-  const rowWidth = Math.min(width, SIZES.formWidth) - RESERVED_WIDTH;
-  const size = Math.max(SIZES.target, Math.floor(rowWidth / THUMBNAILS_PER_ROW));
+  const grid = getGridLayout(exerciseIds.length, Math.min(width, SIZES.formWidth) - RESERVED_WIDTH);
   return (
     <LowEnergyTheme enabled={workout.lowEnergy}>
-      <View style={styles.thumbnails}>
-        {exerciseIds.map((exerciseId) => (
-          <Touchable
-            key={exerciseId}
-            aria-label={t(getExercise(exerciseId).nameKey)}
-            onPress={() => navigation.navigate('Exercise', { exerciseId })}
-          >
-            <FigureThumbnail exerciseId={exerciseId} size={size} />
-          </Touchable>
-        ))}
+      <View style={styles.section}>
+        <View style={[styles.grid, { width: grid.width }]}>
+          {exerciseIds.map((exerciseId) => (
+            <Touchable
+              key={exerciseId}
+              aria-label={t(getExercise(exerciseId).nameKey)}
+              onPress={() => navigation.navigate('Exercise', { exerciseId })}
+            >
+              <FigureThumbnail exerciseId={exerciseId} size={grid.size} />
+            </Touchable>
+          ))}
+        </View>
       </View>
     </LowEnergyTheme>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  thumbnails: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: THUMBNAIL_GAP,
-    paddingHorizontal: SPACING.xs,
+  section: {
+    alignItems: 'center',
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: THUMBNAIL_GAP },
 }));

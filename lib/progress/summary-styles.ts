@@ -35,9 +35,10 @@ tbody th { font-weight: 600; }
 svg { vertical-align: -1px; margin-right: 6px; }
 .legend { display: block; margin-top: 6px; }
 .notes { flex: 1; display: flex; flex-direction: column; min-height: 0; }
-.notes div { flex: 1; display: flex; flex-flow: column wrap; min-height: 0; overflow: hidden; }
-.notes div p { width: 100%; padding: 3px 0; font-size: 12px; line-height: 16px; }
-time { margin-right: 6px; }
+.notes div { flex: 1; display: flex; flex-flow: column wrap; column-gap: 20px; min-height: 0; overflow: hidden; }
+.notes div p { display: flex; width: 100%; padding: 3px 0; font-size: 12px; line-height: 16px; }
+time { flex: none; width: 52px; }
+footer small { display: block; }
 footer { margin-top: auto; padding-top: 8px; border-top: 1px solid ${colors.border}; }
 </style>`,
 };

@@ -13,7 +13,7 @@ export const about = {
     title: 'Privacy policy',
     highlights: {
       noTracking: 'No ads, no tracking, nothing sold',
-      ownerOnly: 'Only your account opens your answers',
+      ownerOnly: 'No other user can see your answers',
       deletable: 'Export or delete it all at any time',
     },
     sections: [

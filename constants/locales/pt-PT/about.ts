@@ -15,7 +15,7 @@ export const about: typeof english = {
     title: 'Política de privacidade',
     highlights: {
       noTracking: 'Sem anúncios, rastreio ou venda de dados',
-      ownerOnly: 'Só a sua conta abre as suas respostas',
+      ownerOnly: 'Nenhum outro utilizador vê as suas respostas',
       deletable: 'Exporte ou elimine tudo quando quiser',
     },
     sections: [
