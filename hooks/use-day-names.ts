@@ -6,7 +6,7 @@ import { addLocalDays, type LocalDate, parseLocalDate } from '@/lib/dates';
 import { formatDate } from '@/lib/format';
 
 /** `day` is "Saturday" and `onDay` is "on Saturday". Both are "tomorrow" for the next day. */
-export type DayNames = { day: string; onDay: string };
+type DayNames = { day: string; onDay: string };
 
 /** Names a date of the coming week, for use inside a sentence. */
 export function useDayNames(date: LocalDate, today: LocalDate): DayNames {

@@ -20,7 +20,7 @@ export type Today = {
   card: TodayCard | null;
 };
 
-export type TodayResult = {
+type TodayResult = {
   today: Today | null;
   /** The query that `today` is waiting for while it is null. */
   query: Pick<UseQueryResult, 'isError' | 'refetch'>;

@@ -14,7 +14,7 @@ function createSubsetArbitrary<Item>(items: readonly Item[]): fc.Arbitrary<Item[
   );
 }
 
-export const jointsArbitrary = createSubsetArbitrary(JOINTS);
+const jointsArbitrary = createSubsetArbitrary(JOINTS);
 
 export const questionnaireArbitrary: fc.Arbitrary<Questionnaire> = fc.record({
   conditions: createSubsetArbitrary(CONDITIONS),

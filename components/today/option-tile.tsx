@@ -33,14 +33,20 @@ const useStyles = createStylesHook((colors) => ({
   tile: {
     alignItems: 'center',
     minHeight: SIZES.target,
-    paddingVertical: SPACING.xs,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xxs,
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  column: { flex: 1, gap: SPACING.xxs, paddingHorizontal: SPACING.xxs },
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  column: { flex: 1, paddingHorizontal: SPACING.xxs },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
   highlighted: { borderColor: colors.accentGraphic, backgroundColor: colors.accentSurface },
   label: { flexShrink: 1 },
 }));

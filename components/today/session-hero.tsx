@@ -14,7 +14,7 @@ import { getSessionTitleKey } from '@/lib/plan/session-title';
 import { useIsTablet } from './use-is-tablet';
 
 /** Keeps the text above the figure's floor band. */
-const FLOOR_CLEARANCE = 40;
+const FLOOR_CLEARANCE = 30;
 /** Beside the figure the title does not scale, so that no word is wider than this and breaks. */
 const LONGEST_TITLE_WORD_WIDTH = 132;
 

@@ -1,6 +1,6 @@
 import type { Category, Condition, ExerciseTag, Intensity, Joint } from './types';
 
-export type ConditionRule = {
+type ConditionRule = {
   excludeTags: ExerciseTag[];
   /** Tags that are excluded only while the joint is marked painful. */
   excludeTagsIfPainful: Partial<Record<Joint, ExerciseTag[]>>;

@@ -11,7 +11,7 @@ const WINDOW_END_MS = 72 * millisecondsInHour;
 export type CheckInAnswer = CheckIn['answer'];
 
 /** One tap on the check-in card. `sessionIndex` is the latest session that it was stored on. */
-export type CheckInResponse = { answer: CheckInAnswer; answeredAtMs: number; sessionIndex: number };
+type CheckInResponse = { answer: CheckInAnswer; answeredAtMs: number; sessionIndex: number };
 
 /** The workouts that an answer given at `nowMs` applies to. */
 export function getWorkoutsInWindow(history: SessionWorkout[], nowMs: number): SessionWorkout[] {

@@ -4,7 +4,7 @@ import type { LocalDate } from '@/lib/dates';
 
 import { type DayChoices, readDayChoices } from './day-choices';
 
-export type TodayRecords = { choices: DayChoices; doneDates: LocalDate[] };
+type TodayRecords = { choices: DayChoices; doneDates: LocalDate[] };
 
 /** What Today needs besides the plan view. */
 export async function loadTodayRecords(

@@ -6,7 +6,7 @@ import { roundToMinutes } from '@/lib/progress/minutes';
 
 import type { PlanView } from './plan-view';
 
-export type PlanTotals = { sessionCount: number; minutes: number; weekCount: number };
+type PlanTotals = { sessionCount: number; minutes: number; weekCount: number };
 
 /** `weekCount` spans the plan's first workout to its latest. */
 export function getPlanTotals({ history, sessions, today }: PlanView): PlanTotals {

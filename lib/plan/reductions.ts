@@ -10,7 +10,7 @@ const LONG_PAUSE_DAY_COUNT = 7;
 export type ReductionReason = 'worse' | 'veryHard' | 'longPause';
 
 /** An event that shortens the plan, from the first session that was still pending at the time. */
-export type Reduction = { reason: ReductionReason; fromSessionIndex: number };
+type Reduction = { reason: ReductionReason; fromSessionIndex: number };
 
 export function isLongPause({ startDate, endDate }: PauseInterval): boolean {
   return endDate !== undefined && endDate >= addLocalDays(startDate, LONG_PAUSE_DAY_COUNT);

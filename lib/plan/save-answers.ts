@@ -13,9 +13,9 @@ import type { PlanView } from './plan-view';
 import { rebuildRemainingSessions } from './rebuild';
 
 /** `restoredExerciseIds` are left-out exercises that the answers needed back. Tell the user. */
-export type SaveAnswersResult = { restoredExerciseIds: ExerciseId[] };
+type SaveAnswersResult = { restoredExerciseIds: ExerciseId[] };
 
-export type LeaveOutResult = 'leftOut' | 'tooFewSeatedExercises';
+type LeaveOutResult = 'leftOut' | 'tooFewSeatedExercises';
 
 function withoutExclusions(questionnaire: Questionnaire, exerciseIds: string[]): Questionnaire {
   const excludedExerciseIds = questionnaire.excludedExerciseIds.filter(

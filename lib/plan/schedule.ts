@@ -3,7 +3,7 @@ import type { Plan } from '@/lib/records';
 
 import type { SessionWorkout } from './history';
 
-export function isPausedOn({ pauseIntervals }: Plan, date: LocalDate): boolean {
+function isPausedOn({ pauseIntervals }: Plan, date: LocalDate): boolean {
   return pauseIntervals.some(
     ({ startDate, endDate }) => startDate <= date && (endDate === undefined || date < endDate),
   );

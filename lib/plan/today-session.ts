@@ -10,7 +10,7 @@ import type { ReductionReason } from './reductions';
 import { addSoreJoints, restrictSession } from './sore-joints';
 
 /** `consecutiveDay` only suggests low-energy mode. The other reasons also preselect it. */
-export type LowEnergySuggestion = ReductionReason | 'consecutiveDay';
+type LowEnergySuggestion = ReductionReason | 'consecutiveDay';
 
 /** The next session as it would be played today. */
 export type TodaySession = {
