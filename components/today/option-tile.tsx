@@ -40,7 +40,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  column: { flex: 1, paddingHorizontal: SPACING.xxs },
+  column: { flex: 1, minHeight: SIZES.control, gap: SPACING.xxs, paddingHorizontal: SPACING.xxs },
   row: {
     flexDirection: 'row',
     justifyContent: 'flex-start',

@@ -13,8 +13,6 @@ import { getSessionTitleKey } from '@/lib/plan/session-title';
 
 import { useIsTablet } from './use-is-tablet';
 
-/** Keeps the text above the figure's floor band. */
-const FLOOR_CLEARANCE = 30;
 /** Beside the figure the title does not scale, so that no word is wider than this and breaks. */
 const LONGEST_TITLE_WORD_WIDTH = 132;
 
@@ -93,9 +91,8 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     width: '44%',
     minWidth: LONGEST_TITLE_WORD_WIDTH + SPACING.lg,
-    paddingTop: SPACING.md,
+    paddingVertical: SPACING.md,
     paddingLeft: SPACING.lg,
-    paddingBottom: FLOOR_CLEARANCE,
   },
   textsAboveFigure: {
     flexDirection: 'row',
