@@ -15,7 +15,7 @@ export async function listPendingExportIds(reader: Reader): Promise<string[]> {
   const rows = await reader
     .select({ id: healthExports.workoutId })
     .from(healthExports)
-    // SQLite keeps the table order of a cross join, so the query never scans the whole history.
+    // SQLite keeps the table order of a cross join, so it reads only the pending workouts.
     .crossJoin(workouts)
     .where(
       and(

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState } from 'react';
 
-import type { ReminderStatus } from '@/lib/reminders/scheduler';
+import { findReminderProblem } from '@/lib/reminders/problem';
 import {
+  areSameChoices,
   getReminderChoices,
   type ReminderChoices,
   reminderChoicesSchema,
@@ -14,57 +14,47 @@ import { useApplyReminderChoices } from './use-reminders';
 
 export type ReminderForm = {
   choices: ReminderChoices;
-  setEnabled: (enabled: boolean) => void;
-  /** Also turns reminders on, as does `setTime`: choosing a day or a time implies that. */
-  setWeekdays: (weekdays: number[]) => void;
-  setTime: (time: string) => void;
-  hasWeekdaysError: boolean;
-  areWeekdaysEdited: boolean;
+  /** Turns reminders on unless `changes` says otherwise: choosing a day or a time implies that. */
+  edit: (changes: Partial<ReminderChoices>) => void;
+  isValid: boolean;
   isDirty: boolean;
-  /** Validates, stores and schedules, then calls `onSaved`. A failed write keeps the input. */
+  areWeekdaysEdited: boolean;
+  /** True from a save whose reminders cannot arrive until the next edit. */
+  isSavedWithProblem: boolean;
+  /** Stores and schedules, then calls `onCompleted` unless a problem needs explaining. */
   save: Action<[]>;
 };
 
-const EDIT_OPTIONS = { shouldDirty: true };
-
-/** A field that the user has not edited follows `records`, which sync can change meanwhile. */
-export function useReminderForm(
-  records: ReminderRecords,
-  onSaved: (choices: ReminderChoices, status: ReminderStatus) => void,
-): ReminderForm {
+/**
+ * A field that the user has not edited follows `records`, which sync can change meanwhile. The
+ * edits are plain state, because react-hook-form would merge the two weekday arrays by index.
+ */
+export function useReminderForm(records: ReminderRecords, onCompleted: () => void): ReminderForm {
   const applyChoices = useApplyReminderChoices();
-  const { control, formState, handleSubmit, reset, setValue, trigger } = useForm<ReminderChoices>({
-    resolver: zodResolver(reminderChoicesSchema),
-    values: getReminderChoices(records),
-    resetOptions: { keepDirtyValues: true },
-  });
-  const [enabled, weekdays, time] = useWatch({ control, name: ['enabled', 'weekdays', 'time'] });
-  const submit = handleSubmit(async (choices) => {
-    const status = await applyChoices(choices);
-    reset(choices, { keepDirtyValues: false });
-    onSaved(choices, status);
-  });
-  const save = useAction(() => submit());
+  const [edits, setEdits] = useState<Partial<ReminderChoices>>({});
+  const [isSavedWithProblem, setIsSavedWithProblem] = useState(false);
+  const storedChoices = getReminderChoices(records);
+  const choices = { ...storedChoices, ...edits };
+  const isValid = reminderChoicesSchema.safeParse(choices).success;
 
-  function setEnabled(value: boolean): void {
-    setValue('enabled', value, EDIT_OPTIONS);
-    void trigger('weekdays');
-  }
+  const save = useAction(async () => {
+    if (!isValid) return;
+    const status = await applyChoices(choices);
+    setEdits({});
+    if (choices.enabled && findReminderProblem(status, true)) setIsSavedWithProblem(true);
+    else onCompleted();
+  });
 
   return {
-    choices: { enabled, weekdays, time },
-    setEnabled,
-    setWeekdays(value) {
-      setValue('weekdays', value, EDIT_OPTIONS);
-      setEnabled(true);
+    choices,
+    edit(changes) {
+      setEdits((previous) => ({ ...previous, enabled: true, ...changes }));
+      setIsSavedWithProblem(false);
     },
-    setTime(value) {
-      setValue('time', value, EDIT_OPTIONS);
-      setEnabled(true);
-    },
-    hasWeekdaysError: formState.errors.weekdays !== undefined,
-    areWeekdaysEdited: Boolean(formState.dirtyFields.weekdays),
-    isDirty: formState.isDirty,
+    isValid,
+    isDirty: !areSameChoices(choices, storedChoices),
+    areWeekdaysEdited: edits.weekdays !== undefined,
+    isSavedWithProblem,
     save,
   };
 }

@@ -208,12 +208,13 @@ describe('delivery problems', () => {
     expect(listReminderTimes(app.services)).toEqual(['1 18:00', '4 18:00']);
   });
 
-  test('choices saved without permission are not reported as unsaved', async () => {
+  test('choices saved without permission are confirmed, and Settings names the problem', async () => {
     const app = await openScreen({ permission: 'denied' });
     await app.press('Friday', 'checkbox');
     await app.press('Save');
+    expect(screen.getByText('Your choices are saved.')).toBeOnTheScreen();
 
-    await app.press('Back');
+    await app.press('Done');
 
     expect(
       screen.getByRole('button', {

@@ -34,15 +34,17 @@ export function HealthStoreRow(): ReactElement {
 
   // The user returns from the store's settings or its download page while the sheet is open.
   const handleForeground = useEffectEvent(() => {
+    // On Android, the permission prompt itself takes the app out of the foreground.
+    if (enable.isPending) return;
     if (problem === 'denied') recheckAccess.run();
     if (problem === 'installRequired') enable.run();
   });
   useEffect(
     () =>
       appLifecycle.subscribe((isForeground) => {
-        if (isForeground && !enable.isPending) handleForeground();
+        if (isForeground) handleForeground();
       }),
-    [appLifecycle, enable.isPending],
+    [appLifecycle],
   );
 
   const isActive = settings !== undefined && isExportActive(settings);

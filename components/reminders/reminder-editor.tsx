@@ -10,11 +10,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { UnsavedChangesSheet } from '@/components/ui/unsaved-changes-sheet';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useReminderForm } from '@/hooks/use-reminder-form';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useTimePicker } from '@/hooks/use-time-picker';
-import { findReminderProblem } from '@/lib/reminders/problem';
 import { havePlanDaysChanged, type ReminderRecords } from '@/lib/reminders/settings';
+import type { TimeOfDay } from '@/lib/reminders/time';
 
 import { DeliveryBanner } from './delivery-banner';
 import { InlineTimePicker } from './inline-time-picker';
@@ -28,21 +31,31 @@ type Props = { records: ReminderRecords };
 export function ReminderEditor({ records }: Props): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const navigation = useRootNavigation();
-  const form = useReminderForm(records, ({ enabled }, status) => {
-    // The screen stays open to explain why the saved reminders will not arrive.
-    if (!enabled || !findReminderProblem(status, enabled)) navigation.goBack();
-  });
-  const { choices, save } = form;
-  const timePicker = useTimePicker(choices.time, form.setTime);
+  const closeScreen = (): void => navigation.goBack();
+  const form = useReminderForm(records, closeScreen);
+  const { choices, edit, save } = form;
+  const setTime = (time: TimeOfDay): void => edit({ time });
+  const timePicker = useTimePicker(choices.time, setTime);
 
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(form.isDirty && !save.isPending, ({ data }) => setBlockedAction(data.action));
-  const keepEditing = (): void => setBlockedAction(null);
+
+  const savedMessage = form.isSavedWithProblem ? t('saved') : undefined;
+  useAnnouncement(savedMessage);
 
   return (
     <Screen
       header={<ScreenHeader title={t('title')} />}
-      footer={<Button label={t('common:save')} busy={save.isPending} onPress={save.run} />}
+      footer={
+        <>
+          {savedMessage && <Text centered>{savedMessage}</Text>}
+          <Button
+            label={savedMessage ? t('common:done') : t('common:save')}
+            busy={save.isPending}
+            onPress={savedMessage ? closeScreen : save.run}
+          />
+        </>
+      }
     >
       <DeliveryBanner isEnabled={records.settings?.enabled === true} />
       {havePlanDaysChanged(records) && !form.areWeekdaysEdited && (
@@ -52,13 +65,13 @@ export function ReminderEditor({ records }: Props): ReactElement {
         <ListRow
           title={t('remindMe')}
           checked={choices.enabled}
-          onPress={() => form.setEnabled(!choices.enabled)}
+          onPress={() => edit({ enabled: !choices.enabled })}
         />
       </ListGroup>
 
       <HeadingRow title={t('days')} />
-      <WeekdayChips weekdays={choices.weekdays} onChange={form.setWeekdays} />
-      <FieldError message={form.hasWeekdaysError ? t('noDays') : undefined} />
+      <WeekdayChips weekdays={choices.weekdays} onChange={(weekdays) => edit({ weekdays })} />
+      <FieldError message={form.isValid ? undefined : t('noDays')} />
 
       <HeadingRow title={t('time')} />
       <TimeCard time={choices.time} onPress={timePicker.open} />
@@ -68,27 +81,18 @@ export function ReminderEditor({ records }: Props): ReactElement {
         <Sheet title={t('timeTitle')} onClose={timePicker.closeInline}>
           <InlineTimePicker
             time={choices.time}
-            onChange={form.setTime}
+            onChange={setTime}
             onClose={timePicker.closeInline}
           />
         </Sheet>
       )}
       {blockedAction && (
-        <Sheet title={t('unsaved.title')} message={t('unsaved.body')} onClose={keepEditing}>
-          <Button
-            label={t('common:save')}
-            onPress={() => {
-              keepEditing();
-              save.run();
-            }}
-          />
-          <Button
-            variant="neutral"
-            label={t('unsaved.discard')}
-            onPress={() => navigation.dispatch(blockedAction)}
-          />
-          <Button variant="text" label={t('unsaved.keepEditing')} onPress={keepEditing} />
-        </Sheet>
+        <UnsavedChangesSheet
+          message={t('unsaved')}
+          onSave={save.run}
+          onDiscard={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
       )}
     </Screen>
   );

@@ -5,8 +5,9 @@ import { Chip } from '@/components/ui/chip';
 import { RADII, SIZES, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
-import { sortWeekdays, WEEKDAYS } from '@/lib/dates';
+import { WEEKDAYS } from '@/lib/dates';
 import { capitalize, formatWeekday } from '@/lib/format';
+import { toggleChoice } from '@/lib/questionnaire/steps';
 
 type Props = { weekdays: number[]; onChange: (weekdays: number[]) => void };
 
@@ -14,11 +15,6 @@ export function WeekdayChips({ weekdays, onChange }: Props): ReactElement {
   const { locale } = usePreferences();
   const { isLargeText, isNarrow } = useLayout();
   const columnCount = isLargeText ? 2 : isNarrow ? 3 : 4;
-
-  function toggleWeekday(weekday: number): void {
-    const others = weekdays.filter((other) => other !== weekday);
-    onChange(weekdays.includes(weekday) ? others : sortWeekdays([...others, weekday]));
-  }
 
   return (
     <View style={styles.grid}>
@@ -28,7 +24,7 @@ export function WeekdayChips({ weekdays, onChange }: Props): ReactElement {
             label={capitalize(formatWeekday(weekday, 'shortWeekday', locale))}
             accessibilityLabel={capitalize(formatWeekday(weekday, 'weekday', locale))}
             selected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
+            onPress={() => onChange(toggleChoice<number>(WEEKDAYS, weekdays, weekday))}
             style={styles.chip}
           />
         </View>

@@ -35,6 +35,11 @@ defineScenario('reminders', async ({ page, locale, texts, open, capture }) => {
       `reminders-${permission.toLowerCase()}`,
     );
   }
+  await tap(page, common.save);
+  await captureWithText(reminders.saved, 'reminders-saved-denied');
+  await tap(page, common.done);
+  await captureWithText(reminders.problems.denied.title, 'reminders-row-denied');
+  await tap(page, new RegExp(`^${reminders.title}`));
   await setNotifierState(page, { permission: 'provisional' });
   await captureWithText(reminders.provisional.title, 'reminders-provisional');
   await setNotifierState(page, { permission: 'granted', isFailing: true });
@@ -51,12 +56,9 @@ defineScenario('reminders', async ({ page, locale, texts, open, capture }) => {
   await tap(page, reminders.remindMe, 'switch');
   await captureWithText(reminders.next.off, 'reminders-off');
   await tap(page, common.back);
-  await captureWithText(reminders.unsaved.title, 'reminders-unsaved');
-  await tap(page, reminders.unsaved.discard);
+  await captureWithText(common.unsaved.title, 'reminders-unsaved');
+  await tap(page, common.unsaved.discard);
 
-  await setNotifierState(page, { permission: 'denied' });
-  await captureWithText(reminders.problems.denied.title, 'reminders-row-denied');
-  await setNotifierState(page, { permission: 'granted' });
   await tap(page, common.tabs.Today, 'tab');
   await page.evaluate(() => window.services.notifier.respond('snooze'));
   await captureWithText(reminders.snoozed.title, 'reminders-snoozed');

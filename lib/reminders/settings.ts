@@ -20,7 +20,7 @@ export const reminderChoicesSchema = z
     weekdays: z.array(z.int().min(0).max(6)),
     time: z.iso.time({ precision: -1 }),
   })
-  .refine(({ enabled, weekdays }) => !enabled || weekdays.length > 0, { path: ['weekdays'] });
+  .refine(({ enabled, weekdays }) => !enabled || weekdays.length > 0);
 
 export type ReminderChoices = z.infer<typeof reminderChoicesSchema>;
 
@@ -49,6 +49,14 @@ export async function loadReminderRecords(reader: Reader): Promise<ReminderRecor
 
 function areSameWeekdays(first: number[], second: number[]): boolean {
   return sortWeekdays(first).join() === sortWeekdays(second).join();
+}
+
+export function areSameChoices(first: ReminderChoices, second: ReminderChoices): boolean {
+  return (
+    first.enabled === second.enabled &&
+    first.time === second.time &&
+    areSameWeekdays(first.weekdays, second.weekdays)
+  );
 }
 
 /** While reminders are off, days that the user never changed follow the plan's. */

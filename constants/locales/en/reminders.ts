@@ -14,7 +14,7 @@ export const reminders = {
     today: 'today',
     tomorrow: 'tomorrow',
     paused: 'No reminders while your plan is paused. They come back when you resume it.',
-    blocked: 'Reminders begin as soon as notifications are allowed.',
+    blocked: 'Reminders begin once you allow notifications.',
   },
   row: {
     off: 'Off',
@@ -50,12 +50,8 @@ export const reminders = {
     follow: 'Use these days',
     keep: 'Keep my days',
   },
-  unsaved: {
-    title: 'Save your changes?',
-    body: 'Your reminders stay as they were until you save.',
-    discard: 'Leave without saving',
-    keepEditing: 'Keep editing',
-  },
+  unsaved: 'Until you save, your reminders stay as they were.',
+  saved: 'Your choices are saved.',
   offer: {
     title: 'Would you like reminders?',
     body: 'One quiet notification on {{days}}. You can change this in Settings.',

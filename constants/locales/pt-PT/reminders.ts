@@ -52,12 +52,8 @@ export const reminders: typeof english = {
     follow: 'Usar estes dias',
     keep: 'Manter os meus dias',
   },
-  unsaved: {
-    title: 'Guardar as alterações?',
-    body: 'Os seus lembretes ficam como estavam até guardar.',
-    discard: 'Sair sem guardar',
-    keepEditing: 'Continuar a editar',
-  },
+  unsaved: 'Os seus lembretes ficam como estavam até guardar.',
+  saved: 'As suas escolhas estão guardadas.',
   offer: {
     title: 'Quer receber lembretes?',
     body: 'Uma notificação discreta nos seus dias de treino: {{days}}. Pode alterar nas Definições.',
