@@ -98,11 +98,11 @@ describe('exercise detail', () => {
     expect(screen.getByRole('heading', { name: 'Knee straighteners' })).toBeOnTheScreen();
   });
 
-  test('an excluded exercise says why, and offers nothing that the answers exclude', async () => {
+  test('an excluded exercise says why, and links to no excluded exercise', async () => {
     await openExercise('Sit to stand', { painfulJoints: ['knees'] });
     expect(screen.getByRole('alert')).toHaveTextContent(/It loads your knees/);
     expect(screen.queryByText('Knee straighteners')).toBeNull();
-    expect(screen.queryByRole('switch')).toBeNull();
+    expect(screen.queryByRole('switch', { name: LEAVE_OUT })).toBeNull();
   });
 
   test('leaving an exercise out is reversible', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getExercise } from '@/lib/catalog/exercises';
+import { JOINTS } from '@/lib/catalog/types';
 import { getTranslator } from '@/lib/i18n';
 import { createSeed, type SeedOptions } from '@/test/fixtures';
 import { answerSteps, renderNewAccount } from '@/test/questionnaire-steps';
@@ -81,6 +82,11 @@ test.each<[SeedOptions['answers'], number]>([
 ])('%j shows the caution %i times', async (answers, count) => {
   await openCurrentPlan(createSeed({ answers }));
   expect(screen.queryAllByText(CAUTION)).toHaveLength(count);
+});
+
+test('a plan without joint movement is called a relaxation routine', async () => {
+  await openCurrentPlan(createSeed({ answers: { painfulJoints: [...JOINTS] } }));
+  expect(screen.getByText('A relaxation routine')).toBeOnTheScreen();
 });
 
 test('each condition has its tip', async () => {

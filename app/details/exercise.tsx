@@ -45,23 +45,22 @@ export function ExerciseScreen({ navigation, route }: RootScreenProps<'Exercise'
         {t(exercise.nameKey)}
       </Text>
       <ExerciseTags exercise={exercise} isLeftOut={isLeftOut} />
-      {isExcludedByAnswers ? (
+      {isExcludedByAnswers && (
         <Banner
           icon={ShieldAlert}
           title={t('notInPlan')}
-          message={formatExclusionReason(reason, locale)}
+          message={`${formatExclusionReason(reason, locale)} ${t('detail.excludedNote')}`}
         />
-      ) : (
-        <ListGroup>
-          <ListRow
-            icon={Leaf}
-            title={t('detail.easier')}
-            description={t(`exercises:${exerciseId}.easier`)}
-            checked={isEasier}
-            onPress={() => setIsEasier(!isEasier)}
-          />
-        </ListGroup>
       )}
+      <ListGroup>
+        <ListRow
+          icon={Leaf}
+          title={t('detail.easier')}
+          description={t(`exercises:${exerciseId}.easier`)}
+          checked={isEasier}
+          onPress={() => setIsEasier(!isEasier)}
+        />
+      </ListGroup>
       <ExerciseInstructions exerciseId={exerciseId} conditions={answers.conditions} />
       {easierExercise && (
         <ListGroup title={t('detail.easierExercise')}>

@@ -34,11 +34,9 @@ export function ExerciseRow({ exerciseId, onPress, detail, note }: Props): React
 
   function listTagLabels(): string[] {
     if (detail !== undefined) return [detail];
-    if (jointsLoaded.length === 0) return [t(`library:categories.${category}`)];
-    if (jointsLoaded.length <= MAX_JOINT_TAG_COUNT) {
-      return jointsLoaded.map((joint) => t(`joints.${joint}`));
-    }
-    return [t('library:jointCount', { count: jointsLoaded.length })];
+    return jointsLoaded.length > 0 && jointsLoaded.length <= MAX_JOINT_TAG_COUNT
+      ? jointsLoaded.map((joint) => t(`joints.${joint}`))
+      : [t(`library:categories.${category}`)];
   }
 
   const positionLabel = t(`positions.${position}`);

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { type Joint, JOINTS } from '@/lib/catalog/types';
 
 type Props = {
@@ -16,6 +17,7 @@ type Props = {
 
 export function JointFilterSheet({ selectedJoint, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation(['library', 'common']);
+  const { isLargeText } = useLayout();
   return (
     <Sheet title={t('filters.jointTitle')} message={t('filters.jointBody')} onClose={onClose}>
       <View role="radiogroup" style={styles.chips}>
@@ -26,7 +28,7 @@ export function JointFilterSheet({ selectedJoint, onSelect, onClose }: Props): R
             label={joint ? t(`common:joints.${joint}`) : t('filters.anyJoint')}
             selected={joint === selectedJoint}
             onPress={() => onSelect(joint)}
-            style={styles.chip}
+            style={isLargeText ? styles.fullRowChip : styles.chip}
           />
         ))}
       </View>
@@ -37,5 +39,6 @@ export function JointFilterSheet({ selectedJoint, onSelect, onClose }: Props): R
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  chip: { flexGrow: 1, minWidth: '45%' },
+  chip: { flexGrow: 1, flexBasis: '45%' },
+  fullRowChip: { width: '100%' },
 });

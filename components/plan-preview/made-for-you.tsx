@@ -26,12 +26,17 @@ export function MadeForYou({ answers }: Props): ReactElement {
       <Text role="heading" variant="heading">
         {t('madeForYou')}
       </Text>
-      {listPlanEffects(answers, locale).map(({ source, cause, effect }, index) => (
+      {listPlanEffects(answers, locale).map(({ source, cause, effect, details }, index) => (
         <View accessible key={index} style={styles.row}>
           {!isLargeText && <IconTile icon={SOURCE_ICONS[source]} tone="surface" />}
           <View style={styles.texts}>
             <Text variant="footnote">{cause}</Text>
             <Text variant="label">{effect}</Text>
+            {details?.map((detail) => (
+              <Text key={detail} variant="footnote" color="textBody">
+                {detail}
+              </Text>
+            ))}
           </View>
         </View>
       ))}

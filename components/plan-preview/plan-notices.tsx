@@ -27,7 +27,7 @@ export function PlanNotices({ answers }: Props): ReactElement {
         <Banner
           icon={TriangleAlert}
           title={t('caution.title')}
-          message={`${t('caution.body')} ${t('caution.advice')}`}
+          message={`${t('caution.body')}\n\n${t('caution.advice')}`}
         />
       )}
       <RelaxationNotice answers={answers} />

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useAction } from '@/hooks/use-action';
 import { useAndroidBack } from '@/hooks/use-android-back';
+import { useLayout } from '@/hooks/use-layout';
 import { useQuestionnaireForm } from '@/hooks/use-questionnaire-form';
 import { useRepeatGuard } from '@/hooks/use-repeat-guard';
 import { useWriteAction } from '@/hooks/use-write-action';
@@ -24,6 +25,8 @@ export function FirstQuestionnaire({ initialDraft }: Props): ReactElement {
   const { form, validateStep, openPreview } = useQuestionnaireForm(initialDraft.answers, 'create');
   const [step, setStep] = useState(initialDraft.step);
   const storeDraft = useWriteAction(saveDraft);
+  const { isLargeText, isNarrow } = useLayout();
+  const isHeaderFull = isLargeText || isNarrow;
   const stepIndex = STEPS.indexOf(step);
   const previousStep = STEPS[stepIndex - 1];
   const nextStep = STEPS[stepIndex + 1];
@@ -49,6 +52,8 @@ export function FirstQuestionnaire({ initialDraft }: Props): ReactElement {
   const onBack = previousStep ? goBack : null;
   useAndroidBack(onBack);
 
+  const signOutButton = !previousStep && <SignOutButton />;
+
   return (
     <FormProvider {...form}>
       <StepScreen
@@ -57,13 +62,14 @@ export function FirstQuestionnaire({ initialDraft }: Props): ReactElement {
         header={
           <ScreenHeader onBack={onBack}>
             <StepProgress number={stepIndex + 1} total={STEPS.length} />
+            {!isHeaderFull && signOutButton}
           </ScreenHeader>
         }
         action={
           <Button label={t(nextStep ? 'continue' : 'questionnaire:seePlan')} onPress={goForward} />
         }
       >
-        {!previousStep && <SignOutButton />}
+        {isHeaderFull && signOutButton}
       </StepScreen>
     </FormProvider>
   );

@@ -10,17 +10,15 @@ import { useLayout } from '@/hooks/use-layout';
 import { useAnswerField, useAnswers } from '@/hooks/use-questionnaire-form';
 import { EXERCISES } from '@/lib/catalog/exercises';
 import { type Joint, JOINTS } from '@/lib/catalog/types';
-import { listRemainingExercises } from '@/lib/questionnaire/advice';
+import { isRelaxationRoutine, listRemainingExercises } from '@/lib/questionnaire/advice';
 import { toggleChoice } from '@/lib/questionnaire/steps';
 
 import { BodyMap } from './body-map';
-import { RelaxationNotice } from './relaxation-notice';
 import { StatusLine } from './status-line';
 
 export function JointsStep(): ReactElement {
   const { t } = useTranslation(['questionnaire', 'common']);
   const { isLargeText, isNarrow } = useLayout();
-  const answers = useAnswers();
   const field = useAnswerField('painfulJoints');
   const joints = field.value ?? [];
   const toggleJoint = (joint: Joint): void => field.setValue(toggleChoice(JOINTS, joints, joint));
@@ -28,41 +26,41 @@ export function JointsStep(): ReactElement {
   const chipStyle = isStacked && styles.wrappedChip;
 
   return (
-    <>
-      <View style={[styles.picker, isStacked ? styles.stacked : styles.sideBySide]}>
-        <BodyMap
-          selectedJoints={joints}
-          onToggle={toggleJoint}
-          style={!isStacked && styles.sideMap}
-        />
-        <View style={isStacked ? styles.wrappedChips : styles.chipColumn}>
-          {JOINTS.map((joint) => (
-            <Chip
-              key={joint}
-              label={t(`common:joints.${joint}`)}
-              selected={joints.includes(joint)}
-              onPress={() => toggleJoint(joint)}
-              style={chipStyle}
-            />
-          ))}
+    <View style={[styles.picker, isStacked ? styles.stacked : styles.sideBySide]}>
+      <BodyMap
+        selectedJoints={joints}
+        onToggle={toggleJoint}
+        style={!isStacked && styles.sideMap}
+      />
+      <View style={isStacked ? styles.wrappedChips : styles.chipColumn}>
+        {JOINTS.map((joint) => (
           <Chip
-            label={t('painfulJoints.none')}
-            selected={field.value?.length === 0}
-            onPress={() => field.setValue([])}
+            key={joint}
+            label={t(`common:joints.${joint}`)}
+            selected={joints.includes(joint)}
+            onPress={() => toggleJoint(joint)}
             style={chipStyle}
           />
-        </View>
+        ))}
+        <Chip
+          label={t('painfulJoints.none')}
+          selected={field.value?.length === 0}
+          onPress={() => field.setValue([])}
+          style={chipStyle}
+        />
       </View>
-      <RelaxationNotice answers={answers} />
-    </>
+    </View>
   );
 }
 
 export function JointsStatus(): ReactElement {
   const { t } = useTranslation('questionnaire');
   const { value, isInvalid } = useAnswerField('painfulJoints');
-  const count = listRemainingExercises(useAnswers()).length;
-  const remainingText = t('painfulJoints.remaining', { count, total: EXERCISES.length });
+  const answers = useAnswers();
+  const remainingText = t(
+    `painfulJoints.${isRelaxationRoutine(answers) ? 'relaxation' : 'remaining'}`,
+    { count: listRemainingExercises(answers).length, total: EXERCISES.length },
+  );
   useAnnouncement(value && remainingText);
   return isInvalid ? (
     <FieldError message={t('painfulJoints.required')} />

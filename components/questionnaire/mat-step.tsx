@@ -23,7 +23,7 @@ export function MatStep(): ReactElement {
         ]}
       />
       {canUseFloor ? (
-        <FigureViewport decorative exerciseId="bridge" style={styles.figure} />
+        <FigureViewport decorative exerciseId="lying-heel-slides" style={styles.figure} />
       ) : (
         <Banner tone="info" icon={Info} message={t('hasMat.noFloorNote')} />
       )}

@@ -16,9 +16,18 @@ import { formatEnergy } from './answer-summary';
 import type { Step } from './steps';
 
 /** What one answer changed in the plan. `source` is the step that asked it. */
-export type PlanEffect = { source: Step | 'leftOut'; cause: string; effect: string };
+export type PlanEffect = {
+  source: Step | 'leftOut';
+  cause: string;
+  effect: string;
+  details?: string[];
+};
 
-function describeRule(condition: Condition, answers: Questionnaire, locale: Locale): string {
+function describeRule(
+  condition: Condition,
+  answers: Questionnaire,
+  locale: Locale,
+): Pick<PlanEffect, 'effect' | 'details'> {
   const t = getTranslator(locale, 'preview');
   const rule = CONDITION_RULES[condition];
   const movements = [
@@ -31,28 +40,32 @@ function describeRule(condition: Condition, answers: Questionnaire, locale: Loca
     .filter((category) => eligibleCategories.includes(category))
     .map((category) => getTranslator(locale, 'library')(`categories.${category}`).toLowerCase());
 
-  const sentences = [
-    rule.maxIntensity !== 3 && t(`effects.intensityCap.level${rule.maxIntensity}`),
+  const [effect = t('effects.unchanged'), ...details] = [
     movements.length > 0 &&
       t('effects.excludes', { movements: movements.join(t('movementSeparator')) }),
+    rule.maxIntensity !== 3 && t(`effects.intensityCap.level${rule.maxIntensity}`),
     categories.length > 0 && t('effects.prefers', { categories: formatList(categories, locale) }),
-  ].filter(Boolean);
-  return sentences.join('\n') || t('effects.unchanged');
+  ].filter((sentence) => sentence !== false);
+  return { effect, details };
 }
 
 function listConditionEffects(answers: Questionnaire, locale: Locale): PlanEffect[] {
   const t = getTranslator(locale, 'preview');
   const effects = getRuleConditions(answers).map((condition): PlanEffect => {
-    const effect = describeRule(condition, answers, locale);
+    const description = describeRule(condition, answers, locale);
     if (!answers.conditions.includes(condition)) {
-      return { source: 'delayedSymptoms', cause: t('effects.delayedSymptoms'), effect };
+      return { source: 'delayedSymptoms', cause: t('effects.delayedSymptoms'), ...description };
     }
     const cause = getTranslator(locale, 'common')(`conditions.${condition}`);
-    return { source: 'conditions', cause, effect };
+    return { source: 'conditions', cause, ...description };
   });
   if (answers.otherCondition) {
-    const effect = t('effects.otherCondition');
-    effects.push({ source: 'conditions', cause: answers.otherCondition, effect });
+    effects.push({
+      source: 'conditions',
+      cause: answers.otherCondition,
+      effect: t('effects.otherCondition'),
+      details: [t('effects.otherConditionDetail')],
+    });
   }
   return effects;
 }

@@ -15,7 +15,7 @@ export const library = {
   },
   noResults: {
     title: 'No exercises match',
-    body: 'Try another word, or look through all {{count}}.',
+    body: 'Try another word, or see all {{count}}.',
     clear: 'Clear search and filters',
   },
   categories: {
@@ -26,7 +26,6 @@ export const library = {
     balance: 'Balance',
     circulation: 'Circulation',
   },
-  jointCount: '{{count}} joints',
   notInPlan: 'Not in your plan',
   exclusions: {
     painfulJoints: 'It loads your {{joints}}.',
@@ -45,6 +44,7 @@ export const library = {
     breathing: 'Breathing',
     mistakes: 'Common mistakes',
     easier: 'Easier version',
+    excludedNote: 'Its easier version is left out too.',
     easierExercise: 'A gentler exercise',
   },
   leaveOut: {

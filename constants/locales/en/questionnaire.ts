@@ -18,7 +18,7 @@ export const questionnaire = {
   canUseFloor: {
     name: 'Getting to the floor',
     title: 'Can you get down to the floor and back up?',
-    body: 'Say yes only if you can do it safely, on your own.',
+    body: 'Say yes only if you can do it safely alone.',
     yesHint: 'Some sessions can include floor exercises',
     noHint: 'No floor exercises',
   },
@@ -29,6 +29,7 @@ export const questionnaire = {
     none: 'None',
     required: 'Choose the joints that hurt, or “None”.',
     remaining: '{{count}} of {{total}} exercises fit so far',
+    relaxation: '{{count}} exercises fit: a relaxation routine',
   },
   relaxation: {
     title: 'A relaxation routine',
@@ -36,21 +37,21 @@ export const questionnaire = {
   },
   hasMat: {
     name: 'Exercise mat',
-    title: 'Do you have an exercise mat?',
+    title: 'Do you have a mat?',
     body: 'Only floor exercises need one. A sturdy chair and a wall are enough for the rest.',
     noFloorNote: 'Your plan has no floor exercises, so this only matters if that changes.',
   },
   standing: {
     name: 'Standing',
     title: 'How is standing for you?',
-    body: 'Think of an ordinary day. You can change this later.',
+    body: 'Think of an ordinary day.\nYou can change this later.',
     options: {
       ok: { label: 'Standing is OK', hint: 'A mix of standing and seated' },
       short: { label: 'Short spells', hint: 'Up to 2 standing exercises' },
       seated: { label: 'Seated only', hint: 'Every exercise on a chair' },
     },
     potsNote:
-      'With POTS, we suggest “Short spells”. Standing exercises are left out anyway, and “Seated only” also removes the lying ones.',
+      'With POTS, we suggest “Short spells”. You still get no standing exercises, and you keep the lying ones.',
   },
   weekdays: {
     name: 'Days',

@@ -28,7 +28,6 @@ export const library: typeof english = {
     balance: 'Equilíbrio',
     circulation: 'Circulação',
   },
-  jointCount: '{{count}} articulações',
   notInPlan: 'Fora do seu plano',
   exclusions: {
     painfulJoints: 'Esforça o que pediu para poupar: {{joints}}.',
@@ -47,6 +46,7 @@ export const library: typeof english = {
     breathing: 'Respiração',
     mistakes: 'Erros comuns',
     easier: 'Versão mais fácil',
+    excludedNote: 'A versão mais fácil também fica de fora.',
     easierExercise: 'Um exercício mais suave',
   },
   leaveOut: {

@@ -31,6 +31,7 @@ export const questionnaire: typeof english = {
     none: 'Nenhuma',
     required: 'Escolha as articulações que doem, ou «Nenhuma».',
     remaining: 'Para já, restam {{count}} de {{total}} exercícios',
+    relaxation: 'Restam {{count}}: uma rotina de relaxamento',
   },
   relaxation: {
     title: 'Uma rotina de relaxamento',
@@ -45,14 +46,14 @@ export const questionnaire: typeof english = {
   standing: {
     name: 'Estar de pé',
     title: 'Como é para si estar de pé?',
-    body: 'Pense num dia normal. Pode alterar mais tarde.',
+    body: 'Pense num dia normal.\nPode alterar mais tarde.',
     options: {
       ok: { label: 'Sem problema', hint: 'Exercícios de pé e na cadeira' },
       short: { label: 'Por pouco tempo', hint: 'Até 2 exercícios de pé' },
       seated: { label: 'Só na cadeira', hint: 'Todos os exercícios na cadeira' },
     },
     potsNote:
-      'Com POTS, sugerimos «Por pouco tempo». Os exercícios de pé já ficam de fora, e «Só na cadeira» retira também os do chão.',
+      'Com POTS, sugerimos «Por pouco tempo». Continua sem exercícios de pé e mantém os do chão.',
   },
   weekdays: {
     name: 'Dias',

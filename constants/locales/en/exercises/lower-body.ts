@@ -98,7 +98,7 @@ export const lowerBodyExercises = {
       'Stay for about 5 seconds, where you feel a mild stretch behind your thigh.',
       'Come up slowly. Change legs halfway through.',
     ],
-    breathing: 'Keep breathing easily, also while you stay in the stretch.',
+    breathing: 'Breathe out as you lean, easily while you stay, and in as you come up.',
     inhale: 'as you come back up.',
     exhale: 'as you lean forward.',
     steady: 'and lean with a long back.',

@@ -21,7 +21,7 @@ export const upperBodyExercises = {
     name: 'Finger fans',
     setup: 'Rest your forearms on your thighs.',
     steps: [
-      'Rest your forearms on your thighs, with your wrists straight.',
+      'Rest your forearms on your thighs, palms up and wrists straight.',
       'Spread your fingers as wide as is comfortable.',
       'Curl them in loosely, without gripping.',
     ],

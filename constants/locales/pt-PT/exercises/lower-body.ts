@@ -94,7 +94,7 @@ export const lowerBodyExercises: typeof english = {
       'Fique cerca de 5 segundos onde sentir um alongamento leve atrás da coxa.',
       'Suba devagar. Troque de perna a meio do tempo.',
     ],
-    breathing: 'Continue a respirar com calma, também durante o alongamento.',
+    breathing: 'Expire ao inclinar-se, respire com calma na pausa e inspire ao subir.',
     inhale: 'enquanto volta a subir.',
     exhale: 'enquanto se inclina para a frente.',
     steady: 'e incline-se com as costas direitas.',

@@ -23,7 +23,7 @@ export const upperBodyExercises: typeof english = {
     name: 'Abrir e fechar as mãos',
     setup: 'Pouse os antebraços nas coxas.',
     steps: [
-      'Pouse os antebraços nas coxas, com os pulsos direitos.',
+      'Pouse os antebraços nas coxas, com as palmas para cima e os pulsos direitos.',
       'Afaste os dedos até onde for confortável.',
       'Feche-os ao de leve, sem apertar.',
     ],
