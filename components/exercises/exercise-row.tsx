@@ -30,7 +30,8 @@ export function ExerciseRow({ exerciseId, onPress, detail, note }: Props): React
   const { t } = useTranslation(['common', 'exercises', 'library']);
   const { isLargeText, isNarrow } = useLayout();
   const { nameKey, position, category, jointsLoaded } = getExercise(exerciseId);
-  const isCompact = detail !== undefined || isNarrow || isLargeText;
+  const hasSpareWidth = !isNarrow && !isLargeText;
+  const isCompact = detail !== undefined || !hasSpareWidth;
 
   function listTagLabels(): string[] {
     if (detail !== undefined) return [detail];
@@ -64,7 +65,7 @@ export function ExerciseRow({ exerciseId, onPress, detail, note }: Props): React
           </View>
         )}
       </View>
-      {!isLargeText && <Icon glyph={ChevronRight} color="textSecondary" size={SIZES.smallIcon} />}
+      {hasSpareWidth && <Icon glyph={ChevronRight} color="textSecondary" size={SIZES.smallIcon} />}
     </Touchable>
   );
 }

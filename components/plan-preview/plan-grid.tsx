@@ -19,7 +19,7 @@ import { SessionCell } from './session-cell';
 
 const WEEK_COUNT = getWeekNumber(SESSION_COUNT);
 const WEEK_NUMBERS = Array.from({ length: WEEK_COUNT }, (_, index) => index + 1);
-const WEEK_LABEL_WIDTH = 64;
+const WEEK_LABEL_WIDTH = 68;
 /** Below this window width, in units of the font scale, each week's label goes above its row. */
 const SIDE_LABEL_MIN_WIDTH = 370;
 

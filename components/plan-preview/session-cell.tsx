@@ -72,7 +72,8 @@ export function SessionCell({ session, isNext, showDate, onPress }: Props): Reac
 
 const useStyles = createStylesHook((colors) => ({
   cell: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '20%',
     minHeight: SIZES.target,
     alignItems: 'center',
     justifyContent: 'center',
@@ -82,7 +83,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: 'transparent',
     backgroundColor: colors.surfaceSubtle,
   },
-  halfRow: { minWidth: '45%' },
+  halfRow: { flexBasis: '45%' },
   seated: { backgroundColor: colors.accentMuted },
   done: { backgroundColor: colors.accent },
   next: { borderColor: colors.accentGraphic },

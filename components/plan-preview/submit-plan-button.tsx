@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { SIZES } from '@/constants/design-tokens';
 import { useHasPlan } from '@/hooks/use-has-plan';
 import { useIsSettling } from '@/hooks/use-repeat-guard';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -25,6 +27,7 @@ export function SubmitPlanButton({ draft, mode }: Props): ReactElement {
   return (
     <Button
       label={t(mode === 'edit' ? 'saveChanges' : 'start')}
+      style={styles.button}
       busy={submit.isPending}
       onPress={() => {
         if (!isSettling()) submit.run(draft, mode);
@@ -32,3 +35,7 @@ export function SubmitPlanButton({ draft, mode }: Props): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'center', width: '100%', maxWidth: SIZES.formWidth },
+});

@@ -101,7 +101,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     borderWidth: 2,
     borderColor: colors.accentGraphic,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.onAccent,
   },
   selectedMarker: {
     width: MARKER_SIZES.selected,

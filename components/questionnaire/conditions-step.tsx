@@ -13,8 +13,13 @@ import { toggleChoice } from '@/lib/questionnaire/steps';
 
 import { StatusLine } from './status-line';
 
-/** Below this window width, the longest condition names do not fit in half a row. */
-const TWO_COLUMN_MIN_WIDTH = 385;
+/** Below this window width, condition names do not fit in half a row. */
+const TWO_COLUMN_MIN_WIDTH = 370;
+/** The last option has a row to itself, which the longest name needs. */
+const OPTIONS = [
+  ...CONDITIONS.filter((condition) => condition !== 'hypermobility'),
+  'hypermobility',
+] as const;
 
 export function ConditionsStep(): ReactElement {
   const { t } = useTranslation(['questionnaire', 'common']);
@@ -25,7 +30,7 @@ export function ConditionsStep(): ReactElement {
   return (
     <>
       <View style={styles.options}>
-        {CONDITIONS.map((condition) => (
+        {OPTIONS.map((condition) => (
           <OptionRow
             key={condition}
             kind="checkbox"

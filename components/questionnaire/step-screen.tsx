@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/design-tokens';
+import { SIZES, SPACING } from '@/constants/design-tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
 import type { Step } from '@/lib/questionnaire/steps';
@@ -39,7 +39,7 @@ export function StepScreen({ step, header, action, children }: Props): ReactElem
   useAnnouncement(t(`${step}.title`));
   return (
     <Screen
-      header={header}
+      header={<View style={styles.header}>{header}</View>}
       footer={
         <>
           {Status && <Status />}
@@ -60,5 +60,6 @@ export function StepScreen({ step, header, action, children }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
+  header: { alignSelf: 'center', width: '100%', maxWidth: SIZES.formWidth },
   question: { gap: SPACING.xxs, paddingBottom: SPACING.xxs },
 });
