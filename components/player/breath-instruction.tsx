@@ -29,7 +29,8 @@ type LayerProps = {
 type Props = { view: PlayerView; isRunning: boolean };
 
 const RENDER_INTERVAL_MS = 1000;
-const FADE = { duration: 120, reduceMotion: ReduceMotion.Never };
+/** Two texts are unreadable while they cross-fade. */
+const INSTANT = { duration: 0 };
 
 function Layer({
   isCurrent,
@@ -42,7 +43,7 @@ function Layer({
   useEffect(() => {
     opacity.set(Number(isCurrent));
     if (switchDelayMs === undefined) return;
-    opacity.set(withDelay(switchDelayMs, withTiming(Number(isNext), FADE), ReduceMotion.Never));
+    opacity.set(withDelay(switchDelayMs, withTiming(Number(isNext), INSTANT), ReduceMotion.Never));
   }, [opacity, isCurrent, isNext, switchDelayMs]);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (

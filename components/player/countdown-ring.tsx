@@ -14,7 +14,8 @@ type Props = { view: PlayerView; size: number };
 const BASE_SIZE = 168;
 const BASE_STROKE = 12;
 const BASE_CENTRE_INSET = 18;
-const THREE_DIGIT_SCALE = 0.7;
+/** By digit count. The filled centre is narrower than the ring. */
+const DIGIT_SCALES = { filled: [1, 0.85], open: [1, 1, 0.7] };
 
 export function CountdownRing({ view, size }: Props): ReactElement {
   const { t } = useTranslation('player');
@@ -23,7 +24,8 @@ export function CountdownRing({ view, size }: Props): ReactElement {
   const isRest = step.kind === 'rest';
   const isFilled = !isRest && step.kind !== 'work';
   const scale = size / BASE_SIZE;
-  const textScale = scale * (remainingSec >= 100 ? THREE_DIGIT_SCALE : 1);
+  const digitScales = DIGIT_SCALES[isFilled ? 'filled' : 'open'];
+  const textScale = scale * Math.min(...digitScales.slice(0, String(remainingSec).length));
   const fontSize = TEXT_STYLES.countdown.fontSize * textScale;
 
   return (

@@ -27,7 +27,11 @@ export function Instruction({ icon, heading, detail }: Props): ReactElement {
           {heading}
         </Text>
       </View>
-      <Text variant={isDense ? 'footnote' : 'body'} color="textBody" centered={isCentered}>
+      <Text
+        variant={isTablet ? 'heading' : isDense ? 'footnote' : 'body'}
+        color="textBody"
+        centered={isCentered}
+      >
         {detail}
       </Text>
     </View>

@@ -19,20 +19,34 @@ export function NextBlockRow({ next }: Props): ReactElement {
   const { arrangement, isCompact, isTablet } = usePlayerLayout();
   const styles = useStyles();
   const hasPicture = isTablet || (!isCompact && arrangement !== 'scroll');
-  const name = next && (next.isRest ? t('rest') : t(`exercises:${next.exerciseId}.name`));
+  const caption = t(next ? 'next' : 'lastExercise');
+  const name = next ? t(next.isRest ? 'rest' : `exercises:${next.exerciseId}.name`) : t('thenDone');
   // Outside a scrolling area, a second line would move the controls above it.
   const numberOfLines = arrangement === 'scroll' ? undefined : 1;
 
+  if (!hasPicture) {
+    return (
+      <Text variant="footnote" numberOfLines={numberOfLines}>
+        {next ? `${caption}: ` : caption}
+        {next && (
+          <Text variant="footnoteStrong">
+            {name} · {t('common:secondsShort', { count: next.durationSec })}
+          </Text>
+        )}
+      </Text>
+    );
+  }
   return (
-    <View accessible style={[styles.row, hasPicture && styles.tall, isTablet && styles.card]}>
-      {hasPicture && next && (
+    <View accessible style={[styles.row, isTablet && styles.card]}>
+      {next ? (
         <FigureThumbnail exerciseId={next.exerciseId} easier={next.isEasier} size={SIZES.target} />
+      ) : (
+        <IconTile icon={Flag} />
       )}
-      {hasPicture && !next && <IconTile icon={Flag} />}
       <View style={styles.texts}>
-        <Text variant="footnote">{t(next ? 'next' : 'lastExercise')}</Text>
-        <Text variant={isCompact ? 'footnoteStrong' : 'label'} numberOfLines={numberOfLines}>
-          {name ?? t('thenDone')}
+        <Text variant="footnote">{caption}</Text>
+        <Text variant="label" numberOfLines={numberOfLines}>
+          {name}
         </Text>
       </View>
       {next && (
@@ -45,8 +59,7 @@ export function NextBlockRow({ next }: Props): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  tall: { minHeight: SIZES.target },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: SIZES.target },
   card: {
     minHeight: SIZES.target + 2 * SPACING.md,
     paddingHorizontal: SPACING.md,

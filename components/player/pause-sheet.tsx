@@ -1,12 +1,15 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Feather from 'lucide-react-native/icons/feather';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/design-tokens';
 import { useSessionController } from '@/hooks/use-player';
 import { switchToLowEnergy } from '@/lib/player/controls';
 import { isLongEnoughToSave, type Session } from '@/lib/player/session';
@@ -32,8 +35,14 @@ export function PauseSheet({ session }: Props): ReactElement {
     const closeWarningSigns = (): void => setShowsWarningSigns(false);
     return (
       <Sheet title={t('warningSigns.title')} onClose={closeWarningSigns}>
+        <Button
+          variant="neutral"
+          size="compact"
+          icon={ChevronLeft}
+          label={t('common:back')}
+          onPress={closeWarningSigns}
+        />
         <WarningSignsList />
-        <Button variant="neutral" label={t('common:back')} onPress={closeWarningSigns} />
       </Sheet>
     );
   }
@@ -60,7 +69,7 @@ export function PauseSheet({ session }: Props): ReactElement {
         label={t(canSave ? 'paused.endAndSave' : 'paused.endWithoutSaving')}
         onPress={end}
       />
-      <Text variant="footnote" centered>
+      <Text variant="footnote" centered style={styles.caution}>
         {t('paused.caution')}
       </Text>
       <Button
@@ -72,3 +81,5 @@ export function PauseSheet({ session }: Props): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ caution: { paddingHorizontal: SPACING.xl } });

@@ -17,6 +17,8 @@ import type { PlayerView } from '@/lib/player/player-view';
 type Props = { view: PlayerView; onOpenSound: () => void };
 
 const BAR_HEIGHT = 6;
+/** The header's three parts share one row, so they stop scaling before they overlap. */
+const NARROW_MAX_FONT_SCALE = 1.1;
 
 function SetProgressBar({ view }: Pick<Props, 'view'>): ReactElement {
   const styles = useStyles();
@@ -42,6 +44,7 @@ export function PlayerHeader({ view, onOpenSound }: Props): ReactElement {
   const { isLargeText, isNarrow } = useLayout();
   const { step, roundCount, setCount } = view;
   const { round } = step;
+  const maxFontScale = isNarrow ? NARROW_MAX_FONT_SCALE : LARGE_TEXT_SCALE;
   // Equal sides centre the title, where there is room for that.
   const sideStyle = !isLargeText && !isNarrow && styles.side;
 
@@ -50,18 +53,18 @@ export function PlayerHeader({ view, onOpenSound }: Props): ReactElement {
       <View style={styles.row}>
         <View style={sideStyle}>
           <Touchable aria-label={t('endLabel')} onPress={pause} style={styles.endButton}>
-            <Text variant="label" maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+            <Text variant="label" maxFontSizeMultiplier={maxFontScale}>
               {t('end')}
             </Text>
           </Touchable>
         </View>
         <View accessible>
-          <Text variant="label" centered tabular maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+          <Text variant="label" centered tabular maxFontSizeMultiplier={maxFontScale}>
             {step.kind === 'rest'
               ? t('roundDone', { round })
               : t('roundOfTotal', { round, total: roundCount })}
           </Text>
-          <Text variant="footnote" centered tabular maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
+          <Text variant="footnote" centered tabular maxFontSizeMultiplier={maxFontScale}>
             {step.kind === 'rest'
               ? t('roundsToGo', { count: roundCount - round })
               : t('setOfTotal', { set: step.set, total: setCount })}

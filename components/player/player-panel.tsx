@@ -18,7 +18,8 @@ import { usePlayerLayout } from './use-player-layout';
 
 type Props = { view: PlayerView; isRunning: boolean };
 
-const SIDE_PANEL_WIDTH = '46%';
+const SIDE_PANEL_WIDTH = '50%';
+const SCROLLING_PANEL_MAX_HEIGHT = 560;
 const TABLET_SIDE_PANEL_WIDTH = '40%';
 
 /** One button serves both phases, so that it keeps its position and a screen reader's focus. */
@@ -48,7 +49,7 @@ export function PlayerPanel({ view, isRunning }: Props): ReactElement {
   const instruction = <PhaseInstruction view={view} isRunning={isRunning} />;
   const adjustButton = <AdjustButton view={view} />;
   const nextRow = <NextBlockRow next={view.next} />;
-  const gap = isCompact ? SPACING.xs : isTablet ? SPACING.md : SPACING.sm;
+  const gap = isCompact || arrangement === 'scroll' ? SPACING.xs : SPACING.md;
   const margin = isTablet ? SPACING.xxl : isCompact ? SPACING.md : SPACING.lg;
 
   return (
@@ -57,7 +58,7 @@ export function PlayerPanel({ view, isRunning }: Props): ReactElement {
         styles.panel,
         isSideBySide
           ? { width: isTablet ? TABLET_SIDE_PANEL_WIDTH : SIDE_PANEL_WIDTH }
-          : [styles.stacked, arrangement === 'scroll' && styles.filling],
+          : [styles.stacked, arrangement === 'scroll' && styles.scrolling],
         {
           gap,
           paddingTop: (isSideBySide ? insets.top : 0) + gap + SPACING.xxs,
@@ -71,7 +72,7 @@ export function PlayerPanel({ view, isRunning }: Props): ReactElement {
         <>
           <View style={[styles.row, { gap: margin - SPACING.xxs }]}>
             {ring}
-            <View style={[styles.besideRing, { gap, minHeight: ringSize }]}>
+            <View style={[styles.besideRing, { minHeight: ringSize }]}>
               <View style={styles.instructionArea}>{instruction}</View>
               {adjustButton}
             </View>
@@ -109,10 +110,11 @@ export function PlayerPanel({ view, isRunning }: Props): ReactElement {
 const styles = StyleSheet.create({
   panel: { justifyContent: 'flex-end' },
   stacked: { alignSelf: 'center', width: '100%', maxWidth: SIZES.formWidth + SIZES.sidebar },
+  scrolling: { flex: 1, maxHeight: SCROLLING_PANEL_MAX_HEIGHT },
   filling: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   scrollingRow: { flexDirection: 'row' },
-  besideRing: { flex: 1 },
+  besideRing: { flex: 1, gap: SPACING.xs },
   instructionArea: { flexGrow: 1, justifyContent: 'center' },
   adjustButton: { paddingHorizontal: SPACING.xxs },
   column: { flex: 1, gap: SPACING.md, paddingTop: SPACING.sm },

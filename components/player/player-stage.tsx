@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FigureViewport } from '@/components/figure/figure-viewport';
 import { Text } from '@/components/ui/text';
-import { LARGE_TEXT_SCALE, RADII, SPACING } from '@/constants/design-tokens';
+import { LARGE_TEXT_SCALE, MAX_FONT_SCALE, RADII, SPACING } from '@/constants/design-tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { PlayerView } from '@/lib/player/player-view';
 
@@ -19,11 +19,12 @@ export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactEleme
   const { t } = useTranslation(['player', 'exercises']);
   const { isCompact, isSideBySide, isTablet, titleVariant } = usePlayerLayout();
   const insets = useSafeAreaInsets();
-  const [overlayHeight, setOverlayHeight] = useState<number>();
+  const [overlayHeight, setOverlayHeight] = useState(0);
   const { exerciseId, isEasier, phase, side, elapsedMs, tempoMultiplier } = view;
   const isRest = phase === 'rest';
   const restTitle = t(view.isOnFloor ? 'floorRestTitle' : 'restTitle');
   const title = isRest ? restTitle : t(`exercises:${exerciseId}.name`);
+  const topMargin = insets.top + (isTablet ? SPACING.lg : SPACING.xs);
   const margin = isTablet ? SPACING.xxl : SPACING.md;
 
   useAnnouncement(isRest ? title : `${t(`phases.${phase}`)}. ${title}`);
@@ -35,7 +36,7 @@ export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactEleme
         style={[
           styles.overlay,
           {
-            paddingTop: insets.top + (isTablet ? SPACING.lg : SPACING.xs),
+            marginTop: topMargin,
             paddingLeft: Math.max(insets.left, margin),
             paddingRight: margin,
           },
@@ -45,6 +46,7 @@ export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactEleme
         <Text
           role="heading"
           variant={titleVariant}
+          maxFontSizeMultiplier={isCompact ? LARGE_TEXT_SCALE : MAX_FONT_SCALE}
           centered
           style={{ marginTop: isCompact ? SPACING.xs : SPACING.sm }}
         >
@@ -67,7 +69,7 @@ export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactEleme
         motion={{ elapsedMs, running: isRunning, tempoMultiplier, secondSide: side === 'second' }}
         showGuides={!isRest}
         tone={isRest ? 'rest' : 'default'}
-        insetTop={overlayHeight}
+        insetTop={topMargin + overlayHeight}
         style={StyleSheet.absoluteFill}
       />
     </View>

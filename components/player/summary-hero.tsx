@@ -16,15 +16,18 @@ import type { Workout } from '@/lib/records';
 
 type Props = { workout: Workout };
 
-const HEIGHTS = { narrow: 220, regular: 290 };
+const HEIGHTS = { narrow: 220, regular: 280 };
 /** Keeps the figure's head below the title. */
-const FIGURE_INSET = 64;
+const FIGURE_INSET = 80;
 
 export function SummaryHero({ workout }: Props): ReactElement {
   const { t } = useTranslation(['summary', 'common', 'plan']);
-  const { isLargeText, isNarrow } = useLayout();
+  const { isLargeText, isNarrow, width } = useLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  // In a wide window the hero is a card in the column, not a band under the status bar.
+  const isCard = width > SIZES.formWidth;
+  const insetTop = isCard ? 0 : insets.top;
   const minutes = roundToMinutes(workout.activeSec);
   const sessionIndex = workout.plannedSessionId?.split(':')[1];
   const details = [
@@ -33,21 +36,21 @@ export function SummaryHero({ workout }: Props): ReactElement {
   ].filter((detail) => detail !== null);
 
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, isCard && [styles.card, { marginTop: insets.top + SPACING.md }]]}>
       {!isLargeText && (
         <FigureViewport
           decorative
           exerciseId={CALM_EXERCISE_ID}
           loop="playing"
           align="right"
-          insetTop={insets.top + FIGURE_INSET}
+          insetTop={insetTop + FIGURE_INSET}
           style={StyleSheet.absoluteFill}
         />
       )}
       <View
         style={[
           styles.texts,
-          { marginTop: insets.top, minHeight: isNarrow ? HEIGHTS.narrow : HEIGHTS.regular },
+          { marginTop: insetTop, minHeight: isNarrow ? HEIGHTS.narrow : HEIGHTS.regular },
         ]}
       >
         <View>
@@ -85,14 +88,16 @@ export function SummaryHero({ workout }: Props): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   hero: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.formWidth,
     marginBottom: SPACING.sm,
     borderBottomLeftRadius: RADII.viewport,
     borderBottomRightRadius: RADII.viewport,
     backgroundColor: colors.figureBackground,
     overflow: 'hidden',
+  },
+  card: {
+    alignSelf: 'center',
+    width: SIZES.formWidth - 2 * SPACING.lg,
+    borderRadius: RADII.viewport,
   },
   texts: { justifyContent: 'space-between', gap: SPACING.sm, padding: SPACING.xl },
   totals: { alignSelf: 'flex-start', marginBottom: SPACING.xl },

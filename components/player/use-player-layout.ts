@@ -6,7 +6,7 @@ export type PlayerLayout = {
   isSideBySide: boolean;
   /** The instruction is beside the ring, under it, or in a scrolling area for large text. */
   arrangement: 'row' | 'column' | 'scroll';
-  /** A small phone, or any phone in landscape. */
+  /** A phone without room for the full-size ring. */
   isCompact: boolean;
   isTablet: boolean;
   ringSize: number;
@@ -14,20 +14,24 @@ export type PlayerLayout = {
 };
 
 const TABLET_MIN_SIDE = 600;
-const COMPACT_MAX_HEIGHT = 700;
+const REGULAR_MIN_SIZES = {
+  portrait: { width: 375, height: 700 },
+  landscape: { width: 840, height: 380 },
+};
 const RING_SIZES = { compact: 116, phone: 168, tablet: 260 };
 /** In a tablet's side panel, the ring takes this share of the window's height. */
 const COLUMN_RING_SHARE = 0.37;
 
 export function usePlayerLayout(): PlayerLayout {
-  const { width, height, isLandscape, isLargeText, isNarrow } = useLayout();
+  const { width, height, isLandscape, isLargeText } = useLayout();
   const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
-  const isCompact = !isTablet && (isNarrow || height < COMPACT_MAX_HEIGHT);
+  const minSize = REGULAR_MIN_SIZES[isLandscape ? 'landscape' : 'portrait'];
+  const isCompact = !isTablet && (width < minSize.width || height < minSize.height);
   const common = { isSideBySide: isLandscape, isCompact, isTablet };
 
   if (isLargeText) {
     const ringSize = isTablet ? RING_SIZES.phone : RING_SIZES.compact;
-    const titleVariant = isTablet ? 'title' : isCompact ? 'label' : 'heading';
+    const titleVariant = isTablet ? 'title' : 'heading';
     return { ...common, arrangement: 'scroll', ringSize, titleVariant };
   }
   if (isTablet) {
@@ -44,6 +48,6 @@ export function usePlayerLayout(): PlayerLayout {
     ...common,
     arrangement: 'row',
     ringSize: isCompact ? RING_SIZES.compact : RING_SIZES.phone,
-    titleVariant: isCompact ? 'heading' : 'title',
+    titleVariant: isCompact || isLandscape ? 'heading' : 'title',
   };
 }

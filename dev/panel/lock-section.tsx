@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { PreviewServices } from '../preview';
 
 type Props = { services: PreviewServices };
 
 const SKIPPED_SEC = 90;
+const STEP_MS = 250;
 
 export function LockSection({ services }: Props): ReactElement {
   const { appLifecycle, backgroundExecution, clock, wakeLock } = services;
+  const [isSkipping, setIsSkipping] = useState(false);
   const isLocked = !appLifecycle.isForeground();
 
   function setLock(state: 'running' | 'suspended' | 'unlocked'): void {
@@ -17,12 +19,14 @@ export function LockSection({ services }: Props): ReactElement {
     document.body.style.visibility = state === 'unlocked' ? '' : 'hidden';
   }
 
-  /** Time passes in half seconds, so that a running process sees its timers on time. */
+  /** Time passes in small steps, so that a running process sees its timers on time. */
   async function skipSeconds(): Promise<void> {
-    for (let skippedMs = 0; skippedMs < SKIPPED_SEC * 1000; skippedMs += 500) {
-      clock.skip(500);
+    setIsSkipping(true);
+    for (let skippedMs = 0; skippedMs < SKIPPED_SEC * 1000; skippedMs += STEP_MS) {
+      clock.skip(STEP_MS);
       await new Promise((resolve) => setTimeout(resolve));
     }
+    setIsSkipping(false);
   }
 
   return (
@@ -39,8 +43,10 @@ Background execution: ${backgroundExecution.state.isRunning ? 'running' : 'stopp
       <button disabled={isLocked} onClick={() => setLock('suspended')}>
         Lock, process suspended
       </button>
-      <button onClick={() => void skipSeconds()}>+{SKIPPED_SEC} seconds</button>
-      <button disabled={!isLocked} onClick={() => setLock('unlocked')}>
+      <button disabled={isSkipping} onClick={() => void skipSeconds()}>
+        +{SKIPPED_SEC} seconds
+      </button>
+      <button disabled={!isLocked || isSkipping} onClick={() => setLock('unlocked')}>
         Unlock
       </button>
     </fieldset>
