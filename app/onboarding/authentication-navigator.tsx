@@ -29,9 +29,10 @@ export function AuthenticationNavigator(): ReactElement {
   const query = useDatabaseQuery(['signInState'], readSignInState);
   if (!query.data) return <QueryFallback query={query} />;
 
-  const { pendingChallenge } = query.data;
+  const { expiredEmail, pendingChallenge } = query.data;
+  // The key restarts the forms when an expired user's data leaves the device.
   return (
-    <SignInProvider state={query.data}>
+    <SignInProvider key={expiredEmail} state={query.data}>
       <Stack.Navigator
         initialRouteName={getInitialRouteName(query.data, clock.getNow())}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}

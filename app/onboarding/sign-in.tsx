@@ -91,7 +91,7 @@ export function SignInScreen({ navigation }: AuthenticationScreenProps<'SignIn'>
       banner={<RequestFailureBanner failure={failure} action="signIn" />}
       links={
         <>
-          <PendingCodeLink />{' '}
+          <PendingCodeLink />
           {isSignUp ? (
             <LinkButton
               label={t('signUp.privacy')}
