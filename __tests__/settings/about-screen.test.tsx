@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import licences from '@/constants/licences.json';
 import { dependencies } from '@/package.json';
@@ -25,6 +25,14 @@ test.each([
   const app = await openAbout();
   await app.press(name);
   expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('the privacy policy opens without an account', async () => {
+  const app = await renderApp();
+  await app.press('I understand', 'checkbox');
+  await app.press('Get started');
+  fireEvent.press(screen.getByText('How your data is kept private'));
+  expect(await screen.findByText(/The app contacts no other server/)).toBeOnTheScreen();
 });
 
 test('a package opens its licence text', async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,15 +9,16 @@ import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import type { AchievementStatus } from '@/lib/progress/achievements';
 
-import { AchievementSheet } from './achievement-sheet';
 import { Badge } from './badge';
 
-type Props = { achievements: AchievementStatus[] };
+type Props = {
+  achievements: AchievementStatus[];
+  onSelect: (achievement: AchievementStatus) => void;
+};
 
-export function AchievementGrid({ achievements }: Props): ReactElement {
+export function AchievementGrid({ achievements, onSelect }: Props): ReactElement {
   const { t } = useTranslation('progress');
   const { isLargeText } = useLayout();
-  const [selected, setSelected] = useState<AchievementStatus | null>(null);
   const unlockedCount = achievements.filter(({ isUnlocked }) => isUnlocked).length;
   const count = t('achievements.count', { unlocked: unlockedCount, total: achievements.length });
   return (
@@ -31,7 +32,7 @@ export function AchievementGrid({ achievements }: Props): ReactElement {
             <Touchable
               key={code}
               aria-label={`${title}, ${t(isUnlocked ? 'achievements.reached' : 'achievements.notReached')}`}
-              onPress={() => setSelected(achievement)}
+              onPress={() => onSelect(achievement)}
               style={isLargeText ? styles.row : styles.cell}
             >
               <Badge code={code} locked={!isUnlocked} />
@@ -47,7 +48,6 @@ export function AchievementGrid({ achievements }: Props): ReactElement {
           );
         })}
       </View>
-      {selected && <AchievementSheet achievement={selected} onClose={() => setSelected(null)} />}
     </View>
   );
 }

@@ -10,17 +10,21 @@ import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 
+const MIN_FIGURE_HEIGHT = 150;
+
 export function FirstSessionCard(): ReactElement {
   const { t } = useTranslation('progress');
   const navigation = useRootNavigation();
-  const { isLargeText, isNarrow } = useLayout();
+  const { height, isLargeText, isWide } = useLayout();
+  const figureHeight = Math.max(MIN_FIGURE_HEIGHT, height * (isWide ? 0.45 : 0.25));
   return (
     <Card flush>
       <FigureViewport
         decorative
         plant
         exerciseId="belly-breathing"
-        style={isLargeText || isNarrow ? styles.smallFigure : styles.figure}
+        insetTop={SPACING.xxs}
+        style={{ height: isLargeText ? MIN_FIGURE_HEIGHT : figureHeight }}
       />
       <View style={styles.content}>
         <Text role="heading" variant="heading" centered>
@@ -39,8 +43,6 @@ export function FirstSessionCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { height: 210 },
-  smallFigure: { height: 150 },
   content: { gap: SPACING.xxs, padding: SPACING.md },
   action: { marginTop: SPACING.sm },
 });

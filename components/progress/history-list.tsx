@@ -47,6 +47,7 @@ export function HistoryList({ today, header, contentStyle }: Props): ReactElemen
       onEndReached={() => {
         if (workouts.length === limit) setLimit(limit + HISTORY_PAGE_SIZE);
       }}
+      initialNumToRender={4}
       windowSize={5}
       contentContainerStyle={contentStyle}
     />

@@ -3,10 +3,12 @@ import Feather from 'lucide-react-native/icons/feather';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/card-segment';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/design-tokens';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import type { LocalDate } from '@/lib/dates';
@@ -37,15 +39,16 @@ export const HistoryRow = memo(function HistoryRow({
         tone={workout.lowEnergy ? 'lowEnergy' : 'accent'}
         title={date}
         description={
-          <Text variant="footnote">
-            {name} · {t('minutesShort', { count })}
-            {lowEnergyLabel && ' · '}
+          <View style={styles.description}>
+            <Text variant="footnote">
+              {name} · {t('minutesShort', { count })}
+            </Text>
             {lowEnergyLabel && (
               <Text variant="footnote" color="lowEnergyText">
                 {lowEnergyLabel}
               </Text>
             )}
-          </Text>
+          </View>
         }
         accessibilityLabel={[date, name, t('minutes', { count }), lowEnergyLabel]
           .filter(Boolean)
@@ -54,4 +57,8 @@ export const HistoryRow = memo(function HistoryRow({
       />
     </CardSegment>
   );
+});
+
+const styles = StyleSheet.create({
+  description: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { createSeed } from '@/test/fixtures';
-import { createVariedSeed } from '@/test/progress-fixtures';
+import { createVariedSeed, TEN_YEAR_WORKOUT_COUNT } from '@/test/progress-fixtures';
 
 import { tap } from '../device';
 import { defineScenario } from './scenario';
@@ -46,4 +46,28 @@ defineScenario('progress, workout detail and summary', async ({ page, texts, ope
   await capture('workout-note-too-long');
   await tap(page, common.back);
   await capture('workout-unsaved');
+  await page.evaluate(() =>
+    window.services.database.write((transaction) =>
+      transaction.run('UPDATE workouts SET deleted = 1'),
+    ),
+  );
+  await page.getByText(progress.detail.deletedTitle).waitFor();
+  await capture('workout-deleted');
+});
+
+defineScenario('progress after ten years', async ({ page, texts, open, capture }) => {
+  await open({ seed: createVariedSeed({ doneCount: TEN_YEAR_WORKOUT_COUNT }) });
+  await tap(page, texts.common.tabs.Progress, 'tab');
+  await page.getByText(texts.progress.chart.title).waitFor();
+  await capture('progress-ten-years');
+});
+
+defineScenario('progress with a read error', async ({ page, texts, open, capture }) => {
+  await open({ seed: createSeed() });
+  await page.evaluate(() =>
+    window.services.database.read((reader) => reader.run('DROP TABLE achievements')),
+  );
+  await tap(page, texts.common.tabs.Progress, 'tab');
+  await page.getByText(texts.common.errors.loadTitle).waitFor();
+  await capture('progress-error');
 });
