@@ -1,4 +1,4 @@
-import { EXERCISE_IDS, type ExerciseId } from '@/lib/catalog/types';
+import { EXERCISE_IDS } from '@/lib/catalog/types';
 import { APPEARANCES } from '@/lib/figure/appearance';
 import { createCycle } from '@/lib/figure/cycle';
 import { IDENTITY_FRAME } from '@/lib/figure/geometry/projection';
@@ -12,11 +12,11 @@ import {
 } from '@/lib/figure/geometry/vector';
 import { samplePose } from '@/lib/figure/rig/clip';
 import { solveSkeleton, type Side, type Skeleton } from '@/lib/figure/rig/skeleton';
-import type { AppearanceName } from '@/lib/figure/types';
+import type { AnimationId, AppearanceName } from '@/lib/figure/types';
 
 export const APPEARANCE_NAMES = Object.keys(APPEARANCES) as AppearanceName[];
 
-export const ANIMATION_CASES = EXERCISE_IDS.flatMap((exerciseId) =>
+export const ANIMATION_CASES = [...EXERCISE_IDS, 'lying-breathing' as const].flatMap((exerciseId) =>
   [false, true].map((easier) => ({
     exerciseId,
     easier,
@@ -30,7 +30,7 @@ export function listPhases(count: number): number[] {
 
 /** World-space skeletons at evenly spaced phases of one cycle. */
 export function sampleSkeletons(
-  exerciseId: ExerciseId,
+  exerciseId: AnimationId,
   easier: boolean,
   appearance: AppearanceName = 'medium',
   count = 100,

@@ -1,4 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useDerivedValue,
@@ -13,6 +14,7 @@ import type { Scene } from '@/lib/figure/scene';
 import type { Layer } from '@/lib/figure/types';
 
 import { FigureCanvas } from './figure-drawing';
+import { useIsOnScreen } from './use-is-on-screen';
 import { usePlaybackClock } from './use-playback-clock';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -77,6 +79,12 @@ export function AnimatedFigure({
   const cycleMs = scene.cycleMs * tempoMultiplier;
   // A loop that starts paused shows the key pose, which says more than the start pose.
   const initialMs = sessionElapsedMs ?? (running ? 0 : scene.keyPhase * cycleMs);
-  const clock = usePlaybackClock(running, initialMs, sessionElapsedMs);
-  return <SceneLayers scene={scene} cycleMs={cycleMs} clock={clock} />;
+  const viewRef = useRef<View>(null);
+  const isOnScreen = useIsOnScreen(viewRef, running);
+  const clock = usePlaybackClock({ running, isOnScreen, initialMs, sessionElapsedMs });
+  return (
+    <View ref={viewRef} collapsable={false} style={StyleSheet.absoluteFill}>
+      <SceneLayers scene={scene} cycleMs={cycleMs} clock={clock} />
+    </View>
+  );
 }

@@ -18,8 +18,7 @@ import Animated, {
 import { DURATIONS_MS } from '@/constants/design-tokens';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useTheme } from '@/hooks/use-theme';
-import type { ExerciseId } from '@/lib/catalog/types';
-import type { AppearanceName } from '@/lib/figure/types';
+import type { AnimationId, AppearanceName } from '@/lib/figure/types';
 
 import { FigureStage, type Playback } from './figure-stage';
 
@@ -33,7 +32,7 @@ export type FigureMotion = {
 };
 
 type FigureViewportProps = {
-  exerciseId: ExerciseId;
+  exerciseId: AnimationId;
   easier?: boolean;
   /** Follows the session clock. Without `motion` or `loop`, the key pose is drawn. */
   motion?: FigureMotion;

@@ -7,24 +7,24 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { useIsForeground } from '@/hooks/use-is-foreground';
 import { advanceClock, alignClock, type PlaybackClock } from '@/lib/figure/playback-clock';
 
-import { useIsScreenFocused } from './use-is-screen-focused';
+type PlaybackOptions = {
+  running: boolean;
+  isOnScreen: boolean;
+  initialMs: number;
+  /** When given, the clock realigns to every new value. */
+  sessionElapsedMs?: number;
+};
 
-/**
- * A clock that display frames advance on the UI thread. It follows `sessionElapsedMs` when that is
- * given, and stops while the screen is unfocused or the app is in the background.
- */
-export function usePlaybackClock(
-  running: boolean,
-  initialMs: number,
-  sessionElapsedMs: number | undefined,
-): SharedValue<PlaybackClock> {
+/** A clock that display frames advance on the UI thread, while it is running and on screen. */
+export function usePlaybackClock({
+  running,
+  isOnScreen,
+  initialMs,
+  sessionElapsedMs,
+}: PlaybackOptions): SharedValue<PlaybackClock> {
   const clock = useSharedValue({ elapsedMs: initialMs, driftMs: 0 });
-  const isFocused = useIsScreenFocused();
-  const isForeground = useIsForeground();
-  const isVisible = isFocused && isForeground;
 
   const handleFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
@@ -36,16 +36,16 @@ export function usePlaybackClock(
   const frameCallback = useFrameCallback(handleFrame, false);
 
   useEffect(() => {
-    frameCallback.setActive(running && isVisible);
-  }, [frameCallback, running, isVisible]);
+    frameCallback.setActive(running && isOnScreen);
+  }, [frameCallback, running, isOnScreen]);
 
   useEffect(() => {
-    if (sessionElapsedMs === undefined || !isVisible) return;
+    if (sessionElapsedMs === undefined || !isOnScreen) return;
     scheduleOnUI(() => {
       'worklet';
       clock.set(alignClock(clock.get(), sessionElapsedMs));
     });
-  }, [clock, sessionElapsedMs, isVisible]);
+  }, [clock, sessionElapsedMs, isOnScreen]);
 
   return clock;
 }

@@ -1,5 +1,4 @@
 import { getExercise } from '@/lib/catalog/exercises';
-import type { ExerciseId } from '@/lib/catalog/types';
 
 import { getAnimation } from './animations';
 import type { Animation, Arrow, ArrowCurve } from './animations/types';
@@ -8,7 +7,7 @@ import type { Highlight } from './parts/overlays';
 import { compileClip, type Clip, type Keyframe } from './rig/clip';
 import { mirrorPatch } from './rig/pose';
 import type { BoneReference } from './rig/skeleton';
-import type { PhaseRange } from './types';
+import type { AnimationId, PhaseRange } from './types';
 
 /** One loop: a repetition, or one on each side. Its phases are fractions of the whole loop. */
 export type Cycle = {
@@ -70,9 +69,11 @@ function alternateHighlights(highlights: Highlight[]): Cycle['highlightGroups'] 
   ];
 }
 
-export function createCycle(exerciseId: ExerciseId, easier: boolean): Cycle {
-  const { tempoSec, sideMode } = getExercise(exerciseId);
-  const animation = getAnimation(exerciseId, easier);
+export function createCycle(animationId: AnimationId, easier: boolean): Cycle {
+  const { tempoSec, sideMode } = getExercise(
+    animationId === 'lying-breathing' ? 'belly-breathing' : animationId,
+  );
+  const animation = getAnimation(animationId, easier);
   const { base, keyframes, keyPhase, arrows, highlights } = animation;
   if (sideMode !== 'alternating') {
     const clip = compileClip(base, keyframes);

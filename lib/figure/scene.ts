@@ -9,13 +9,17 @@ import type { Box, Drawing, FigureOptions, Layer } from './types';
 export type Scene = Drawing & { model: FigureModel; cycleMs: number; keyPhase: number };
 
 /** Space around the figure in a thumbnail, as a fraction of its size. */
-const THUMBNAIL_MARGIN = 0.04;
+const THUMBNAIL_MARGIN = 0.025;
 
 /** Too fine to see in a thumbnail. */
 const FINE_PATH_NAMES = new Set(['shadow', 'earFolds', 'strands', 'glints', 'ankleBone']);
 
-function getShot({ animation }: Cycle, prefersCloseUp: boolean): Shot {
-  return (prefersCloseUp && animation.closeUp) || animation.shot;
+function getShot({ animation }: Cycle, { guideColor }: FigureOptions): Shot {
+  return (guideColor && animation.closeUp) || animation.shot;
+}
+
+function getThumbnailShot({ animation }: Cycle): Shot {
+  return animation.thumbnail ?? animation.closeUp ?? animation.shot;
 }
 
 /** Returns a function that gives a layer's path at each of `phases`, tracing each part once. */
@@ -38,7 +42,7 @@ function drawKeyPose(options: FigureOptions, isThumbnail: boolean): Drawing {
   const phases = [cycle.keyPhase];
   const composition = composeDrawing(
     cycle,
-    getShot(cycle, isThumbnail || options.guideColor !== undefined),
+    isThumbnail ? getThumbnailShot(cycle) : getShot(cycle, options),
     phases,
     options,
   );
@@ -84,12 +88,7 @@ function getSamplePhases({ clip, keyPhase }: Cycle): number[] {
 export function createScene(options: FigureOptions): Scene {
   const cycle = createCycle(options.exerciseId, options.easier);
   const phases = getSamplePhases(cycle);
-  const composition = composeDrawing(
-    cycle,
-    getShot(cycle, options.guideColor !== undefined),
-    phases,
-    options,
-  );
+  const composition = composeDrawing(cycle, getShot(cycle, options), phases, options);
   const samplePaths = createPathSampler(composition, phases);
 
   const movingLayers = new Set(

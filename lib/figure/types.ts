@@ -1,6 +1,9 @@
 import type { ColorScheme } from '@/constants/design-tokens';
 import type { ExerciseId } from '@/lib/catalog/types';
 
+/** 'lying-breathing' is belly breathing on the mat, for a rest between floor exercises. */
+export type AnimationId = ExerciseId | 'lying-breathing';
+
 export type AppearanceName = 'medium' | 'full' | 'senior';
 
 /** Start and end, as fractions of one cycle. */
@@ -34,7 +37,7 @@ export type Drawing = {
 };
 
 export type FigureOptions = {
-  exerciseId: ExerciseId;
+  exerciseId: AnimationId;
   easier: boolean;
   appearance: AppearanceName;
   scheme: ColorScheme;

@@ -18,7 +18,7 @@ export type ViewportLayout = {
 };
 
 /** Fraction of the width that `align: 'right'` leaves free for text. */
-const TEXT_WIDTH_FRACTION = 0.42;
+const TEXT_WIDTH_FRACTION = 0.44;
 const PLANT_ASPECT_RATIO = 0.66;
 
 function getContentArea({ width, height, insetTop, align }: ViewportOptions): Box {

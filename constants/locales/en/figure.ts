@@ -147,6 +147,11 @@ export const figure = {
     easier:
       'Standing close to a wall with palms on it, a person bends the elbows halfway, then presses away.',
   },
+  'lying-breathing': {
+    standard:
+      'A person rests on a mat with knees bent and hands on the belly, which rises and falls.',
+    easier: 'A person rests on a mat with knees bent and takes small breaths.',
+  },
   'lying-pelvic-tilts': {
     standard:
       'Lying on a mat with knees bent, a person tilts the pelvis until the lower back meets the mat, then releases.',

@@ -155,6 +155,11 @@ export const figure: typeof english = {
     easier:
       'Perto da parede e com as palmas apoiadas, uma pessoa dobra os cotovelos até meio e depois empurra a parede.',
   },
+  'lying-breathing': {
+    standard:
+      'Uma pessoa descansa num tapete, com os joelhos dobrados e as mãos na barriga, que sobe e desce.',
+    easier: 'Uma pessoa descansa num tapete, com os joelhos dobrados, e respira de forma leve.',
+  },
   'lying-pelvic-tilts': {
     standard:
       'Deitada num tapete com os joelhos dobrados, uma pessoa roda a bacia até a zona lombar tocar no tapete e relaxa.',

@@ -1,17 +1,19 @@
-import { RADIANS_PER_DEGREE } from '../geometry/vector';
+import { RADIANS_PER_DEGREE, type Vector } from '../geometry/vector';
 import { applyPatch, type PosePatch } from '../rig/pose';
 import { createRig, LEFT_ARM, NEAR_BODY, RIGHT_ARM, STANDING } from './staging';
 import {
+  BREATH_TIMING,
   BREATHE_OUT_FIRST,
   KEY_PHASE,
   moveAlongArc,
   moveOutAndBack,
   pointOutAndBack,
+  SLOW_BREATH,
 } from './timing';
 import type { AnimationDefinition, Props, Shot } from './types';
 
 const SUPINE = applyPatch(STANDING, {
-  body: { root: [0, 9.7, -50], pelvis: [-90, 0, 0], head: [2, 0, 0] },
+  body: { root: [0, 9.7, -50], pelvis: [-90, 0, 0], head: [5, 0, 0] },
   both: {
     ankle: [10, 7.5, 46],
     kneePole: [0.05, 1, 0],
@@ -31,9 +33,9 @@ function placeMat(footEndZ: number): Props {
   return { mat: { x: [-32, 32], z: [-82, footEndZ] } };
 }
 
-function shootFromSide(pitch: number): Shot {
+function shootFromSide(pitch: number, target: Vector = [0, 16, 0]): Shot {
   return {
-    camera: { yaw: 86, pitch, target: [0, 16, 0] },
+    camera: { yaw: 86, pitch, target },
     drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
   };
 }
@@ -64,7 +66,8 @@ const lyingPelvicTilts: AnimationDefinition = {
   }),
   rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
   props: placeMat(72),
-  shot: { ...shootFromSide(0), camera: { yaw: 90, pitch: 0, target: [0, 6, -10] } },
+  shot: shootFromSide(0, [0, 6, -10]),
+  thumbnail: { ...shootFromSide(3, [0, 20, -19]), size: 126 },
   keyframes: moveOutAndBack(tiltPelvis(-17)),
   keyPhase: 0.08,
   breathing: BREATHE_OUT_FIRST,
@@ -77,6 +80,29 @@ const lyingPelvicTilts: AnimationDefinition = {
   ],
   highlights: [{ bone: 'pelvis', center: [0, 4, 4], radius: 12 }],
   easier: { rangeScale: 0.55 },
+};
+
+const lyingBreathing: AnimationDefinition = {
+  base: applyPatch(SUPINE, {
+    body: { eyesClosed: 1, smile: 0.15 },
+    both: {
+      shoulder: [0, 0, -1],
+      wrist: [13, -1, -2.4],
+      fingerDirection: [-0.75, -0.45, 0.4],
+      palmNormal: [-0.4, 0, -1],
+      elbowPole: [1, -0.3, -0.4],
+      fingerCurl: 0.2,
+    },
+  }),
+  rig: { ...SUPINE_RIG, leftHand: 'belly', rightHand: 'belly' },
+  props: placeMat(72),
+  shot: shootFromSide(9),
+  keyframes: moveOutAndBack({ body: { bellyBreath: 1, chestBreath: 0.4 } }, BREATH_TIMING),
+  keyPhase: 0.2,
+  breathing: SLOW_BREATH,
+  arrows: [],
+  highlights: [],
+  easier: { rangeScale: 0.6 },
 };
 
 const lyingHeelSlides: AnimationDefinition = {
@@ -103,7 +129,7 @@ const bridge: AnimationDefinition = {
   props: placeMat(72),
   shot: shootFromSide(9),
   keyframes: moveOutAndBack({
-    body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [23, 0, 0] },
+    body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [26, 0, 0] },
   }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
@@ -203,7 +229,7 @@ const birdDog: AnimationDefinition = {
   base: ALL_FOURS,
   rig: createRig('world', { headYaw: -12 }),
   props: { mat: { x: [-32, 32], z: [-92, 84] } },
-  shot: { ...shootFromSide(9), camera: { yaw: 86, pitch: 9, target: [0, 34, 8] } },
+  shot: shootFromSide(9, [0, 34, 8]),
   keyframes: moveAlongArc(reachOpposite),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
@@ -230,6 +256,7 @@ const birdDog: AnimationDefinition = {
 };
 
 export const FLOOR_ANIMATIONS = {
+  'lying-breathing': lyingBreathing,
   'lying-pelvic-tilts': lyingPelvicTilts,
   'lying-heel-slides': lyingHeelSlides,
   bridge,

@@ -1,6 +1,6 @@
-import type { ExerciseId } from '@/lib/catalog/types';
-
+import { combine } from '../geometry/vector';
 import { scalePatch } from '../rig/pose';
+import type { AnimationId } from '../types';
 import { FLOOR_ANIMATIONS } from './floor';
 import { SEATED_BREATHING_ANIMATIONS } from './seated-breathing';
 import { SEATED_EXTREMITY_ANIMATIONS } from './seated-extremities';
@@ -9,9 +9,9 @@ import { SEATED_TRUNK_ANIMATIONS } from './seated-trunk';
 import { SEATED_UPPER_BODY_ANIMATIONS } from './seated-upper-body';
 import { STANDING_BALANCE_ANIMATIONS } from './standing-balance';
 import { STANDING_STRENGTH_ANIMATIONS } from './standing-strength';
-import type { Animation, AnimationDefinition } from './types';
+import type { Animation, AnimationDefinition, Arrow } from './types';
 
-const DEFINITIONS: Record<ExerciseId, AnimationDefinition> = {
+const DEFINITIONS: Record<AnimationId, AnimationDefinition> = {
   ...SEATED_BREATHING_ANIMATIONS,
   ...SEATED_EXTREMITY_ANIMATIONS,
   ...SEATED_UPPER_BODY_ANIMATIONS,
@@ -22,11 +22,24 @@ const DEFINITIONS: Record<ExerciseId, AnimationDefinition> = {
   ...FLOOR_ANIMATIONS,
 };
 
-export function getAnimation(exerciseId: ExerciseId, easier: boolean): Animation {
-  const definition = DEFINITIONS[exerciseId];
+/** Length of an easier variant's arrow, relative to the standard one that it inherits. */
+const EASIER_ARROW_SCALE = 0.72;
+
+/** An arrow that follows a bone needs no change, because it shrinks with the movement. */
+function shortenArrow(arrow: Arrow): Arrow {
+  if (!('points' in arrow.curve)) return arrow;
+  const start = arrow.curve.points[0]!;
+  const points = arrow.curve.points.map((point) =>
+    combine(start, 1 - EASIER_ARROW_SCALE, point, EASIER_ARROW_SCALE),
+  );
+  return { ...arrow, curve: { points } };
+}
+
+export function getAnimation(animationId: AnimationId, easier: boolean): Animation {
+  const definition = DEFINITIONS[animationId];
   if (!easier) return definition;
   const { rangeScale, ...overrides } = definition.easier;
-  const animation = { ...definition, ...overrides };
+  const animation = { ...definition, arrows: definition.arrows.map(shortenArrow), ...overrides };
   if (rangeScale === undefined) return animation;
   const keyframes = animation.keyframes.map((keyframe) => ({
     ...scalePatch(animation.base, keyframe, rangeScale),

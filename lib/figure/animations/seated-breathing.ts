@@ -10,14 +10,8 @@ import {
   shootSeatedSide,
   zoomIn,
 } from './staging';
-import { moveOutAndBack, pointOutAndBack, type Timing } from './timing';
+import { BREATH_TIMING, moveOutAndBack, pointOutAndBack, SLOW_BREATH } from './timing';
 import type { Animation, AnimationDefinition } from './types';
-
-const BREATH_TIMING: Timing = { outward: [0.01, 0.44], back: [0.47, 1] };
-const SLOW_BREATH: Animation['breathing'] = [
-  ['in', 0.45],
-  ['out', 1],
-];
 
 const bellyBreathing: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, {
@@ -32,7 +26,7 @@ const bellyBreathing: AnimationDefinition = {
     { body: { bellyBreath: 1, chestBreath: 0.25, thoracic: [5.5, 0, 0] } },
     BREATH_TIMING,
   ),
-  keyPhase: 0.43,
+  keyPhase: 0.2,
   breathing: SLOW_BREATH,
   arrows: [
     pointOutAndBack(

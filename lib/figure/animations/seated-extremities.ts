@@ -161,7 +161,7 @@ const toeLifts: AnimationDefinition = {
   props: placeChair(0),
   shot: shootSeatedSide(62),
   closeUp: {
-    camera: { yaw: 82, pitch: 13, target: [0, 8, 51] },
+    camera: { yaw: 82, pitch: 13, target: [0, 10.5, 51] },
     drawOrder: ['leftLeg', 'rightLeg'],
     size: 52,
   },

@@ -7,6 +7,7 @@ import {
   SEATED_SUPPORTED,
   shootSeatedFront,
   shootSeatedSide,
+  zoomIn,
 } from './staging';
 import {
   BREATHE_OUT_FIRST,
@@ -93,6 +94,7 @@ const seatedHeelToeRocks: AnimationDefinition = {
   rig: createRig('thigh', { headYaw: -12 }),
   props: placeChair(0),
   shot: shootSeatedSide(76),
+  thumbnail: zoomIn(shootSeatedSide(68), [0, 27, 42], 74),
   keyframes: [
     { phase: 0 },
     { phase: 0.22, holdUntil: 0.28, both: { heelLift: 32 } },

@@ -10,6 +10,7 @@ import {
   SEATED_SUPPORTED,
   shootSeatedFront,
   shootSeatedSide,
+  zoomIn,
 } from './staging';
 import {
   BREATHE_IN_FIRST,
@@ -19,7 +20,7 @@ import {
   pointOutAndBack,
   type Timing,
 } from './timing';
-import type { AnimationDefinition } from './types';
+import type { AnimationDefinition, Shot } from './types';
 
 const SIT_TALL_TIMING: Timing = { outward: [0.02, 0.33], back: [0.665, 1] };
 const LENGTHEN_ARROW: Vector[] = [
@@ -110,30 +111,34 @@ const seatedCatCow: AnimationDefinition = {
   easier: { rangeScale: 0.5 },
 };
 
+/** The left shoulder turns away behind the chest. */
+const TWIST_SHOT: Shot = {
+  ...shootSeatedFront(16),
+  drawOrder: [
+    ...CHAIR,
+    'pelvis',
+    'leftLeg',
+    'rightLeg',
+    'leftUpperArm',
+    'torso',
+    'glow',
+    'leftForearm',
+    ...RIGHT_ARM,
+  ],
+};
+
 const seatedTwist: AnimationDefinition = {
   base: applyPatch(SEATED, {
     both: { wrist: [0.5, 3.4, 17], fingerDirection: [-0.5, -0.25, 1], elbowPole: [0.7, 0, -1] },
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),
-  shot: {
-    ...shootSeatedFront(16),
-    drawOrder: [
-      ...CHAIR,
-      'pelvis',
-      'leftLeg',
-      'rightLeg',
-      'leftUpperArm',
-      'torso',
-      'glow',
-      'leftForearm',
-      ...RIGHT_ARM,
-    ],
-  },
+  shot: TWIST_SHOT,
+  thumbnail: zoomIn(TWIST_SHOT, [0, 88, 6], 96),
   keyframes: moveOutAndBack({
     body: { lumbar: [0, -7, 0], thoracic: [3, -26, 0], head: [-2, -7, 0] },
   }),
-  keyPhase: KEY_PHASE,
+  keyPhase: 1 + KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
@@ -175,7 +180,7 @@ const seatedWeightShifts: AnimationDefinition = {
       [-49, 109, 0],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [-4, 4, 0], radius: 15 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [-9, 1, -2], radius: 12 }],
   easier: { rangeScale: 0.5 },
 };
 

@@ -229,7 +229,7 @@ const overheadReach: AnimationDefinition = {
   ],
   highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2], radius: 10 }],
   easier: {
-    keyframes: reachUp(0.3),
+    keyframes: reachUp(0.22),
     arrows: [
       pointOutAndBack([
         [-45, 100, 10],
@@ -244,8 +244,9 @@ const elbowBends: AnimationDefinition = {
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-3),
   shot: shootSeatedSide(62),
+  thumbnail: zoomIn(shootSeatedSide(70), [0, 90, 12], 92),
   keyframes: moveOutAndBack({ right: { elbowFlexion: 64 } }),
-  keyPhase: KEY_PHASE,
+  keyPhase: 0.28,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([

@@ -153,6 +153,11 @@ const tandemStand: AnimationDefinition = {
     camera: { yaw: 70, pitch: 4, target: [10, 88, 16] },
     drawOrder: ['chairSeat', 'chairBack', ...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
   },
+  thumbnail: {
+    camera: { yaw: 84, pitch: 8, target: [7, 30, 18] },
+    drawOrder: ['leftLeg', 'rightLeg'],
+    size: 78,
+  },
   keyframes: stepAhead(-7, 26, 85.75),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,

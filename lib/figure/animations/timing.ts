@@ -22,6 +22,12 @@ export const BREATHE_IN_FIRST: Animation['breathing'] = [
   ['in', 0.5],
   ['out', 1],
 ];
+/** A calm breath, whose second half is the longer one. */
+export const BREATH_TIMING: Timing = { outward: [0.01, 0.44], back: [0.47, 1] };
+export const SLOW_BREATH: Animation['breathing'] = [
+  ['in', 0.45],
+  ['out', 1],
+];
 export const BREATHE_STEADILY: Animation['breathing'] = [['steady', 1]];
 
 /** Eases from the base pose to `peak`, holds it, and eases back. */

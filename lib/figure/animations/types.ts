@@ -60,6 +60,8 @@ export type Animation = {
   shot: Shot;
   /** Replaces `shot` in thumbnails and wherever guides are shown. */
   closeUp?: CloseUp;
+  /** A crop for thumbnails only, where the whole body would look like another exercise. */
+  thumbnail?: CloseUp;
   keyframes: Keyframe[];
   /** The phase that still pictures show. Above 1, it lies in the mirrored repetition. */
   keyPhase: number;

@@ -59,7 +59,7 @@ function getCrownArc(start: Vector, end: Vector, view: Vector): Vector[] {
 }
 
 function traceCurls(head: Frame): string {
-  const center = projectSphere(head, 0, 4.6, -1.8, Math.hypot(head.x[0], head.y[0], head.z[0]));
+  const center = projectSphere(head, 0, 4.6, -1.2, Math.hypot(head.x[0], head.y[0], head.z[0]));
   const rotation = Math.atan2(head.y[1], head.y[0]);
   const points: Point[] = [];
   for (let step = 0; step < 2 * CURL_COUNT; step++) {

@@ -15,4 +15,4 @@ export const FOOT_PIVOT_DROP = 5.5;
 export const BALL_OFFSET = 11.5;
 export const HEEL_OFFSET = -3.4;
 /** Forward travel of the belly at `bellyBreath` 1, exaggerated so that it shows on a phone. */
-export const BELLY_EXPANSION = 5;
+export const BELLY_EXPANSION = 4.4;

@@ -1,0 +1,53 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useState, useSyncExternalStore, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+import { useIsForeground } from '@/hooks/use-is-foreground';
+import { useServices } from '@/hooks/use-services';
+
+/** React Native has no event for a view that scrolls out of sight, so its position is polled. */
+const POSITION_POLL_MS = 400;
+
+/** Unlike React Navigation's `useIsFocused`, this is true outside a navigator instead of throwing. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFocus = navigation?.addListener('focus', onChange);
+      const unsubscribeBlur = navigation?.addListener('blur', onChange);
+      return () => {
+        unsubscribeFocus?.();
+        unsubscribeBlur?.();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+function useIsScrolledAway(viewRef: RefObject<View | null>, isPolling: boolean): boolean {
+  const { clock } = useServices();
+  const [isScrolledAway, setIsScrolledAway] = useState(false);
+
+  useEffect(() => {
+    if (!isPolling) return;
+    let cancelPoll = clock.setTimeout(pollPosition, POSITION_POLL_MS);
+    function pollPosition(): void {
+      viewRef.current?.measureInWindow((_x, y, _width, height) =>
+        setIsScrolledAway(y + height < 0),
+      );
+      cancelPoll = clock.setTimeout(pollPosition, POSITION_POLL_MS);
+    }
+    return () => cancelPoll();
+  }, [clock, viewRef, isPolling]);
+
+  return isPolling && isScrolledAway;
+}
+
+/** False in the background, on an unfocused screen and, if `watchesScroll`, above the window. */
+export function useIsOnScreen(viewRef: RefObject<View | null>, watchesScroll: boolean): boolean {
+  const isFocused = useIsScreenFocused();
+  const isForeground = useIsForeground();
+  const isScrolledAway = useIsScrolledAway(viewRef, watchesScroll && isFocused && isForeground);
+  return isFocused && isForeground && !isScrolledAway;
+}
