@@ -71,7 +71,7 @@ describe.each(ANIMATION_CASES)('$name', ({ exerciseId, easier }) => {
       ].filter((path) => !isInside(path, bounds)),
     );
 
-    expect(escapingPaths.length).toBe(0);
+    expect(escapingPaths).toEqual([]);
   });
 
   test('has only finite coordinates', () => {

@@ -1,7 +1,7 @@
 /** Colours of everything that is the same for all appearances. */
 const LIGHT_PALETTE = {
   shadow: '#28569E',
-  shadowOpacity: 0.07,
+  shadowOpacity: 0.08,
   trousers: '#3D4D70',
   trousersShade: '#2A3652',
   trousersLight: '#52658E',
@@ -15,6 +15,7 @@ const LIGHT_PALETTE = {
   matEdge: '#86AEF0',
   wall: '#FBFDFF',
   wallEdge: '#C5D2E6',
+  air: '#5B97F7',
   leafLight: '#A5C8FC',
   leafDark: '#7FB0FB',
   pot: '#FBB583',
@@ -39,6 +40,7 @@ const DARK_PALETTE: Palette = {
   matEdge: '#213B6E',
   wall: '#2B3C5E',
   wallEdge: '#3A4E75',
+  air: '#9CC2FF',
   leafLight: '#5C8FE6',
   leafDark: '#3F6FC9',
   pot: '#E9A06D',

@@ -1,12 +1,14 @@
 import { combine } from '../geometry/vector';
 import { scalePatch } from '../rig/pose';
 import type { AnimationId } from '../types';
-import { FLOOR_ANIMATIONS } from './floor';
+import { FLOOR_SIDE_AND_KNEELING_ANIMATIONS } from './floor-side-and-kneeling';
+import { FLOOR_SUPINE_ANIMATIONS } from './floor-supine';
+import { SEATED_ARM_ANIMATIONS } from './seated-arms';
 import { SEATED_BREATHING_ANIMATIONS } from './seated-breathing';
 import { SEATED_EXTREMITY_ANIMATIONS } from './seated-extremities';
 import { SEATED_LEG_ANIMATIONS } from './seated-legs';
+import { SEATED_NECK_AND_SHOULDER_ANIMATIONS } from './seated-neck-and-shoulders';
 import { SEATED_TRUNK_ANIMATIONS } from './seated-trunk';
-import { SEATED_UPPER_BODY_ANIMATIONS } from './seated-upper-body';
 import { STANDING_BALANCE_ANIMATIONS } from './standing-balance';
 import { STANDING_STRENGTH_ANIMATIONS } from './standing-strength';
 import type { Animation, AnimationDefinition, Arrow } from './types';
@@ -14,12 +16,14 @@ import type { Animation, AnimationDefinition, Arrow } from './types';
 const DEFINITIONS: Record<AnimationId, AnimationDefinition> = {
   ...SEATED_BREATHING_ANIMATIONS,
   ...SEATED_EXTREMITY_ANIMATIONS,
-  ...SEATED_UPPER_BODY_ANIMATIONS,
+  ...SEATED_NECK_AND_SHOULDER_ANIMATIONS,
+  ...SEATED_ARM_ANIMATIONS,
   ...SEATED_TRUNK_ANIMATIONS,
   ...SEATED_LEG_ANIMATIONS,
   ...STANDING_STRENGTH_ANIMATIONS,
   ...STANDING_BALANCE_ANIMATIONS,
-  ...FLOOR_ANIMATIONS,
+  ...FLOOR_SUPINE_ANIMATIONS,
+  ...FLOOR_SIDE_AND_KNEELING_ANIMATIONS,
 };
 
 /** Length of an easier variant's arrow, relative to the standard one that it inherits. */

@@ -59,12 +59,12 @@ const sitTall: AnimationDefinition = {
   highlights: [{ bone: 'ribs', center: [0, -2, -4], radius: 17 }],
   easier: {
     base: applyPatch(SEATED_SUPPORTED, {
-      body: { thoracic: [22, 0, 0], head: [-11, 0, 0] },
+      body: { thoracic: [19, 0, 0], head: [-8, 0, 0] },
       both: { shoulder: [0, -0.6, 1.4] },
     }),
     props: placeChair(0),
     keyframes: moveOutAndBack({
-      body: { thoracic: [5, 0, 0], head: [2, 0, 0], chestBreath: 1 },
+      body: { thoracic: [7, 0, 0], head: [0, 0, 0], chestBreath: 1 },
       both: { shoulder: [0, 0, -0.8] },
     }),
     keyPhase: KEY_PHASE,

@@ -135,6 +135,13 @@ export function shootSeatedFront(yaw: number, pitch = 6): Shot {
   };
 }
 
+export function shootFloorSide(pitch: number, target: Vector = [0, 16, 0]): Shot {
+  return {
+    camera: { yaw: 86, pitch, target },
+    drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
+  };
+}
+
 /** For a highlight on the shoulder, which must cover the sleeve. */
 export function moveGlowToFront(shot: Shot): Shot {
   return { ...shot, drawOrder: [...shot.drawOrder.filter((slot) => slot !== 'glow'), 'glow'] };

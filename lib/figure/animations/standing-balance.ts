@@ -140,7 +140,7 @@ const tandemStand: AnimationDefinition = {
   base: applyPatch(STANDING, {
     both: { ankle: [7, 7.5, 0], footYaw: 2, kneePole: [0, 0.3, 1] },
     left: {
-      wrist: [30, 90.6, 22],
+      wrist: [30.6, 90.3, 22],
       fingerDirection: [0.68, -0.08, 0.73],
       palmNormal: [0, -1, 0],
       elbowPole: [-0.15, -0.2, -1],
@@ -170,7 +170,7 @@ const tandemStand: AnimationDefinition = {
       TANDEM_TIMING,
     ),
   ],
-  highlights: [{ side: 'right', bone: 'foot', center: [0, 4, -4], radius: 16 }],
+  highlights: [{ side: 'right', bone: 'foot', center: [0, 4, -3], radius: 13 }],
   easier: { keyframes: stepAhead(4, 13, 87) },
 };
 

@@ -1,16 +1,17 @@
-import type { CloseUp, DrawSlot, Shot } from '../animations/types';
+import type { CloseUp, DrawSlot, Props, Shot } from '../animations/types';
 import { APPEARANCES } from '../appearance';
 import type { Cycle } from '../cycle';
 import type { Subject } from '../frame';
-import { traceEllipse, UNITS_PER_CM } from '../geometry/path';
-import { createViewFrame } from '../geometry/projection';
+import { traceEllipse } from '../geometry/path';
+import { createViewFrame, type Camera, type Circle } from '../geometry/projection';
 import { clamp, type Frame } from '../geometry/vector';
-import { PALETTES, type Palette } from '../palette';
+import { PALETTES } from '../palette';
 import { HAIR_SHAPES } from '../parts/hair-styles';
+import { projectHighlight } from '../parts/overlays';
 import { samplePose } from '../rig/clip';
 import { solveSkeleton, type Skeleton } from '../rig/skeleton';
 import type { Drawing, FigureOptions, Layer } from '../types';
-import { createArrowLayer, projectArrows } from './arrows';
+import { createArrowLayer, projectArrows, type ProjectedArrow } from './arrows';
 import {
   bindPaints,
   createForearmLayers,
@@ -21,14 +22,7 @@ import {
   type BodyStyle,
   type PartLayer,
 } from './body-layers';
-import {
-  getExtent,
-  padPoints,
-  projectBodyLimits,
-  projectFootprint,
-  toPathBox,
-  type Extent,
-} from './bounds';
+import { frameCloseUp, frameWholeBody, type Framing } from './framing';
 import { createStroke, mixColors } from './paint';
 import {
   createChairBackLayers,
@@ -36,9 +30,6 @@ import {
   createMatLayers,
   createWallLayers,
   getChairFrame,
-  projectChairFeet,
-  projectPropBases,
-  projectPropTops,
 } from './props';
 
 /** A drawing whose body paths are still to be traced. */
@@ -51,7 +42,8 @@ export type Composition = Omit<Drawing, 'layers'> & {
 
 /** The height, in centimetres, that sets the size of the arrows in a whole-body picture. */
 const BODY_PICTURE_SIZE = 150;
-const AIR_COLOR = { light: '#6EA4FA', dark: '#9CC2FF' };
+/** Room for an arrowhead, in centimetres. */
+const GUIDE_PADDING = 4;
 
 function createSlotLayers(
   slot: Exclude<DrawSlot, 'glow'>,
@@ -106,9 +98,9 @@ function createHighlightLayers(
   return layers;
 }
 
-function createOverlayLayers({ animation }: Cycle, { scheme }: FigureOptions): PartLayer[] {
+function createOverlayLayers({ animation }: Cycle, { palette }: BodyStyle): PartLayer[] {
   if (animation.overlay === 'air')
-    return bindPaints({ kind: 'air' }, { lines: createStroke(AIR_COLOR[scheme], 0.7) });
+    return bindPaints({ kind: 'air' }, { lines: createStroke(palette.air, 0.7) });
   if (animation.overlay === 'ribs')
     return bindPaints(
       { kind: 'ribs' },
@@ -117,13 +109,46 @@ function createOverlayLayers({ animation }: Cycle, { scheme }: FigureOptions): P
   return [];
 }
 
-function createGroundShadow({ left, right, bottom, top }: Extent, palette: Palette): Layer {
-  const xx = ((right - left) / 2) ** 2;
-  const yy = ((top - bottom) / 2) ** 2;
-  return {
-    path: traceEllipse({ x: (left + right) / 2, y: (bottom + top) / 2, xx, xy: 0, yy }),
-    paint: { fill: palette.shadow, opacity: palette.shadowOpacity },
-  };
+function createGroundLayers(
+  { mat }: Props,
+  view: Frame,
+  { groundShadow }: Framing,
+  style: BodyStyle,
+): (Layer | PartLayer)[] {
+  const { palette } = style;
+  const paint = { fill: palette.shadow, opacity: palette.shadowOpacity };
+  const layers: (Layer | PartLayer)[] = mat ? createMatLayers(view, mat, palette) : [];
+  if (groundShadow) layers.push({ path: traceEllipse(groundShadow), paint });
+  // The face and hand close-ups leave out the feet.
+  if (!mat && !style.detail) {
+    for (const side of ['left', 'right'] as const)
+      layers.push({ part: { kind: 'footShadow', side }, pathName: 'shadow', paint });
+  }
+  return layers;
+}
+
+/** From 0 to 1: the left limbs darken as the camera moves from the front to the figure's right. */
+function getFarShade({ yaw }: Camera): number {
+  const sideAngle = Math.min(yaw, 180 - yaw);
+  return clamp((sideAngle - 28) / 20, 0, 1);
+}
+
+function getGuideLimits(
+  { highlightGroups }: Cycle,
+  arrows: ProjectedArrow[],
+  skeletons: Skeleton[],
+): Circle[] {
+  const highlights = highlightGroups.flatMap((group) => group.highlights);
+  const halos = skeletons.flatMap((skeleton) =>
+    highlights.map((highlight) => projectHighlight(skeleton, highlight)),
+  );
+  const arrowPoints = arrows.flatMap(({ points }) =>
+    points.map(({ x, y }) => ({ x, y, radius: 0 })),
+  );
+  return [...halos, ...arrowPoints].map((circle) => ({
+    ...circle,
+    radius: circle.radius + GUIDE_PADDING,
+  }));
 }
 
 /** Stages `cycle` in `shot`, with bounds that contain the figure at each of `phases`. */
@@ -136,94 +161,40 @@ export function composeDrawing(
   const { props, rig, barefoot = false } = cycle.animation;
   const { scheme, guideColor } = options;
   const appearance = APPEARANCES[options.appearance];
-  const palette = PALETTES[scheme];
   const closeUp = 'size' in shot ? shot : undefined;
-  const view = createViewFrame(shot.camera);
-  const solveAt = (phase: number): Skeleton =>
-    solveSkeleton(view, samplePose(cycle.clip, phase), rig, appearance.build);
-  const skeletons = phases.map(solveAt);
-
   const style: BodyStyle = {
     appearance,
-    palette,
+    palette: PALETTES[scheme],
     scheme,
-    farShade: clamp((shot.camera.yaw - 28) / 20, 0, 1) * (shot.camera.yaw < 135 ? 1 : 0),
+    farShade: getFarShade(shot.camera),
     showsLap: shot.showsLap ?? false,
     barefoot,
     detail: closeUp?.detail,
   };
+
+  const view = createViewFrame(shot.camera);
+  const solveAt = (phase: number): Skeleton =>
+    solveSkeleton(view, samplePose(cycle.clip, phase), rig, appearance.build);
+  const skeletons = phases.map(solveAt);
   const pictureSize = closeUp?.size ?? BODY_PICTURE_SIZE;
   const arrows = guideColor ? projectArrows(cycle.arrows, view, solveAt, pictureSize) : [];
+  const guideLimits = guideColor ? getGuideLimits(cycle, arrows, skeletons) : [];
+  const framing = closeUp
+    ? frameCloseUp(closeUp.size)
+    : frameWholeBody(view, skeletons, props, guideLimits);
+
   const highlight = createHighlightLayers(cycle, guideColor);
   const chair = props.chair && getChairFrame(view, props.chair);
-
-  const footprint = getExtent(
-    padPoints(
-      [
-        ...skeletons.flatMap((skeleton) => projectFootprint(skeleton, view, !!props.mat)),
-        ...projectChairFeet(view, props),
-      ],
-      0,
+  const layers = [
+    ...(props.wallZ === undefined ? [] : createWallLayers(view, props.wallZ, style.palette)),
+    ...highlight.halo,
+    ...createGroundLayers(props, view, framing, style),
+    ...shot.drawOrder.flatMap((slot) =>
+      slot === 'glow' ? highlight.glow : createSlotLayers(slot, style, chair),
     ),
-  );
-  const margin = props.mat ? { x: 6, y: 1 } : { x: 12, y: 3.5 };
-  const shadow = {
-    left: footprint.left - margin.x,
-    right: footprint.right + margin.x,
-    bottom: footprint.bottom - margin.y,
-    top: footprint.top + margin.y,
-  };
-  const ground = [
-    ...padPoints(
-      [
-        { x: shadow.left, y: shadow.bottom },
-        { x: shadow.right, y: shadow.top },
-      ],
-      1,
-    ),
-    ...padPoints(projectPropBases(view, props), 2.5),
+    ...createOverlayLayers(cycle, style),
+    ...(guideColor ? arrows.map((arrow) => createArrowLayer(arrow, guideColor, pictureSize)) : []),
   ];
-  const extent = closeUp
-    ? {
-        left: -closeUp.size / 2,
-        right: closeUp.size / 2,
-        bottom: -closeUp.size / 2,
-        top: closeUp.size / 2,
-      }
-    : getExtent([
-        ...ground,
-        ...skeletons.flatMap(projectBodyLimits),
-        ...padPoints(projectPropTops(view, props), 3.5),
-        ...padPoints(
-          arrows.flatMap(({ points }) => points),
-          4.5,
-        ),
-      ]);
-
-  const footShadow = { shadow: { fill: palette.shadow, opacity: palette.shadowOpacity * 1.4 } };
-  return {
-    layers: [
-      ...(props.wallZ === undefined ? [] : createWallLayers(view, props.wallZ, palette)),
-      ...highlight.halo,
-      ...(props.mat ? createMatLayers(view, props.mat, palette) : []),
-      ...(closeUp ? [] : [createGroundShadow(shadow, palette)]),
-      ...(props.mat || style.detail
-        ? []
-        : (['left', 'right'] as const).flatMap((side) =>
-            bindPaints({ kind: 'footShadow', side }, footShadow),
-          )),
-      ...shot.drawOrder.flatMap((slot) =>
-        slot === 'glow' ? highlight.glow : createSlotLayers(slot, style, chair),
-      ),
-      ...createOverlayLayers(cycle, options),
-      ...(guideColor
-        ? arrows.map((arrow) => createArrowLayer(arrow, guideColor, pictureSize))
-        : []),
-    ],
-    bounds: toPathBox(extent),
-    horizonY: -(getExtent(ground).top + 1) * UNITS_PER_CM,
-    closeUp: closeUp !== undefined,
-    subject: { view, build: appearance.build, hairShape: HAIR_SHAPES[appearance.hairStyle] },
-    skeletons,
-  };
+  const subject = { view, build: appearance.build, hairShape: HAIR_SHAPES[appearance.hairStyle] };
+  return { ...framing, layers, subject, skeletons };
 }

@@ -7,7 +7,7 @@ import type { Layer } from '../types';
 import { createStroke } from './paint';
 
 /** In the chair's frame, whose origin lies below the hips of a figure that sits fully back. */
-export const SEAT = { height: 40.9, halfWidth: 21, backZ: -14, frontZ: 26 };
+export const SEAT = { height: 40.4, halfWidth: 21, backZ: -14, frontZ: 26 };
 export const BACKREST = { halfWidth: 18, bottomY: 71, bottomZ: -15, topY: 86, topZ: -17.5 };
 const CHAIR_TUBE_WIDTH = 3;
 const REAR_FOOT: Vector = [18, 1.5, -21];

@@ -2,7 +2,13 @@
 
 import type { Build } from '../appearance';
 import { traceCircle, traceSpline } from '../geometry/path';
-import { flattenFrame, projectPoint, projectSphere, type Point } from '../geometry/projection';
+import {
+  flattenFrame,
+  projectPoint,
+  projectSphere,
+  type Circle,
+  type Point,
+} from '../geometry/projection';
 import { clamp, type Vector } from '../geometry/vector';
 import { getBone, type BoneReference, type Skeleton } from '../rig/skeleton';
 import { HEAD_SCALE } from './head';
@@ -15,6 +21,11 @@ export type Highlight = BoneReference & {
   radius: number;
 };
 
+export function projectHighlight(skeleton: Skeleton, highlight: Highlight): Circle {
+  const { center, radius } = highlight;
+  return projectSphere(getBone(skeleton, highlight), center[0], center[1], center[2], radius);
+}
+
 /** Two concentric discs for each highlight, which give it a soft edge. */
 export function traceHighlights(
   skeleton: Skeleton,
@@ -22,14 +33,7 @@ export function traceHighlights(
 ): Record<'outer' | 'inner', string> {
   const paths = { outer: '', inner: '' };
   for (const highlight of highlights) {
-    const { center } = highlight;
-    const { x, y, radius } = projectSphere(
-      getBone(skeleton, highlight),
-      center[0],
-      center[1],
-      center[2],
-      highlight.radius,
-    );
+    const { x, y, radius } = projectHighlight(skeleton, highlight);
     paths.outer += traceCircle({ x, y, radius });
     paths.inner += traceCircle({ x, y, radius: radius * 0.68 });
   }

@@ -5,7 +5,6 @@ import {
   moveGlowToFront,
   placeChair,
   SEATED,
-  shootPortrait,
   shootSeatedFront,
   shootSeatedSide,
   zoomIn,
@@ -16,124 +15,8 @@ import {
   KEY_PHASE,
   moveOutAndBack,
   pointOutAndBack,
-  type Timing,
 } from './timing';
-import type { Animation, AnimationDefinition, Arrow } from './types';
-
-function turnHead(angle: number): Animation['keyframes'] {
-  return moveOutAndBack({ body: { head: [-2, -angle, 0] } });
-}
-
-const neckTurns: AnimationDefinition = {
-  base: SEATED,
-  rig: createRig('thigh'),
-  props: placeChair(-2),
-  shot: shootSeatedFront(12),
-  closeUp: shootPortrait({ yaw: 0, pitch: 3.5, target: [0, 108.5, 0] }, 64),
-  keyframes: turnHead(45),
-  keyPhase: KEY_PHASE,
-  breathing: BREATHE_OUT_FIRST,
-  arrows: [
-    pointOutAndBack([
-      [-15, 107, 6],
-      [-23, 107, 4],
-      [-27, 112, 0],
-    ]),
-  ],
-  highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 11 }],
-  easier: { keyframes: turnHead(20) },
-};
-
-/** Wider than a cycle, so that the arrow never fades. */
-const ALWAYS: Arrow['during'] = [-1, 2];
-const SHOULDER_CIRCLE: Arrow['curve'] = {
-  points: [
-    [-16, 98, -19],
-    [-16, 106, -17],
-    [-16, 113, -25],
-    [-16, 107, -35],
-    [-16, 96, -32],
-  ],
-};
-
-const shoulderRolls: AnimationDefinition = {
-  base: applyPatch(SEATED, { both: { ...HANGING_ARM, wrist: [11.5, -49.4, 3] } }),
-  rig: createRig('shoulder', { headYaw: -14 }),
-  props: placeChair(-7),
-  shot: shootSeatedSide(56, 'hanging'),
-  closeUp: zoomIn(moveGlowToFront(shootSeatedSide(56, 'hanging')), [0, 96, -5], 88),
-  keyframes: [
-    { phase: 0, both: { shoulder: [0, -0.8, 0] } },
-    {
-      phase: 0.24,
-      body: { thoracic: [7, 0, 0], head: [-5, 0, 0] },
-      both: { shoulder: [-0.8, 2.8, 3.8] },
-    },
-    { phase: 0.48, body: { chestBreath: 0.8 }, both: { shoulder: [-0.4, 5.3, 0] } },
-    {
-      phase: 0.73,
-      body: { thoracic: [-3, 0, 0], head: [2, 0, 0], chestBreath: 1 },
-      both: { shoulder: [0, 2.8, -4.6] },
-    },
-  ],
-  keyPhase: 0.48,
-  breathing: BREATHE_IN_FIRST,
-  arrows: [{ curve: SHOULDER_CIRCLE, during: ALWAYS }],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 10 }],
-  easier: { rangeScale: 0.5 },
-};
-
-const OPEN_CHEST: PosePatch = {
-  body: { thoracic: [-8, 0, 0], head: [3, 0, 0], chestBreath: 1, ribBreath: 0.3 },
-  both: {
-    wrist: [33, -38, -8],
-    palmNormal: [0, 0, 1],
-    shoulder: [0.6, 0, -2.2],
-    fingerSpread: 0.55,
-    fingerCurl: 0.05,
-  },
-};
-const CHEST_OPENER_TIMING: Timing = { outward: [0.02, 0.31], back: [0.685, 1] };
-
-function pointAtHands(timing?: Timing): Arrow[] {
-  return (['left', 'right'] as const).map((side) =>
-    pointOutAndBack({ side, bone: 'hand', point: [0, 0, 22] }, timing),
-  );
-}
-
-const chestOpener: AnimationDefinition = {
-  base: applyPatch(SEATED, {
-    body: { thoracic: [6, 0, 0], head: [-4, 0, 0] },
-    both: {
-      ...HANGING_ARM,
-      wrist: [9, -46, 20],
-      palmNormal: [-1, 0, 0.45],
-      elbowPole: [0.1, -0.4, -1],
-    },
-  }),
-  rig: createRig('shoulder'),
-  props: placeChair(-8),
-  shot: moveGlowToFront(shootSeatedFront(12)),
-  keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
-  keyPhase: 0.34,
-  breathing: [
-    ['in', 0.33],
-    ['steady', 0.685],
-    ['out', 1],
-  ],
-  arrows: pointAtHands(CHEST_OPENER_TIMING),
-  highlights: [
-    { side: 'left', bone: 'upperArm', center: [0, 0, 0], radius: 11 },
-    { side: 'right', bone: 'upperArm', center: [0, 0, 0], radius: 11 },
-  ],
-  easier: {
-    rangeScale: 0.55,
-    keyframes: moveOutAndBack(OPEN_CHEST),
-    keyPhase: KEY_PHASE,
-    breathing: BREATHE_IN_FIRST,
-    arrows: pointAtHands(),
-  },
-};
+import type { Animation, AnimationDefinition } from './types';
 
 const seatedRow: AnimationDefinition = {
   base: applyPatch(SEATED, {
@@ -268,10 +151,7 @@ const elbowBends: AnimationDefinition = {
   },
 };
 
-export const SEATED_UPPER_BODY_ANIMATIONS = {
-  'neck-turns': neckTurns,
-  'shoulder-rolls': shoulderRolls,
-  'chest-opener': chestOpener,
+export const SEATED_ARM_ANIMATIONS = {
   'seated-row': seatedRow,
   'overhead-reach': overheadReach,
   'elbow-bends': elbowBends,

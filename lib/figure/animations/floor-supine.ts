@@ -1,0 +1,150 @@
+import { applyPatch, type PosePatch } from '../rig/pose';
+import { createRig, shootFloorSide, STANDING } from './staging';
+import {
+  BREATH_TIMING,
+  BREATHE_OUT_FIRST,
+  KEY_PHASE,
+  moveOutAndBack,
+  pointOutAndBack,
+  SLOW_BREATH,
+} from './timing';
+import type { AnimationDefinition, Props } from './types';
+
+const SUPINE = applyPatch(STANDING, {
+  body: { root: [0, 9.7, -50], pelvis: [-90, 0, 0], head: [5, 0, 0] },
+  both: {
+    ankle: [10, 7.5, 46],
+    kneePole: [0.05, 1, 0],
+    footYaw: 4,
+    shoulder: [0, 0, -3],
+    wrist: [25, 2.3, 6.4],
+    fingerDirection: [0, -0.05, 1],
+    palmNormal: [0, -1, 0],
+    elbowPole: [1, 0, -0.1],
+    fingerCurl: 0.03,
+  },
+});
+
+const SUPINE_RIG = createRig('world', { root: 'neck', headYaw: -8 });
+
+function placeMat(footEndZ: number): Props {
+  return { mat: { x: [-32, 32], z: [-82, footEndZ] } };
+}
+
+/** The back bends so that both the pelvis and the shoulders stay on the mat. */
+function tiltPelvis(angle: number): PosePatch {
+  return {
+    body: {
+      pelvis: [-90 + angle, 0, 0],
+      lumbar: [-1.71 * angle, 0, 0],
+      thoracic: [0.71 * angle, 0, 0],
+    },
+  };
+}
+
+const lyingPelvicTilts: AnimationDefinition = {
+  // The hands lie on the chest, where they leave the gap under the back in view.
+  base: applyPatch(SUPINE, {
+    ...tiltPelvis(19),
+    both: {
+      shoulder: [0, 0, 0],
+      wrist: [7, -3, 1],
+      fingerDirection: [-0.8, 0.6, 0],
+      palmNormal: [0, 0, -1],
+      elbowPole: [0.55, -1, 0.1],
+      fingerCurl: 0.14,
+    },
+  }),
+  rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
+  props: placeMat(72),
+  shot: shootFloorSide(0, [0, 6, -10]),
+  thumbnail: { ...shootFloorSide(3, [0, 20, -19]), size: 126 },
+  keyframes: moveOutAndBack(tiltPelvis(-17)),
+  keyPhase: 0.08,
+  breathing: BREATHE_OUT_FIRST,
+  arrows: [
+    pointOutAndBack([
+      [0, 43, 4],
+      [0, 45, -9],
+      [0, 35, -17],
+    ]),
+  ],
+  highlights: [{ bone: 'pelvis', center: [0, 4, 4], radius: 12 }],
+  easier: { rangeScale: 0.55 },
+};
+
+const lyingBreathing: AnimationDefinition = {
+  base: applyPatch(SUPINE, {
+    body: { eyesClosed: 1, smile: 0.15 },
+    both: {
+      shoulder: [0, 0, -1],
+      wrist: [13, -1, -2.4],
+      fingerDirection: [-0.75, -0.45, 0.4],
+      palmNormal: [-0.4, 0, -1],
+      elbowPole: [1, -0.3, -0.4],
+      fingerCurl: 0.2,
+    },
+  }),
+  rig: { ...SUPINE_RIG, leftHand: 'belly', rightHand: 'belly' },
+  props: placeMat(72),
+  shot: shootFloorSide(9),
+  keyframes: moveOutAndBack({ body: { bellyBreath: 1, chestBreath: 0.4 } }, BREATH_TIMING),
+  keyPhase: 0.2,
+  breathing: SLOW_BREATH,
+  arrows: [],
+  highlights: [],
+  easier: { rangeScale: 0.6 },
+};
+
+const lyingHeelSlides: AnimationDefinition = {
+  base: SUPINE,
+  rig: SUPINE_RIG,
+  props: placeMat(98),
+  shot: shootFloorSide(13),
+  keyframes: moveOutAndBack({ right: { ankle: [10, 7.5, 82], forefootLift: 52 } }),
+  keyPhase: KEY_PHASE,
+  breathing: BREATHE_OUT_FIRST,
+  arrows: [
+    pointOutAndBack([
+      [0, 36, 58],
+      [0, 36, 86],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 26], radius: 16 }],
+  easier: { rangeScale: 0.55 },
+};
+
+const bridge: AnimationDefinition = {
+  base: SUPINE,
+  rig: SUPINE_RIG,
+  props: placeMat(72),
+  shot: shootFloorSide(9),
+  keyframes: moveOutAndBack({
+    body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [26, 0, 0] },
+  }),
+  keyPhase: KEY_PHASE,
+  breathing: BREATHE_OUT_FIRST,
+  arrows: [
+    pointOutAndBack([
+      [0, 48, -6],
+      [0, 68, -6],
+    ]),
+  ],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.4, 5], radius: 17 }],
+  easier: {
+    rangeScale: 0.22,
+    arrows: [
+      pointOutAndBack([
+        [0, 34, -8],
+        [0, 50, -8],
+      ]),
+    ],
+  },
+};
+
+export const FLOOR_SUPINE_ANIMATIONS = {
+  'lying-breathing': lyingBreathing,
+  'lying-pelvic-tilts': lyingPelvicTilts,
+  'lying-heel-slides': lyingHeelSlides,
+  bridge,
+};
