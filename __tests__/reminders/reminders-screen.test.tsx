@@ -271,3 +271,15 @@ describe('after the plan’s days change', () => {
     expect(listCheckedDays()).toEqual(['Tuesday', 'Wednesday', 'Friday', 'Sunday']);
   });
 });
+
+test('settings that cannot be read show an error, and Try again loads them', async () => {
+  const services = await createReminderDevice();
+  services.driver.failingStatements = /from "reminder_settings"/;
+  const app = await openRemindersScreen(await renderApp(services));
+  expect(screen.getByText('This could not be opened')).toBeOnTheScreen();
+
+  services.driver.failingStatements = null;
+  await app.press('Try again');
+
+  expect(listCheckedDays()).toEqual(['Monday', 'Thursday']);
+});

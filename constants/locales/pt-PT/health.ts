@@ -2,15 +2,15 @@ import type { health as english } from '../en/health';
 
 export const health: typeof english = {
   title: 'Guardar na aplicação de saúde',
-  needsAccess: 'Precisa da sua autorização neste dispositivo',
+  needsAccess: 'Falta autorizar neste dispositivo',
   denied: {
     title: 'Sem acesso aos dados de saúde',
     appleHealth: {
-      body: 'Os seus treinos continuam guardados no Brando. Para os copiar para a aplicação Saúde, abra-a e toque na sua fotografia, depois em Aplicações e em Brando.',
+      body: 'Os seus treinos continuam guardados no Brando. Para os copiar, abra a aplicação Saúde e toque na sua fotografia, em Aplicações e em Brando.',
       action: 'Abrir Saúde',
     },
     healthConnect: {
-      body: 'Os seus treinos continuam guardados no Brando. Para os copiar para a Saúde Connect, abra-a e toque em Autorizações de apps e depois em Brando.',
+      body: 'Os seus treinos continuam guardados no Brando. Para os copiar, abra a Saúde Connect e toque em Autorizações de apps e em Brando.',
       action: 'Abrir Saúde Connect',
     },
   },
