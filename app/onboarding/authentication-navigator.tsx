@@ -1,10 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SignInProvider } from '@/components/account/sign-in-provider';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useServices } from '@/hooks/use-services';
 import { isChallengeExpired } from '@/lib/account/challenges';
 import type { AuthenticationParams } from '@/lib/account/navigation';
@@ -23,16 +24,28 @@ function getInitialRouteName(state: SignInState, now: Date): keyof Authenticatio
   return state.hasAcceptedDisclaimer ? 'SignIn' : 'Welcome';
 }
 
+/** Sign-out and deletion can clear the device while an expired session shows these screens. */
+function useRestartAfterClearing(hasAcceptedDisclaimer: boolean): void {
+  const navigation = useRootNavigation();
+  const hadAcceptedDisclaimer = useRef(false);
+  useEffect(() => {
+    if (hadAcceptedDisclaimer.current && !hasAcceptedDisclaimer) {
+      navigation.reset({ routes: [{ name: 'Authentication' }] });
+    }
+    hadAcceptedDisclaimer.current = hasAcceptedDisclaimer;
+  }, [hasAcceptedDisclaimer, navigation]);
+}
+
 export function AuthenticationNavigator(): ReactElement {
   const { clock } = useServices();
   const isMotionReduced = useReducedMotion();
   const query = useDatabaseQuery(['signInState'], readSignInState);
+  useRestartAfterClearing(query.data?.hasAcceptedDisclaimer ?? false);
   if (!query.data) return <QueryFallback query={query} />;
 
-  const { expiredEmail, pendingChallenge } = query.data;
-  // The key restarts the forms when an expired user's data leaves the device.
+  const { pendingChallenge } = query.data;
   return (
-    <SignInProvider key={expiredEmail} state={query.data}>
+    <SignInProvider state={query.data}>
       <Stack.Navigator
         initialRouteName={getInitialRouteName(query.data, clock.getNow())}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
