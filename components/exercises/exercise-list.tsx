@@ -17,8 +17,8 @@ import type { Questionnaire } from '@/lib/records';
 import { ExerciseRow } from './exercise-row';
 
 const TWO_COLUMN_MIN_WIDTH = 700;
-/** One phone screen of rows. The other thumbnails are drawn after the tab has opened. */
-const INITIAL_ROW_COUNT = 8;
+/** One phone screen of rows. The others are drawn after the tab has opened. */
+const INITIAL_ROW_COUNT = 7;
 
 type Props = {
   exercises: Exercise[];

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +31,10 @@ export function ExerciseRow({ exerciseId, onPress, detail, note }: Props): React
   const { isLargeText, isNarrow } = useLayout();
   const { nameKey, position, category, jointsLoaded } = getExercise(exerciseId);
   const hasSpareWidth = !isNarrow && !isLargeText;
-  const isCompact = detail !== undefined || !hasSpareWidth;
+  const thumbnailSize =
+    THUMBNAIL_SIZES[detail === undefined && hasSpareWidth ? 'regular' : 'compact'];
+  // The thumbnail costs more than the rest of the row, so it follows in an interruptible render.
+  const showsThumbnail = useDeferredValue(true, false);
 
   function listTagLabels(): string[] {
     if (detail !== undefined) return [detail];
@@ -48,10 +51,9 @@ export function ExerciseRow({ exerciseId, onPress, detail, note }: Props): React
       onPress={onPress}
       style={styles.row}
     >
-      <FigureThumbnail
-        exerciseId={exerciseId}
-        size={THUMBNAIL_SIZES[isCompact ? 'compact' : 'regular']}
-      />
+      <View style={{ width: thumbnailSize, height: thumbnailSize }}>
+        {showsThumbnail && <FigureThumbnail exerciseId={exerciseId} size={thumbnailSize} />}
+      </View>
       <View style={styles.texts}>
         <Text variant="label">{t(nameKey)}</Text>
         {note ? (
