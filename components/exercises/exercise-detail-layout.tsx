@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Screen } from '@/components/ui/screen';
 import { RADII, SIZES, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { createStylesHook } from '@/hooks/use-theme';
@@ -30,22 +29,19 @@ export function ExerciseDetailLayout({ figure, children }: Props): ReactElement 
     </View>
   );
 
-  if (!isLandscape && (isLargeText || height < FIXED_FIGURE_MIN_HEIGHT)) {
-    return (
-      <Screen hero={figurePanel}>
-        <View style={styles.sections}>{children}</View>
-      </Screen>
-    );
-  }
+  const isFigureFixed = isLandscape || (!isLargeText && height >= FIXED_FIGURE_MIN_HEIGHT);
+
   return (
     <View style={[styles.screen, isLandscape && styles.horizontal]}>
-      {figurePanel}
+      {isFigureFixed && figurePanel}
       <ScrollView
         style={[styles.scroll, isLandscape && { marginTop: insets.top, marginRight: insets.right }]}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
       >
-        <View style={[styles.sections, styles.column]}>{children}</View>
+        {!isFigureFixed && figurePanel}
+        <View style={styles.column}>{children}</View>
       </ScrollView>
+      {!isFigureFixed && <View style={[styles.statusBarCover, { height: insets.top }]} />}
     </View>
   );
 }
@@ -65,11 +61,19 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
   },
   scroll: { flex: 1 },
-  sections: { gap: SPACING.sm, paddingTop: SPACING.md },
+  statusBarCover: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.figureBackground,
+  },
   column: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: SIZES.formWidth,
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
 }));
