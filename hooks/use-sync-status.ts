@@ -8,8 +8,6 @@ import { type ChangeCount, countChanges, readStoredSyncStatus } from '@/lib/sync
 
 export type SyncStatus = Omit<SyncState, 'rejectedWriteIds'> & {
   isOnline: boolean;
-  /** `waiting` and `rejected` together. */
-  unsynced: ChangeCount[];
   waiting: ChangeCount[];
   rejected: ChangeCount[];
 };
@@ -28,7 +26,6 @@ export function useSyncStatus(): SyncStatus {
     ...state,
     isOnline,
     lastSyncedAtMs: state.lastSyncedAtMs ?? stored?.lastSyncedAtMs ?? null,
-    unsynced: countChanges(versions),
     waiting: countChanges(versions.filter(({ writeId }) => !rejectedWriteIds.includes(writeId))),
     rejected: countChanges(versions.filter(({ writeId }) => rejectedWriteIds.includes(writeId))),
   };

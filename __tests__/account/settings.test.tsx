@@ -6,6 +6,7 @@ import { listWorkouts, saveWorkout, writeAndSync } from '@/test/account-devices'
 import { acceptDisclaimer, applyEvent, setAppOnline } from '@/test/account-screens';
 import { createProfile, createSeed, createWorkout } from '@/test/fixtures';
 import { renderApp } from '@/test/render-app';
+import { createInterruptedSeed } from '@/test/session-builders';
 
 const getSyncRow = () => screen.getByRole('button', { name: /^demo@example.com/ });
 const addWorkout = (app, overrides) =>
@@ -33,9 +34,7 @@ test('offline, Settings lists what is waiting', async () => {
     writeAndSync(app.services, (transaction) => savePreferences(transaction, { theme: 'dark' })),
   );
 
-  expect(getSyncRow()).toHaveTextContent(
-    /Offline.*Waiting to sync: 2 sessions and your settings\./,
-  );
+  expect(getSyncRow()).toHaveTextContent(/Offline.*Waiting to sync: 2 sessions and your settings$/);
 });
 
 test.each([
@@ -104,6 +103,15 @@ test.each([
     expect(await listWorkouts(app.services)).toHaveLength(workoutCount);
   },
 );
+
+test('sign-out warns about an interrupted session', async () => {
+  const app = await renderApp({ seed: createInterruptedSeed(240) });
+  await app.press('Settings', 'tab');
+
+  await app.press('Sign out');
+
+  expect(screen.getByText(/Saved only on this device: an unfinished session/)).toBeOnTheScreen();
+});
 
 test('a user without a plan can reach account deletion from the questionnaire', async () => {
   const app = await renderApp({ seed: { profile: createProfile() } });

@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { renderSignIn } from '@/test/account-screens';
 import { renderApp } from '@/test/render-app';
+import { PHONE_WINDOW, setWindow } from '@/test/window';
+
+beforeEach(() => setWindow(PHONE_WINDOW));
 
 test('Get started asks for the disclaimer tick', async () => {
   const app = await renderApp();
@@ -10,6 +13,14 @@ test('Get started asks for the disclaimer tick', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Tick “I understand” to continue.');
   expect(screen.queryByLabelText('E-mail')).not.toBeOnTheScreen();
+});
+
+test('a small phone can pass Welcome', async () => {
+  setWindow({ width: 320, height: 568 });
+
+  await renderSignIn();
+
+  expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
 });
 
 test('the language chosen on Welcome outlasts a restart', async () => {

@@ -18,9 +18,11 @@ import { type AuthenticationScreenProps, useSignIn } from '@/hooks/use-sign-in';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { acceptDisclaimer } from '@/lib/account/disclaimer';
 
+const FIXED_BUTTON_MIN_HEIGHT = 660;
+
 export function WelcomeScreen({ navigation }: AuthenticationScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('account');
-  const { isNarrow } = useLayout();
+  const { height, isLargeText, isNarrow } = useLayout();
   const isDeleted = useAccountState(({ endReason }) => endReason === 'deleted');
   const [isAccepted, setIsAccepted] = useState(useSignIn().hasAcceptedDisclaimer);
   const [hasPressedStart, setHasPressedStart] = useState(false);
@@ -32,18 +34,18 @@ export function WelcomeScreen({ navigation }: AuthenticationScreenProps<'Welcome
     if (isAccepted) acceptance.run();
   }
 
+  const actions = (
+    <>
+      <FieldError message={hasPressedStart && !isAccepted ? t('welcome.tickFirst') : undefined} />
+      <Button label={t('welcome.start')} onPress={start} />
+    </>
+  );
+  // A fixed button would cover the checkbox that it needs.
+  const isButtonInline = isLargeText || height < FIXED_BUTTON_MIN_HEIGHT;
   return (
     <Screen
-      hero={<WelcomeHero />}
-      footer={
-        <>
-          {/* In the footer, because the checkbox can be scrolled out of view. */}
-          <FieldError
-            message={hasPressedStart && !isAccepted ? t('welcome.tickFirst') : undefined}
-          />
-          <Button label={t('welcome.start')} onPress={start} />
-        </>
-      }
+      hero={<WelcomeHero isCompact={isLargeText || isDeleted} />}
+      footer={!isButtonInline && actions}
     >
       <View style={styles.heading}>
         {isDeleted && <Banner tone="info" icon={CircleCheck} message={t('welcome.deleted')} />}
@@ -53,6 +55,7 @@ export function WelcomeScreen({ navigation }: AuthenticationScreenProps<'Welcome
         <Text>{t('welcome.subtitle')}</Text>
       </View>
       <DisclaimerCard isAccepted={isAccepted} onToggle={() => setIsAccepted(!isAccepted)} />
+      {isButtonInline && actions}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/list-group';
@@ -10,12 +10,7 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { SignOutSheet } from './sign-out-sheet';
 import { SyncRow } from './sync-row';
 
-type Props = {
-  /** Further rows, drawn above "Sign out". */
-  children?: ReactNode;
-};
-
-export function AccountSection({ children }: Props): ReactElement {
+export function AccountSection(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useRootNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -23,7 +18,6 @@ export function AccountSection({ children }: Props): ReactElement {
     <>
       <ListGroup title={t('sectionTitle')}>
         <SyncRow />
-        {children}
         <ListRow
           hideChevron
           icon={LogOut}

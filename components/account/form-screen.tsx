@@ -18,7 +18,7 @@ const COMPACT_HEIGHT = 740;
 
 /**
  * Where the form scrolls, the banner moves beside the button that caused it, and the secondary
- * button moves into the content, which leaves room for a field above the keyboard.
+ * button moves into the content. With large text, a fixed footer would cover a field's error.
  */
 export function FormScreen({
   header,
@@ -29,20 +29,19 @@ export function FormScreen({
   secondaryButton,
 }: Props): ReactElement {
   const { height, isLargeText } = useLayout();
-  const isCompact = height < COMPACT_HEIGHT || isLargeText;
+  const isCompact = isLargeText || height < COMPACT_HEIGHT;
+  const mainActions = (
+    <>
+      {isCompact && banner}
+      {primaryButton}
+      {!isCompact && secondaryButton}
+    </>
+  );
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          {isCompact && banner}
-          {primaryButton}
-          {!isCompact && secondaryButton}
-        </>
-      }
-    >
+    <Screen header={header} footer={!isLargeText && mainActions}>
       {children}
       {!isCompact && banner}
+      {isLargeText && mainActions}
       {Boolean(links) && <View>{links}</View>}
       {isCompact && secondaryButton}
     </Screen>

@@ -1,58 +1,46 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { PreferenceOptions } from '@/components/settings/preference-options';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { OptionRow } from '@/components/ui/option-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { LARGE_TEXT_SCALE, RADII, SIZES, SPACING } from '@/constants/design-tokens';
-import { usePreferences, useSavePreferences } from '@/hooks/use-preferences';
+import { usePreferences } from '@/hooks/use-preferences';
 import { createStylesHook } from '@/hooks/use-theme';
-import { getTranslator } from '@/lib/i18n';
 
 const LOCALES = ['en', 'pt-PT'] as const;
 
 export function LanguageButton(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'common', 'settings']);
   const styles = useStyles();
-  const { locale: currentLocale } = usePreferences();
-  const savePreferences = useSavePreferences();
+  const { locale } = usePreferences();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = t('settings:language.title');
   const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
     <>
       <Touchable
-        aria-label={`${t('language.title')}: ${t('language.name')}`}
+        aria-label={`${title}: ${t(`settings:language.${locale}`)}`}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
         <Icon glyph={Globe} size={SIZES.smallIcon} />
         <Text variant="footnoteStrong" maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
-          {t('language.code')}
+          {t('welcome.languageCode')}
         </Text>
       </Touchable>
       {isSheetOpen && (
-        <Sheet icon={Globe} title={t('language.title')} onClose={closeSheet}>
-          <View role="radiogroup" aria-label={t('language.title')} style={styles.options}>
-            {LOCALES.map((locale) => (
-              <OptionRow
-                key={locale}
-                kind="radio"
-                label={getTranslator(locale, 'account')('language.name')}
-                selected={locale === currentLocale}
-                onPress={() => {
-                  savePreferences.run({ locale });
-                  closeSheet();
-                }}
-              />
-            ))}
-          </View>
-          <Button variant="neutral" label={t('common:close')} onPress={closeSheet} />
+        <Sheet icon={Globe} title={title} onClose={closeSheet}>
+          <PreferenceOptions
+            name="locale"
+            options={LOCALES.map((value) => ({ value, label: t(`settings:language.${value}`) }))}
+          />
+          <Button label={t('common:done')} onPress={closeSheet} />
         </Sheet>
       )}
     </>
@@ -71,5 +59,4 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  options: { gap: SPACING.xs },
 }));

@@ -7,19 +7,21 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useAccount, useOwner } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
-import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { listUnsyncedChanges } from '@/lib/sync/unsynced-changes';
 
 import { useFormatChanges } from './use-format-changes';
 
 type Props = { onClose: () => void; children?: ReactNode };
 
-export function SignOutSheet({ onClose, children }: Props): ReactElement {
+export function SignOutSheet({ onClose, children }: Props): ReactElement | null {
   const { t } = useTranslation('account');
   const email = useOwner()?.email;
-  const { unsynced } = useSyncStatus();
+  const { data: unsynced } = useDatabaseQuery(['unsyncedChanges'], listUnsyncedChanges);
   const formatChanges = useFormatChanges();
   const signOut = useAction(useAccount().signOut);
 
+  if (!unsynced) return null;
   if (unsynced.length > 0) {
     return (
       <Sheet

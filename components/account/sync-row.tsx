@@ -44,9 +44,9 @@ export function SyncRow(): ReactElement {
   const status = useSyncStatus();
   const { isOnline, hasFailed, lastSyncedAtMs, rejected, waiting } = status;
 
+  const lastSync = formatLastSync(t, lastSyncedAtMs, now);
   const lines = [
-    formatLastSync(t, lastSyncedAtMs, now),
-    !isOnline && t('sync.offline'),
+    isOnline ? lastSync : t('sync.offline', { lastSync }),
     isOnline && hasFailed && t('sync.unreachable'),
     waiting.length > 0 && t('sync.waiting', { changes: formatChanges(waiting) }),
     rejected.length > 0 && t('sync.rejected', { changes: formatChanges(rejected) }),

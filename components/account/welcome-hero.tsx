@@ -9,16 +9,22 @@ import { useLayout } from '@/hooks/use-layout';
 
 import { LanguageButton } from './language-button';
 
-/** The height that the texts, the disclaimer and the button need below the figure. */
-const CONTENT_HEIGHT = 450;
-const MIN_HEIGHT = 200;
-const MAX_HEIGHT = 600;
+type Props = {
+  /** Takes the least height, for longer content below. */
+  isCompact: boolean;
+};
 
-export function WelcomeHero(): ReactElement {
+/** The height that the texts, the disclaimer and the button need below the figure. */
+const CONTENT_HEIGHT = { phone: 450, tablet: 380 };
+const MIN_HEIGHT = 200;
+const MAX_HEIGHT = 720;
+
+export function WelcomeHero({ isCompact }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const { height, isLargeText } = useLayout();
+  const { width, height } = useLayout();
   const minHeight = insets.top + MIN_HEIGHT;
-  const freeHeight = isLargeText ? 0 : height - CONTENT_HEIGHT - insets.bottom;
+  const contentHeight = CONTENT_HEIGHT[width < SIZES.formWidth ? 'phone' : 'tablet'];
+  const freeHeight = isCompact ? 0 : height - contentHeight - insets.bottom;
   return (
     <View style={{ height: Math.min(Math.max(freeHeight, minHeight), MAX_HEIGHT) }}>
       <FigureViewport

@@ -1,10 +1,7 @@
-import type { Login } from '../test-logins';
-
-const PASSWORD = 'brando-demo';
+import { type Login, TEST_LOGINS } from '../test-logins';
 
 /** The stand-in server starts with these two accounts. */
-export const TEST_USER: Login = { email: 'demo@example.com', password: PASSWORD };
-export const OTHER_TEST_USER: Login = { email: 'second@example.com', password: PASSWORD };
+export const [TEST_USER, OTHER_TEST_USER] = TEST_LOGINS as [Login, Login];
 
 /** Logging in with one of these addresses and any password gives that error. */
 export const ERROR_ADDRESSES = {

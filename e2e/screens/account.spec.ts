@@ -10,15 +10,15 @@ import { defineScenario } from './scenario';
 
 defineScenario(
   'welcome and sign-in',
-  async ({ page, texts: { account, common }, open, capture }) => {
+  async ({ page, texts: { account, common, settings }, open, capture }) => {
     const { checkEmail, fieldErrors, fields, signIn, welcome } = account;
     await open();
     await capture('welcome');
     await tap(page, welcome.start);
     await capture('welcome-not-ticked');
-    await tap(page, new RegExp(account.language.title));
+    await tap(page, new RegExp(settings.language.title));
     await capture('welcome-language');
-    await tap(page, common.close);
+    await tap(page, common.done);
 
     await acceptDisclaimer(page, account);
     await capture('create-account');
@@ -99,6 +99,7 @@ defineScenario('account deletion', async ({ page, texts: { account, common }, op
   const { deletion, signOut } = account;
   await open({ seed: createSeed({ doneCount: 2 }) });
   await tap(page, common.tabs.Settings, 'tab');
+  await expect(page.getByText(account.sync.justNow)).toBeVisible();
   await tap(page, signOut.action);
   await capture('sign-out');
   await tap(page, signOut.cancel);
@@ -120,6 +121,7 @@ defineScenario('unsynced changes', async ({ page, texts: { account, common }, op
   const { signOut } = account;
   await open({ seed: createSeed({ doneCount: 2 }) });
   await tap(page, common.tabs.Settings, 'tab');
+  await expect(page.getByText(account.sync.justNow)).toBeVisible();
   await page.evaluate(async () => {
     window.services.networkMonitor.setOnline(false);
     await window.services.database.write((transaction) =>

@@ -1,8 +1,7 @@
 import type { Session } from '@/api/api-client';
 import type { Reader } from '@/db/database';
 import { readDeviceValue } from '@/db/device-values';
-import { listDirtyVersions } from '@/db/sync-records';
-import { type ChangeCount, countChanges } from '@/lib/sync/unsynced-changes';
+import { type ChangeCount, listUnsyncedChanges } from '@/lib/sync/unsynced-changes';
 
 import { PENDING_CHALLENGE, type PendingChallenge } from './challenges';
 import { DISCLAIMER_ACCEPTED_AT } from './disclaimer';
@@ -44,7 +43,7 @@ export async function getSignInConfirmation(
 ): Promise<SignInConfirmation | null> {
   const owner = await readOwner(reader);
   if (owner && owner.userId !== session.userId) {
-    const changes = countChanges(await listDirtyVersions(reader));
+    const changes = await listUnsyncedChanges(reader);
     if (changes.length > 0) return { session, loss: { email: owner.email, changes } };
   }
   return isRequestedAddress && !session.passwordDiscarded ? null : { session, loss: null };

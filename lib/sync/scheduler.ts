@@ -3,7 +3,7 @@ import type { Services } from '@/lib/services';
 
 import { getBackoffDelayMs } from './backoff';
 
-export const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 30_000;
 
 export type Scheduler = {
   /** Runs a cycle, unless a retry is already scheduled. */

@@ -2,6 +2,7 @@ import type { Reader } from '@/db/database';
 import { readDeviceValue } from '@/db/device-values';
 import type { RecordType } from '@/db/record-tables';
 import { listDirtyVersions, type RecordVersion } from '@/db/sync-records';
+import { readCheckpoint } from '@/lib/player/checkpoint';
 
 import { LAST_SYNCED_AT_MS } from './sync-state';
 
@@ -15,7 +16,10 @@ const CATEGORIES_BY_TYPE = {
   healthSettings: 'settings',
 } as const satisfies Record<RecordType, string>;
 
-export type ChangeCount = { category: (typeof CATEGORIES_BY_TYPE)[RecordType]; count: number };
+export type ChangeCount = {
+  category: (typeof CATEGORIES_BY_TYPE)[RecordType] | 'interruptedSession';
+  count: number;
+};
 
 export type StoredSyncStatus = { dirtyVersions: RecordVersion[]; lastSyncedAtMs: number | null };
 
@@ -34,4 +38,11 @@ export function countChanges(versions: RecordVersion[]): ChangeCount[] {
       count: versions.filter(({ type }) => CATEGORIES_BY_TYPE[type] === category).length,
     }))
     .filter(({ count }) => count > 0);
+}
+
+/** What clearing the device would lose. An interrupted session is not a record yet. */
+export async function listUnsyncedChanges(reader: Reader): Promise<ChangeCount[]> {
+  const changes = countChanges(await listDirtyVersions(reader));
+  if (await readCheckpoint(reader)) changes.push({ category: 'interruptedSession', count: 1 });
+  return changes;
 }

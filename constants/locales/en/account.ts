@@ -1,7 +1,7 @@
 export const account = {
   sectionTitle: 'Account',
-  language: { title: 'Language', name: 'English', code: 'EN' },
   welcome: {
+    languageCode: 'EN',
     title: 'Move at your own pace',
     subtitle: 'Short, gentle sessions at home, shaped around how you feel today.',
     disclaimer:
@@ -102,9 +102,9 @@ export const account = {
     hoursAgo_other: 'Synced {{count}} hours ago',
     daysAgo_one: 'Synced {{count}} day ago',
     daysAgo_other: 'Synced {{count}} days ago',
-    offline: 'Offline. Sync continues when you reconnect.',
+    offline: 'Offline · {{lastSync}}',
     unreachable: 'Could not connect. Brando keeps trying.',
-    waiting: 'Waiting to sync: {{changes}}.',
+    waiting: 'Waiting to sync: {{changes}}',
     rejected: 'Saved only on this device: {{changes}}. Tap to try again.',
   },
   changes: {
@@ -112,6 +112,7 @@ export const account = {
     sessions_other: '{{count}} sessions',
     achievements_one: '{{count}} achievement',
     achievements_other: '{{count}} achievements',
+    interruptedSession: 'an unfinished session',
     plan: 'your plan',
     answers: 'your answers',
     settings: 'your settings',

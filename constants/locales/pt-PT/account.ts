@@ -2,12 +2,12 @@ import type { account as english } from '../en/account';
 
 export const account: typeof english = {
   sectionTitle: 'Conta',
-  language: { title: 'Idioma', name: 'Português (Portugal)', code: 'PT' },
   welcome: {
+    languageCode: 'PT',
     title: 'Mexa-se ao seu ritmo',
     subtitle: 'Treinos curtos e suaves em casa, à medida de como se sente hoje.',
     disclaimer:
-      'O Brando é um guia geral de exercício, não um dispositivo médico. Fale com um profissional de saúde antes de começar e pare se se sentir mal.',
+      'O Brando é um guia geral de exercício, não um dispositivo médico. Fale com um profissional de saúde antes de começar e pare caso se sinta mal.',
     understand: 'Compreendo',
     tickFirst: 'Assinale «Compreendo» para continuar.',
     start: 'Começar',
@@ -34,7 +34,7 @@ export const account: typeof english = {
     subtitle: 'O seu plano e histórico continuam guardados neste dispositivo.',
   },
   reset: {
-    title: 'Escolha uma nova palavra-passe',
+    title: 'Repor a palavra-passe',
     subtitle:
       'Enviamos-lhe um código por e-mail para a confirmar. A sessão termina nos seus outros dispositivos.',
     action: 'Receber código por e-mail',
@@ -55,7 +55,7 @@ export const account: typeof english = {
     passwordMissing: 'Escreva a sua palavra-passe ou peça um código por e-mail.',
     passwordShort: 'Use pelo menos 8 caracteres.',
     passwordLong: 'Essa palavra-passe é demasiado longa. Escolha uma mais curta.',
-    passwordWrong: 'A palavra-passe não corresponde. Tente novamente ou peça um código por e-mail.',
+    passwordWrong: 'A palavra-passe não corresponde. Tente de novo ou peça um código.',
   },
   checkEmail: {
     title: 'Veja o seu e-mail',
@@ -105,9 +105,9 @@ export const account: typeof english = {
     hoursAgo_other: 'Sincronizado há {{count}} horas',
     daysAgo_one: 'Sincronizado há {{count}} dia',
     daysAgo_other: 'Sincronizado há {{count}} dias',
-    offline: 'Sem ligação. A sincronização continua quando a tiver.',
+    offline: 'Sem ligação · {{lastSync}}',
     unreachable: 'Não foi possível ligar. O Brando continua a tentar.',
-    waiting: 'Por sincronizar: {{changes}}.',
+    waiting: 'Por sincronizar: {{changes}}',
     rejected: 'Só neste dispositivo: {{changes}}. Toque para tentar novamente.',
   },
   changes: {
@@ -115,6 +115,7 @@ export const account: typeof english = {
     sessions_other: '{{count}} treinos',
     achievements_one: '{{count}} conquista',
     achievements_other: '{{count}} conquistas',
+    interruptedSession: 'um treino por terminar',
     plan: 'o seu plano',
     answers: 'as suas respostas',
     settings: 'as suas definições',
