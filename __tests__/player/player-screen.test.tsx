@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Dimensions } from 'react-native';
 
 import { clearDevice } from '@/lib/account/device-session';
@@ -89,6 +89,18 @@ describe('controls', () => {
     await app.advance(499);
     await app.pressNow('Skip');
     expect(screen.getByText('Set 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('touches are captured for 500 ms after the player appears or is uncovered', async () => {
+    const isTouchCaptured = () =>
+      fireEvent(screen.getByRole('timer'), 'startShouldSetResponderCapture');
+    const app = await openPlayer();
+    expect(isTouchCaptured()).toBe(true);
+    await app.advance(500);
+    expect(isTouchCaptured()).toBe(false);
+    await app.press('Pause');
+    await app.pressNow('Resume');
+    expect(isTouchCaptured()).toBe(true);
   });
 
   test('Easier version explains itself, and can be undone', async () => {
@@ -190,6 +202,14 @@ test('the warning signs come before the first session only', async () => {
   await app.press('End without saving');
   await app.press('Start session');
   expect(await screen.findByRole('timer')).toBeOnTheScreen();
+});
+
+test('the warning signs can be read from About', async () => {
+  const app = await renderApp({ seed: createPlayerSeed() });
+  await app.press(/Settings/, 'tab');
+  await app.press(/About/);
+  await app.press(/Warning signs/);
+  expect(await screen.findByText(/Chest pain or pressure/)).toBeOnTheScreen();
 });
 
 test('the screen stays awake until the player is left', async () => {

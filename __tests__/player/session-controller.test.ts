@@ -176,6 +176,18 @@ describe('checkpoint', () => {
   });
 });
 
+test.each([
+  ['nothing was interrupted', { kind: 'resume' }],
+  ['the plan is finished', { kind: 'planned', lowEnergy: false }],
+] as const)('no session opens when %s', async (_, request) => {
+  const seed = createPlayerSeed(undefined, { doneCount: 28 });
+  const services = await createTestServices({ seed });
+  const controller = createSessionController(services);
+  controller.open(request);
+  await services.clock.advance(0);
+  expect(controller.getState().status).toBe('unavailable');
+});
+
 test('a player closed while it opens starts nothing', async () => {
   const services = await createTestServices({ seed: createPlayerSeed() });
   const controller = createSessionController(services);

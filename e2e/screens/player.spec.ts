@@ -3,8 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { withAchievements } from '@/test/progress-fixtures';
 import { createInterruptedSeed, createPlayerSeed, createStructure } from '@/test/session-builders';
 
-import { findControl, skipTime, tap } from '../device';
-import { freezeClock } from '../freeze-clock';
+import { findControl, tap } from '../device';
 import { defineScenario } from './scenario';
 
 /** Moves the session forward, then holds its timers so that every screenshot shows one moment. */
@@ -16,6 +15,16 @@ async function showMoment(page: Page, skippedSec: number) {
     clock.skip(skippedMs);
     appLifecycle.setForeground(true);
   }, skippedSec * 1000);
+}
+
+/** Stops the monotonic clock, apart from skipped time. Screenshots of one state take seconds. */
+async function freezeClock(page: Page) {
+  await page.evaluate(() => {
+    const { clock } = window.services;
+    const { getMonotonicMs } = clock;
+    const frozenAtMs = performance.now();
+    clock.getMonotonicMs = () => getMonotonicMs() - (performance.now() - frozenAtMs);
+  });
 }
 
 defineScenario('player: phases, sheets and summary', async ({ page, texts, open, capture }) => {
