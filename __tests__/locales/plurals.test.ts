@@ -2,7 +2,7 @@ import { getLocaleTexts } from '@/test/locale-texts';
 
 // Hermes has no Intl.PluralRules, so the module must load without it.
 Reflect.deleteProperty(Intl, 'PluralRules');
-const { getTranslator, I18N_BY_LOCALE } = require('@/lib/i18n');
+const { getTranslator, I18N_BY_LOCALE } = jest.requireActual('@/lib/i18n');
 
 test.each([
   ['pt-PT', 0, '0 minutos'],

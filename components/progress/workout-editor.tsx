@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
+import { UnsavedChangesSheet } from '@/components/ui/unsaved-changes-sheet';
 import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
 import { useIsWorkoutExported } from '@/hooks/use-health-export';
 import { usePreferences } from '@/hooks/use-preferences';
@@ -20,7 +21,7 @@ import { WorkoutFacts } from './workout-facts';
 type Props = { detail: WorkoutDetail };
 
 export function WorkoutEditor({ detail: { workout, reopensSession } }: Props): ReactElement {
-  const { t } = useTranslation(['progress', 'common']);
+  const { t } = useTranslation('progress');
   const { locale } = usePreferences();
   const navigation = useRootNavigation();
   const isExported = useIsWorkoutExported(workout.id);
@@ -86,22 +87,12 @@ export function WorkoutEditor({ detail: { workout, reopensSession } }: Props): R
         </Sheet>
       )}
       {sheet === 'unsavedChanges' && (
-        <Sheet title={t('unsaved.title')} message={t('unsaved.message')} onClose={closeSheet}>
-          <Button
-            label={t('common:save')}
-            onPress={() => {
-              closeSheet();
-              form.save.run();
-            }}
-          />
-          <Button variant="neutral" label={t('unsaved.discard')} onPress={closeScreen} />
-          <Button
-            variant="text"
-            size="compact"
-            label={t('unsaved.keepEditing')}
-            onPress={closeSheet}
-          />
-        </Sheet>
+        <UnsavedChangesSheet
+          message={t('detail.unsavedMessage')}
+          onSave={form.save.run}
+          onDiscard={closeScreen}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

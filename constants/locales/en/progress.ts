@@ -86,6 +86,7 @@ export const progress = {
     started: 'started',
     exported: 'Saved to health app',
     save: 'Save changes',
+    unsavedMessage: 'You changed the effort or the note.',
     deletedTitle: 'This entry was deleted',
     deletedMessage: 'The rest of your history is in Progress.',
   },
@@ -97,12 +98,6 @@ export const progress = {
     healthCopyStays: 'The copy in your health app stays there.',
     confirm: 'Delete',
     cancel: 'Keep it',
-  },
-  unsaved: {
-    title: 'Save your changes?',
-    message: 'You changed the effort or the note.',
-    discard: 'Leave without saving',
-    keepEditing: 'Keep editing',
   },
   share: {
     title: 'Share a summary',

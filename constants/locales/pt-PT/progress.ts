@@ -88,6 +88,7 @@ export const progress: typeof english = {
     started: 'início',
     exported: 'Guardado na aplicação de saúde',
     save: 'Guardar alterações',
+    unsavedMessage: 'Alterou o esforço ou a nota.',
     deletedTitle: 'Este registo foi eliminado',
     deletedMessage: 'O resto do seu histórico está em Progresso.',
   },
@@ -100,12 +101,6 @@ export const progress: typeof english = {
     healthCopyStays: 'A cópia na aplicação de saúde continua lá.',
     confirm: 'Eliminar',
     cancel: 'Manter',
-  },
-  unsaved: {
-    title: 'Guardar as alterações?',
-    message: 'Alterou o esforço ou a nota.',
-    discard: 'Sair sem guardar',
-    keepEditing: 'Continuar a editar',
   },
   share: {
     title: 'Partilhar um resumo',
