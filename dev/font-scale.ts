@@ -21,7 +21,7 @@ export function applyFontScale(fontScale: number): void {
   Dimensions.addEventListener('change', setDimensions);
 
   new MutationObserver(() => {
-    const selector = ':is([dir=auto], input, textarea):not([data-scaled])';
+    const selector = ':is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled])';
     for (const element of document.body.querySelectorAll<HTMLElement>(selector)) {
       const scale = Math.min(fontScale, findScaleLimit(element));
       const { fontSize, lineHeight } = getComputedStyle(element);

@@ -12,4 +12,10 @@ jest.mock(
 
 // Query results then reach React inside the `act` scope of the step that caused them.
 notifyManager.setScheduler(queueMicrotask);
+// React Navigation ends a tab change from a real timer, which no test step can wrap in `act`.
+const logError = console.error;
+console.error = (message, ...args) => {
+  if (args[0] !== 'BottomTabView' || !String(message).includes('act(')) logError(message, ...args);
+};
+
 configure({ asyncUtilTimeout: 10_000 });

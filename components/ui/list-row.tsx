@@ -40,11 +40,12 @@ export function ListRow({
   hideChevron,
   accessibilityLabel,
 }: Props): ReactElement {
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const isSwitch = checked !== undefined;
+  const hasRoomForIcon = !isLargeText && !(isNarrow && isSwitch && description);
   const content = (
     <>
-      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && hasRoomForIcon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text

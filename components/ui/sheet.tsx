@@ -9,6 +9,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/design-tokens';
+import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { useIsSettling } from '@/hooks/use-repeat-guard';
 import { createStylesHook } from '@/hooks/use-theme';
 
@@ -30,8 +31,7 @@ type Props = {
 
 const SLIDE_DISTANCE = 96;
 
-/** Open while mounted. iOS presents one modal at a time: to change sheets, change the content. */
-export function Sheet({ title, onClose, message, icon, tone, children }: Props): ReactElement {
+function OpenSheet({ title, onClose, message, icon, tone, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
@@ -82,6 +82,14 @@ export function Sheet({ title, onClose, message, icon, tone, children }: Props):
       </View>
     </Modal>
   );
+}
+
+/**
+ * Open while it is mounted and its screen is focused. iOS presents one modal at a time: to change
+ * sheets, change the content.
+ */
+export function Sheet(props: Props): ReactElement | null {
+  return useIsScreenFocused() ? <OpenSheet {...props} /> : null;
 }
 
 const useStyles = createStylesHook((colors) => ({

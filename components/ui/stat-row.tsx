@@ -11,16 +11,20 @@ type Props = { stats: { value: string; label: string }[]; tinted?: boolean };
 
 export function StatRow({ stats, tinted }: Props): ReactElement {
   const styles = useStyles();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   return (
     <View style={[styles.container, !isLargeText && styles.horizontal, tinted && styles.tinted]}>
       {stats.map(({ value, label }, index) => (
         <View
           accessible
           key={label}
-          style={[styles.stat, !isLargeText && index > 0 && styles.separated]}
+          style={[
+            styles.stat,
+            !isLargeText && index > 0 && styles.separated,
+            index === stats.length - 1 && styles.wrapping,
+          ]}
         >
-          <Text variant="title" tabular>
+          <Text variant={isNarrow ? 'subtitle' : 'title'} tabular>
             {value}
           </Text>
           <Text variant="footnote" centered>
@@ -36,6 +40,8 @@ const useStyles = createStylesHook((colors) => ({
   container: { paddingVertical: SPACING.sm, rowGap: SPACING.sm },
   horizontal: { flexDirection: 'row' },
   tinted: { backgroundColor: colors.figureBackground },
-  stat: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  stat: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  // Only the last label wraps, so that no number breaks between its digits.
+  wrapping: { flexShrink: 1 },
   separated: { borderLeftWidth: 1, borderLeftColor: colors.borderStrong },
 }));
