@@ -10,7 +10,7 @@ import { getChromiumLaunchOptions } from '@/dev/stack/chromium';
 import { EXERCISE_IDS } from '@/lib/catalog/types';
 import { computeFrame } from '@/lib/figure/frame';
 import { createScene, type Scene } from '@/lib/figure/scene';
-import { formatViewBox, renderFigureSvg, renderLayers } from '@/lib/figure/svg';
+import { formatFitTransform, formatViewBox, renderFigureSvg, renderLayers } from '@/lib/figure/svg';
 import type { FigureOptions } from '@/lib/figure/types';
 import { layOutViewport } from '@/lib/figure/viewport-layout';
 
@@ -53,6 +53,7 @@ function renderCell(scene: Scene, phase: number, scheme: ColorScheme): string {
     <svg width="${cellSize}" height="${cellSize}">
       <circle cx="${circle.x}" cy="${circle.y}" r="${circle.radius}" fill="${colors.figureCircle}"/>
       <rect y="${floorY}" width="100%" height="100%" fill="${colors.figureFloor}"/>
+      <g transform="${formatFitTransform(scene.bounds, figure)}">${renderLayers(scene.backdrop)}</g>
     </svg>
     <svg width="${figure.width}" height="${figure.height}" viewBox="${formatViewBox(scene.bounds)}"
       style="position:absolute;left:${figure.x}px;top:${figure.y}px;${lens}">${renderLayers(layers, phase)}</svg>

@@ -126,9 +126,9 @@ function listExtremities(skeleton: Skeleton) {
   ]);
 }
 
-describe.each(ANIMATION_CASES)('$name', ({ exerciseId, easier }) => {
+describe.each(ANIMATION_CASES)('$name', ({ exerciseId, easier, isGuided }) => {
   const cycles = APPEARANCE_NAMES.map((appearance) =>
-    sampleSkeletons(exerciseId, easier, appearance),
+    sampleSkeletons(exerciseId, easier, appearance, isGuided),
   );
   const skeletons = cycles.flat();
 

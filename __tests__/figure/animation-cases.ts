@@ -14,15 +14,29 @@ import { samplePose } from '@/lib/figure/rig/clip';
 import { solveSkeleton, type Side, type Skeleton } from '@/lib/figure/rig/skeleton';
 import type { AnimationId, AppearanceName } from '@/lib/figure/types';
 
+const SAMPLE_COUNT = 100;
+
 export const APPEARANCE_NAMES = Object.keys(APPEARANCES) as AppearanceName[];
 
-export const ANIMATION_CASES = [...EXERCISE_IDS, 'lying-breathing' as const].flatMap((exerciseId) =>
+const GUIDED_CASES = [...EXERCISE_IDS, 'lying-breathing' as const].flatMap((exerciseId) =>
   [false, true].map((easier) => ({
     exerciseId,
     easier,
+    isGuided: true,
     name: easier ? `${exerciseId} (easier)` : exerciseId,
   })),
 );
+
+/** Belly breathing is the one exercise whose pose differs without guides. */
+export const ANIMATION_CASES = [
+  ...GUIDED_CASES,
+  {
+    exerciseId: 'belly-breathing' as const,
+    easier: false,
+    isGuided: false,
+    name: 'belly-breathing (unguided)',
+  },
+];
 
 export function listPhases(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index / count);
@@ -33,11 +47,11 @@ export function sampleSkeletons(
   exerciseId: AnimationId,
   easier: boolean,
   appearance: AppearanceName = 'medium',
-  count = 100,
+  isGuided = true,
 ): Skeleton[] {
-  const { clip, animation } = createCycle(exerciseId, easier);
+  const { clip, animation } = createCycle(exerciseId, easier, isGuided);
   const { build } = APPEARANCES[appearance];
-  return listPhases(count).map((phase) =>
+  return listPhases(SAMPLE_COUNT).map((phase) =>
     solveSkeleton(IDENTITY_FRAME, samplePose(clip, phase), animation.rig, build),
   );
 }

@@ -107,10 +107,10 @@ function getPivotError({ pose, foot, sign }: Side) {
   return getDistance(transformPoint(foot, 0, -FOOT_PIVOT_DROP, offset), expected);
 }
 
-describe.each(ANIMATION_CASES)('$name', ({ exerciseId, easier, name }) => {
-  const { props, rig } = getAnimation(exerciseId, easier);
+describe.each(ANIMATION_CASES)('$name', ({ exerciseId, easier, isGuided, name }) => {
+  const { props, rig } = getAnimation(exerciseId, easier, isGuided);
   const cycles = APPEARANCE_NAMES.map((appearance) =>
-    sampleSkeletons(exerciseId, easier, appearance),
+    sampleSkeletons(exerciseId, easier, appearance, isGuided),
   );
   const skeletons = cycles.flat();
   const solids = cycles.flatMap((cycle, index) =>

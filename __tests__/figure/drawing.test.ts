@@ -48,7 +48,9 @@ function getTravel(from: string[], to: string[]) {
   return Math.max(...travels);
 }
 
-describe.each(ANIMATION_CASES)('$name', ({ exerciseId, easier }) => {
+const GUIDED_CASES = ANIMATION_CASES.filter(({ isGuided }) => isGuided);
+
+describe.each(GUIDED_CASES)('$name', ({ exerciseId, easier }) => {
   const optionsList = APPEARANCE_NAMES.map((appearance): FigureOptions => ({
     exerciseId,
     easier,
@@ -119,7 +121,7 @@ describe.each(ANIMATION_CASES)('$name', ({ exerciseId, easier }) => {
 });
 
 describe('thumbnails', () => {
-  const optionsList = ANIMATION_CASES.filter(({ easier }) => !easier).map(
+  const optionsList = GUIDED_CASES.filter(({ easier }) => !easier).map(
     ({ exerciseId }): FigureOptions => ({
       exerciseId,
       easier: false,

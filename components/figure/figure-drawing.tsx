@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { formatViewBox } from '@/lib/figure/svg';
-import type { Box, Drawing } from '@/lib/figure/types';
+import type { Box, Layer, Picture } from '@/lib/figure/types';
 
 type FigureCanvasProps = { bounds: Box; children: ReactNode };
 
@@ -17,14 +17,18 @@ export function FigureCanvas({ bounds, children }: FigureCanvasProps): ReactElem
   );
 }
 
-type FigureDrawingProps = { drawing: Drawing };
+type StaticLayersProps = { layers: Layer[] };
 
-export function FigureDrawing({ drawing }: FigureDrawingProps): ReactElement {
+export function StaticLayers({ layers }: StaticLayersProps): ReactElement[] {
+  return layers.map(({ path, paint }, index) => <Path key={index} d={path} {...paint} />);
+}
+
+type FigurePictureProps = { picture: Picture };
+
+export function FigurePicture({ picture }: FigurePictureProps): ReactElement {
   return (
-    <FigureCanvas bounds={drawing.bounds}>
-      {drawing.layers.map(({ path, paint }, index) => (
-        <Path key={index} d={path} {...paint} />
-      ))}
+    <FigureCanvas bounds={picture.bounds}>
+      <StaticLayers layers={picture.layers} />
     </FigureCanvas>
   );
 }

@@ -1,13 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Rect } from 'react-native-svg';
 
 import { createScene, createStill } from '@/lib/figure/scene';
+import { formatFitTransform } from '@/lib/figure/svg';
 import type { FigureOptions } from '@/lib/figure/types';
 import { layOutViewport, type ViewportOptions } from '@/lib/figure/viewport-layout';
 
 import { AnimatedFigure } from './animated-figure';
-import { FigureDrawing } from './figure-drawing';
+import { FigurePicture, StaticLayers } from './figure-drawing';
 import { PottedPlant } from './potted-plant';
 
 export type StageColors = { background: string; circle: string; floor: string };
@@ -54,6 +55,9 @@ export function FigureStage({
             fill={colors.background}
           />
         )}
+        <G transform={formatFitTransform(drawing.bounds, box)}>
+          <StaticLayers layers={drawing.backdrop} />
+        </G>
         {viewport.hasPlant && <PottedPlant box={plant} />}
       </Svg>
       <View
@@ -67,7 +71,7 @@ export function FigureStage({
         {scene && playback ? (
           <AnimatedFigure scene={scene} {...playback} />
         ) : (
-          <FigureDrawing drawing={drawing} />
+          <FigurePicture picture={drawing} />
         )}
       </View>
     </>

@@ -8,7 +8,7 @@ import type { ExerciseId } from '@/lib/catalog/types';
 import { createThumbnail } from '@/lib/figure/scene';
 import type { AppearanceName } from '@/lib/figure/types';
 
-import { FigureDrawing } from './figure-drawing';
+import { FigurePicture } from './figure-drawing';
 
 type FigureThumbnailProps = {
   exerciseId: ExerciseId;
@@ -27,7 +27,7 @@ export const FigureThumbnail = memo(function FigureThumbnail({
   const { colors, scheme } = useTheme();
   const { figureAppearance } = usePreferences();
   const appearanceName = appearance ?? figureAppearance;
-  const drawing = useMemo(
+  const picture = useMemo(
     () => createThumbnail({ exerciseId, easier, appearance: appearanceName, scheme }),
     [exerciseId, easier, appearanceName, scheme],
   );
@@ -40,7 +40,7 @@ export const FigureThumbnail = memo(function FigureThumbnail({
 
   return (
     <View aria-hidden style={[styles.tile, tileStyle]}>
-      <FigureDrawing drawing={drawing} />
+      <FigurePicture picture={picture} />
     </View>
   );
 });

@@ -69,11 +69,11 @@ function alternateHighlights(highlights: Highlight[]): Cycle['highlightGroups'] 
   ];
 }
 
-export function createCycle(animationId: AnimationId, easier: boolean): Cycle {
+export function createCycle(animationId: AnimationId, easier: boolean, isGuided = true): Cycle {
   const { tempoSec, sideMode } = getExercise(
     animationId === 'lying-breathing' ? 'belly-breathing' : animationId,
   );
-  const animation = getAnimation(animationId, easier);
+  const animation = getAnimation(animationId, easier, isGuided);
   const { base, keyframes, keyPhase, arrows, highlights } = animation;
   if (sideMode !== 'alternating') {
     const clip = compileClip(base, keyframes);

@@ -3,7 +3,7 @@ import { createCycle, type Cycle } from './cycle';
 import type { PartLayer } from './drawing/body-layers';
 import { composeDrawing, type Composition } from './drawing/composition';
 import { getPhaseOpacity, tracePart, type FigureModel, type Part } from './frame';
-import type { Box, Drawing, FigureOptions, Layer } from './types';
+import type { Box, Drawing, FigureOptions, Layer, Picture } from './types';
 
 /** A drawing at its key pose, with the data that animates it. */
 export type Scene = Drawing & { model: FigureModel; cycleMs: number; keyPhase: number };
@@ -13,6 +13,10 @@ const THUMBNAIL_MARGIN = 0.025;
 
 /** Too fine to see in a thumbnail. */
 const FINE_PATH_NAMES = new Set(['shadow', 'earFolds', 'strands', 'glints', 'ankleBone']);
+
+function getCycle({ exerciseId, easier, guideColor }: FigureOptions): Cycle {
+  return createCycle(exerciseId, easier, guideColor !== undefined);
+}
 
 function getShot({ animation }: Cycle, { guideColor }: FigureOptions): Shot {
   return (guideColor && animation.closeUp) || animation.shot;
@@ -38,7 +42,7 @@ function createPathSampler(
 }
 
 function drawKeyPose(options: FigureOptions, isThumbnail: boolean): Drawing {
-  const cycle = createCycle(options.exerciseId, options.easier);
+  const cycle = getCycle(options);
   const phases = [cycle.keyPhase];
   const composition = composeDrawing(
     cycle,
@@ -55,8 +59,7 @@ function drawKeyPose(options: FigureOptions, isThumbnail: boolean): Drawing {
       path: 'part' in layer ? samplePaths(layer)[0]! : layer.path,
     }))
     .filter(({ path }) => path !== '');
-  const { bounds, horizonY, closeUp } = composition;
-  return { layers, bounds, horizonY, closeUp };
+  return { ...composition.stage, layers };
 }
 
 export function createStill(options: FigureOptions): Drawing {
@@ -69,9 +72,9 @@ function expandToSquare({ x, y, width, height }: Box): Box {
 }
 
 /** The key pose in square bounds, in close-up where the exercise has one. */
-export function createThumbnail(options: FigureOptions): Drawing {
-  const drawing = drawKeyPose(options, true);
-  return drawing.closeUp ? drawing : { ...drawing, bounds: expandToSquare(drawing.bounds) };
+export function createThumbnail(options: FigureOptions): Picture {
+  const { backdrop, layers, bounds, closeUp } = drawKeyPose(options, true);
+  return { layers: [...backdrop, ...layers], bounds: closeUp ? bounds : expandToSquare(bounds) };
 }
 
 /** The key phase, then the start and the middle of every segment between keyframes. */
@@ -86,7 +89,7 @@ function getSamplePhases({ clip, keyPhase }: Cycle): number[] {
 
 /** Runs once per exercise. Paths that never change become constants, so frames do not trace them. */
 export function createScene(options: FigureOptions): Scene {
-  const cycle = createCycle(options.exerciseId, options.easier);
+  const cycle = getCycle(options);
   const phases = getSamplePhases(cycle);
   const composition = composeDrawing(cycle, getShot(cycle, options), phases, options);
   const samplePaths = createPathSampler(composition, phases);
@@ -119,13 +122,10 @@ export function createScene(options: FigureOptions): Scene {
     return [{ path, paint, phaseRange, frameIndex }];
   });
 
-  const { bounds, horizonY, closeUp, subject } = composition;
-  const model = { ...subject, clip: cycle.clip, rig: cycle.animation.rig, movingParts };
+  const model = { ...composition.subject, clip: cycle.clip, rig: cycle.animation.rig, movingParts };
   return {
+    ...composition.stage,
     layers,
-    bounds,
-    horizonY,
-    closeUp,
     model,
     cycleMs: cycle.durationMs,
     keyPhase: cycle.keyPhase,

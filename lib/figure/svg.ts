@@ -6,6 +6,12 @@ export function formatViewBox({ x, y, width, height }: Box): string {
   return `${x} ${y} ${width} ${height}`;
 }
 
+/** The SVG transform that maps `source` onto `target`, which has the same aspect ratio. */
+export function formatFitTransform(source: Box, target: Box): string {
+  const scale = target.width / source.width;
+  return `translate(${target.x} ${target.y}) scale(${scale}) translate(${-source.x} ${-source.y})`;
+}
+
 /** `<path>` elements for `layers`, with the opacity that each has at `phase`. */
 export function renderLayers(layers: Layer[], phase = 0): string {
   const elements = layers.map(({ path, paint, phaseRange }) => {

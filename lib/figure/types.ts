@@ -25,11 +25,17 @@ export type Layer = {
   phaseRange?: PhaseRange;
 };
 
-export type Drawing = {
+export type Picture = {
   /** Back to front. */
   layers: Layer[];
-  /** In path units. Contains everything drawn, unless `closeUp` is set. */
+  /** In path units. */
   bounds: Box;
+};
+
+/** A picture with what a viewport needs to stage it. Unless `closeUp`, `bounds` contains `layers`. */
+export type Drawing = Picture & {
+  /** Static layers behind `layers` that extend beyond `bounds`, to the edges of any viewport. */
+  backdrop: Layer[];
   /** The y, in path units, at which the floor meets the background. */
   horizonY: number;
   /** `bounds` is a square crop that cuts through the figure. */

@@ -2,7 +2,7 @@
 export const figure = {
   'belly-breathing': {
     standard:
-      'A person sits back in a chair, hands in the lap. The belly rises with each breath in and falls with each breath out.',
+      'A person sits back in a chair. The belly rises with each breath in and falls with each breath out.',
     easier:
       'A person sits back in a chair and takes small breaths. The belly rises and falls a little.',
   },

@@ -35,19 +35,19 @@ const clamshell: AnimationDefinition = {
   props: { mat: { x: [-82, 86], z: [-24, 46] } },
   shot: {
     camera: { yaw: 10, pitch: 15, target: [0, 18, 10] },
-    drawOrder: ['leftLeg', 'pelvis', 'rightLeg', ...LEFT_ARM, 'torso', 'glow', ...RIGHT_ARM],
+    drawOrder: ['leftLeg', 'pelvis', 'rightLeg', ...LEFT_ARM, 'torso', ...RIGHT_ARM],
   },
   keyframes: moveOutAndBack({ right: { kneePole: [0.72, 0, 0.7], footRoll: -14 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [-60, 38, 24],
-      [-59, 50, 22],
-      [-51, 59, 16],
+      [-55, 40, 24],
+      [-53, 51, 22],
+      [-45, 60, 16],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 16 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 22 }],
   easier: { rangeScale: 0.5 },
 };
 
@@ -102,7 +102,7 @@ const birdDog: AnimationDefinition = {
       [0, 68, -74],
     ]),
   ],
-  highlights: [{ bone: 'waist', center: [0, 0, 0], radius: 19 }],
+  highlights: [{ bone: 'waist', center: [0, 0, 0], radius: 25 }],
   easier: {
     keyframes: moveOutAndBack({ right: { ankle: [9, 12, -66], footPitch: 128 } }),
     arrows: [

@@ -58,7 +58,7 @@ const lyingPelvicTilts: AnimationDefinition = {
   rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
   props: placeMat(72),
   shot: shootFloorSide(0, [0, 6, -10]),
-  thumbnail: { ...shootFloorSide(3, [0, 20, -19]), size: 126 },
+  thumbnail: { ...shootFloorSide(8, [0, 20, -19]), size: 126 },
   keyframes: moveOutAndBack(tiltPelvis(-17)),
   keyPhase: 0.08,
   breathing: BREATHE_OUT_FIRST,
@@ -69,7 +69,8 @@ const lyingPelvicTilts: AnimationDefinition = {
       [0, 35, -17],
     ]),
   ],
-  highlights: [{ bone: 'pelvis', center: [0, 4, 4], radius: 12 }],
+  highlights: [{ bone: 'pelvis', center: [0, 7, 9], radius: 17 }],
+  unguided: { shot: shootFloorSide(11) },
   easier: { rangeScale: 0.55 },
 };
 
@@ -87,7 +88,7 @@ const lyingBreathing: AnimationDefinition = {
   }),
   rig: { ...SUPINE_RIG, leftHand: 'belly', rightHand: 'belly' },
   props: placeMat(72),
-  shot: shootFloorSide(9),
+  shot: shootFloorSide(11),
   keyframes: moveOutAndBack({ body: { bellyBreath: 1, chestBreath: 0.4 } }, BREATH_TIMING),
   keyPhase: 0.2,
   breathing: SLOW_BREATH,
@@ -110,7 +111,7 @@ const lyingHeelSlides: AnimationDefinition = {
       [0, 36, 86],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 26], radius: 16 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 26], radius: 22 }],
   easier: { rangeScale: 0.55 },
 };
 
@@ -118,7 +119,7 @@ const bridge: AnimationDefinition = {
   base: SUPINE,
   rig: SUPINE_RIG,
   props: placeMat(72),
-  shot: shootFloorSide(9),
+  shot: shootFloorSide(11),
   keyframes: moveOutAndBack({
     body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [26, 0, 0] },
   }),
@@ -130,7 +131,7 @@ const bridge: AnimationDefinition = {
       [0, 68, -6],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.4, 5], radius: 17 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.4, 5], radius: 24 }],
   easier: {
     rangeScale: 0.22,
     arrows: [

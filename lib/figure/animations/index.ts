@@ -39,8 +39,15 @@ function shortenArrow(arrow: Arrow): Arrow {
   return { ...arrow, curve: { points } };
 }
 
-export function getAnimation(animationId: AnimationId, easier: boolean): Animation {
-  const definition = DEFINITIONS[animationId];
+export function getAnimation(
+  animationId: AnimationId,
+  easier: boolean,
+  isGuided = true,
+): Animation {
+  const guidedDefinition = DEFINITIONS[animationId];
+  const definition = isGuided
+    ? guidedDefinition
+    : { ...guidedDefinition, ...guidedDefinition.unguided };
   if (!easier) return definition;
   const { rangeScale, ...overrides } = definition.easier;
   const animation = { ...definition, arrows: definition.arrows.map(shortenArrow), ...overrides };

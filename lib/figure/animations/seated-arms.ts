@@ -2,7 +2,6 @@ import { applyPatch, type PosePatch } from '../rig/pose';
 import {
   createRig,
   HANGING_ARM,
-  moveGlowToFront,
   placeChair,
   SEATED,
   shootSeatedFront,
@@ -32,7 +31,7 @@ const seatedRow: AnimationDefinition = {
   }),
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-12),
-  shot: moveGlowToFront(shootSeatedSide(68, 'hanging')),
+  shot: shootSeatedSide(68, 'hanging'),
   keyframes: moveOutAndBack({
     body: { thoracic: [5, 0, 0], head: [-3, 0, 0] },
     both: { wrist: [0, -9, 49], shoulder: [0, 0, 2.4] },
@@ -45,7 +44,7 @@ const seatedRow: AnimationDefinition = {
       [0, 100, 60],
     ]),
   ],
-  highlights: [{ bone: 'chest', center: [0, -1, -8], radius: 12 }],
+  highlights: [{ bone: 'chest', center: [0, -1, -8], radius: 17 }],
   easier: {
     keyframes: [
       { phase: 0, holdUntil: 0.04, both: { wrist: [5.5, -26, 13] } },
@@ -100,7 +99,7 @@ const overheadReach: AnimationDefinition = {
   base: HANDS_IN_LAP,
   rig: createRig('shoulder'),
   props: placeChair(-4),
-  shot: moveGlowToFront(shootSeatedFront(10)),
+  shot: shootSeatedFront(10),
   keyframes: reachUp(1),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_IN_FIRST,
@@ -110,7 +109,7 @@ const overheadReach: AnimationDefinition = {
       [-47, 144, 10],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2], radius: 10 }],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2], radius: 14 }],
   easier: {
     keyframes: reachUp(0.22),
     arrows: [
@@ -138,7 +137,7 @@ const elbowBends: AnimationDefinition = {
       [4, 104, 38],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'forearm', center: [0, 0, 0], radius: 12 }],
+  highlights: [{ side: 'right', bone: 'forearm', center: [0, 0, 0], radius: 17 }],
   easier: {
     rangeScale: 0.5,
     arrows: [

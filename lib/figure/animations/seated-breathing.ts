@@ -13,15 +13,18 @@ import {
 import { BREATH_TIMING, moveOutAndBack, pointOutAndBack, SLOW_BREATH } from './timing';
 import type { Animation, AnimationDefinition } from './types';
 
+const AT_EASE = applyPatch(SEATED_SUPPORTED, {
+  body: { eyesClosed: 1, smile: 0.15, head: [3, 0, 0] },
+  both: { wrist: [3, 2.6, 20] },
+});
+
 const bellyBreathing: AnimationDefinition = {
-  base: applyPatch(SEATED_SUPPORTED, {
-    body: { eyesClosed: 1, smile: 0.15, head: [3, 0, 0] },
-    both: { wrist: [3, 2.6, 20] },
-  }),
+  base: AT_EASE,
   rig: createRig('thigh', { headYaw: -14 }),
   props: placeChair(0),
   shot: shootSeatedSide(58),
   closeUp: zoomIn(shootSeatedSide(72), [0, 85, 8], 102),
+  thumbnail: zoomIn(shootSeatedSide(48), [0, 91, 0], 88),
   keyframes: moveOutAndBack(
     { body: { bellyBreath: 1, chestBreath: 0.25, thoracic: [5.5, 0, 0] } },
     BREATH_TIMING,
@@ -37,7 +40,19 @@ const bellyBreathing: AnimationDefinition = {
       BREATH_TIMING,
     ),
   ],
-  highlights: [{ bone: 'waist', center: [0, -3.5, 4], radius: 16 }],
+  highlights: [{ bone: 'waist', center: [0, -2, 8], radius: 18 }],
+  unguided: {
+    base: applyPatch(AT_EASE, {
+      right: {
+        wrist: [8.5, -6, 1.6],
+        fingerDirection: [-0.7, -0.1, 0.1],
+        palmNormal: [-0.4, 0, -1],
+        elbowPole: [0.9, -0.8, -0.3],
+        fingerCurl: 0.2,
+      },
+    }),
+    rig: createRig('thigh', { rightHand: 'belly', headYaw: -14 }),
+  },
   easier: { rangeScale: 0.6 },
 };
 
@@ -62,7 +77,7 @@ const ribBreathing: AnimationDefinition = {
       BREATH_TIMING,
     ),
   ),
-  highlights: [{ bone: 'ribs', center: [0, -3, 0], radius: 18 }],
+  highlights: [{ bone: 'ribs', center: [0, -3, 0], radius: 25 }],
   overlay: 'ribs',
   easier: { rangeScale: 0.5 },
 };

@@ -148,7 +148,7 @@ const wristBends: AnimationDefinition = {
       reversedDuring: [0.28, 0.78],
     },
   ],
-  highlights: [{ side: 'right', bone: 'hand', center: [0, 0, 0], radius: 9 }],
+  highlights: [{ side: 'right', bone: 'hand', center: [0, 0, 0], radius: 8 }],
   easier: { rangeScale: 0.5 },
 };
 
@@ -170,8 +170,8 @@ const toeLifts: AnimationDefinition = {
   breathing: BREATHE_STEADILY,
   arrows: [pointOutAndBack({ side: 'left', bone: 'toes', point: [0, 0, 10] })],
   highlights: [
-    { side: 'left', bone: 'toes', center: [0, 1, 2], radius: 7 },
-    { side: 'right', bone: 'toes', center: [0, 1, 2], radius: 7 },
+    { side: 'left', bone: 'toes', center: [0, 1, 2], radius: 8 },
+    { side: 'right', bone: 'toes', center: [0, 1, 2], radius: 8 },
   ],
   barefoot: true,
   easier: { rangeScale: 0.5 },

@@ -34,7 +34,7 @@ const seatedMarch: AnimationDefinition = {
       [0, 64, 75],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1.5, 14], radius: 14 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1.5, 14], radius: 20 }],
   easier: { rangeScale: 0.32 },
 };
 
@@ -55,8 +55,8 @@ const seatedKneeOpeners: AnimationDefinition = {
     ]),
   ),
   highlights: [
-    { side: 'left', bone: 'thigh', center: [7, 0, 16], radius: 11 },
-    { side: 'right', bone: 'thigh', center: [-7, 0, 16], radius: 11 },
+    { side: 'left', bone: 'thigh', center: [7, 0, 16], radius: 15 },
+    { side: 'right', bone: 'thigh', center: [-7, 0, 16], radius: 15 },
   ],
   easier: { rangeScale: 0.5 },
 };
@@ -76,7 +76,7 @@ const seatedKneeExtensions: AnimationDefinition = {
       [0, 34, 101],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1, 29], radius: 16 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 34], radius: 18 }],
   easier: {
     rangeScale: 0.52,
     arrows: [
@@ -124,7 +124,7 @@ const seatedHeelToeRocks: AnimationDefinition = {
       during: [0.5, 0.84],
     },
   ],
-  highlights: [{ side: 'right', bone: 'foot', center: [0, 3, 3], radius: 13 }],
+  highlights: [{ side: 'right', bone: 'foot', center: [0, 6, 3], radius: 17 }],
   easier: { rangeScale: 0.5 },
 };
 
@@ -163,7 +163,7 @@ const seatedHamstringStretch: AnimationDefinition = {
       STRETCH_TIMING,
     ),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.6, 23], radius: 16 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.6, 23], radius: 22 }],
   easier: {
     base: applyPatch(LEG_FORWARD, { right: { ankle: [10, 7.5, 68], forefootLift: 30 } }),
     keyframes: moveOutAndBack(hingeForward(11), STRETCH_TIMING),

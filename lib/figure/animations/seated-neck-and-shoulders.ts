@@ -2,7 +2,6 @@ import { applyPatch, type PosePatch } from '../rig/pose';
 import {
   createRig,
   HANGING_ARM,
-  moveGlowToFront,
   placeChair,
   SEATED,
   shootPortrait,
@@ -40,7 +39,7 @@ const neckTurns: AnimationDefinition = {
       [-27, 112, 0],
     ]),
   ],
-  highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 11 }],
+  highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 15 }],
   easier: { keyframes: turnHead(20) },
 };
 
@@ -61,7 +60,7 @@ const shoulderRolls: AnimationDefinition = {
   rig: createRig('shoulder', { headYaw: -14 }),
   props: placeChair(-7),
   shot: shootSeatedSide(56, 'hanging'),
-  closeUp: zoomIn(moveGlowToFront(shootSeatedSide(56, 'hanging')), [0, 96, -5], 88),
+  closeUp: zoomIn(shootSeatedSide(56, 'hanging'), [0, 96, -5], 88),
   keyframes: [
     { phase: 0, both: { shoulder: [0, -0.8, 0] } },
     {
@@ -79,7 +78,7 @@ const shoulderRolls: AnimationDefinition = {
   keyPhase: 0.48,
   breathing: BREATHE_IN_FIRST,
   arrows: [{ curve: SHOULDER_CIRCLE, during: ALWAYS }],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 10 }],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2.5], radius: 12 }],
   easier: { rangeScale: 0.5 },
 };
 
@@ -95,9 +94,16 @@ const OPEN_CHEST: PosePatch = {
 };
 const CHEST_OPENER_TIMING: Timing = { outward: [0.02, 0.31], back: [0.685, 1] };
 
-function pointAtHands(timing?: Timing): Arrow[] {
-  return (['left', 'right'] as const).map((side) =>
-    pointOutAndBack({ side, bone: 'hand', point: [0, 0, 22] }, timing),
+function pointOutward(outerX: number, timing?: Timing): Arrow[] {
+  return [1, -1].map((sign) =>
+    pointOutAndBack(
+      [
+        [(outerX - 22) * sign, 22, 8],
+        [(outerX - 8) * sign, 23, 8],
+        [outerX * sign, 32, 8],
+      ],
+      timing,
+    ),
   );
 }
 
@@ -113,7 +119,7 @@ const chestOpener: AnimationDefinition = {
   }),
   rig: createRig('shoulder'),
   props: placeChair(-8),
-  shot: moveGlowToFront(shootSeatedFront(12)),
+  shot: shootSeatedFront(12),
   keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
   keyPhase: 0.34,
   breathing: [
@@ -121,17 +127,17 @@ const chestOpener: AnimationDefinition = {
     ['steady', 0.685],
     ['out', 1],
   ],
-  arrows: pointAtHands(CHEST_OPENER_TIMING),
+  arrows: pointOutward(60, CHEST_OPENER_TIMING),
   highlights: [
-    { side: 'left', bone: 'upperArm', center: [0, 0, 0], radius: 11 },
-    { side: 'right', bone: 'upperArm', center: [0, 0, 0], radius: 11 },
+    { side: 'left', bone: 'upperArm', center: [0, 0, 1], radius: 13 },
+    { side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 13 },
   ],
   easier: {
     rangeScale: 0.55,
     keyframes: moveOutAndBack(OPEN_CHEST),
     keyPhase: KEY_PHASE,
     breathing: BREATHE_IN_FIRST,
-    arrows: pointAtHands(),
+    arrows: pointOutward(54),
   },
 };
 

@@ -1,10 +1,8 @@
 import type { Vector } from '../geometry/vector';
 import { applyPatch } from '../rig/pose';
 import {
-  CHAIR,
   createRig,
   placeChair,
-  RIGHT_ARM,
   SEATED,
   SEATED_HIP_HEIGHT,
   SEATED_SUPPORTED,
@@ -20,7 +18,7 @@ import {
   pointOutAndBack,
   type Timing,
 } from './timing';
-import type { AnimationDefinition, Shot } from './types';
+import type { AnimationDefinition } from './types';
 
 const SIT_TALL_TIMING: Timing = { outward: [0.02, 0.33], back: [0.665, 1] };
 const LENGTHEN_ARROW: Vector[] = [
@@ -56,7 +54,7 @@ const sitTall: AnimationDefinition = {
     ['out', 1],
   ],
   arrows: [pointOutAndBack(LENGTHEN_ARROW, SIT_TALL_TIMING)],
-  highlights: [{ bone: 'ribs', center: [0, -2, -4], radius: 17 }],
+  highlights: [{ bone: 'ribs', center: [0, -2, -4], radius: 24 }],
   easier: {
     base: applyPatch(SEATED_SUPPORTED, {
       body: { thoracic: [19, 0, 0], head: [-8, 0, 0] },
@@ -107,24 +105,8 @@ const seatedCatCow: AnimationDefinition = {
       [0, 108, 51],
     ]),
   ],
-  highlights: [{ bone: 'waist', center: [0, 2, -3], radius: 17 }],
+  highlights: [{ bone: 'waist', center: [0, 2, -3], radius: 24 }],
   easier: { rangeScale: 0.5 },
-};
-
-/** The left shoulder turns away behind the chest. */
-const TWIST_SHOT: Shot = {
-  ...shootSeatedFront(16),
-  drawOrder: [
-    ...CHAIR,
-    'pelvis',
-    'leftLeg',
-    'rightLeg',
-    'leftUpperArm',
-    'torso',
-    'glow',
-    'leftForearm',
-    ...RIGHT_ARM,
-  ],
 };
 
 const seatedTwist: AnimationDefinition = {
@@ -133,12 +115,12 @@ const seatedTwist: AnimationDefinition = {
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),
-  shot: TWIST_SHOT,
-  thumbnail: zoomIn(TWIST_SHOT, [0, 88, 6], 96),
+  shot: shootSeatedFront(14),
+  thumbnail: zoomIn(shootSeatedFront(14), [0, 88, 6], 96),
   keyframes: moveOutAndBack({
     body: { lumbar: [0, -7, 0], thoracic: [3, -26, 0], head: [-2, -7, 0] },
   }),
-  keyPhase: 1 + KEY_PHASE,
+  keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
@@ -147,7 +129,7 @@ const seatedTwist: AnimationDefinition = {
       [-45, 109, 0],
     ]),
   ],
-  highlights: [{ bone: 'waist', center: [0, 2, 0], radius: 15 }],
+  highlights: [{ bone: 'waist', center: [0, 2, 0], radius: 21 }],
   easier: { rangeScale: 0.5 },
 };
 
@@ -180,7 +162,7 @@ const seatedWeightShifts: AnimationDefinition = {
       [-49, 109, 0],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [-9, 1, -2], radius: 12 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [-9, 1, -2], radius: 17 }],
   easier: { rangeScale: 0.5 },
 };
 

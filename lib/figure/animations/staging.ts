@@ -104,7 +104,7 @@ export const LEFT_ARM: DrawSlot[] = ['leftUpperArm', 'leftForearm'];
 export const RIGHT_ARM: DrawSlot[] = ['rightUpperArm', 'rightForearm'];
 export const CHAIR: DrawSlot[] = ['chairBack', 'chairSeat'];
 /** Everything that is nearer than the left limbs, seen from the figure's right. */
-export const NEAR_BODY: DrawSlot[] = ['pelvis', 'rightLeg', 'torso', 'glow', ...RIGHT_ARM];
+export const NEAR_BODY: DrawSlot[] = ['pelvis', 'rightLeg', 'torso', ...RIGHT_ARM];
 
 const SEATED_TARGET: Vector = [0, 72, 15];
 
@@ -121,16 +121,7 @@ export function shootSeatedSide(yaw: number, leftArm: 'onLap' | 'hanging' = 'onL
 export function shootSeatedFront(yaw: number, pitch = 6): Shot {
   return {
     camera: { yaw, pitch, target: SEATED_TARGET },
-    drawOrder: [
-      ...CHAIR,
-      'pelvis',
-      'leftLeg',
-      'rightLeg',
-      'torso',
-      'glow',
-      ...LEFT_ARM,
-      ...RIGHT_ARM,
-    ],
+    drawOrder: [...CHAIR, 'pelvis', 'leftLeg', 'rightLeg', 'torso', ...LEFT_ARM, ...RIGHT_ARM],
     showsLap: true,
   };
 }
@@ -140,11 +131,6 @@ export function shootFloorSide(pitch: number, target: Vector = [0, 16, 0]): Shot
     camera: { yaw: 86, pitch, target },
     drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
   };
-}
-
-/** For a highlight on the shoulder, which must cover the sleeve. */
-export function moveGlowToFront(shot: Shot): Shot {
-  return { ...shot, drawOrder: [...shot.drawOrder.filter((slot) => slot !== 'glow'), 'glow'] };
 }
 
 /** A close-up of the head and shoulders. */

@@ -26,7 +26,6 @@ const THROUGH_CHAIR: Shot = {
     'pelvis',
     'rightLeg',
     'torso',
-    'glow',
     'leftUpperArm',
     'rightUpperArm',
     ...CHAIR,
@@ -68,7 +67,7 @@ const sideSteps: AnimationDefinition = {
       during: [0.06, 0.86],
     },
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 8], radius: 17 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 8], radius: 24 }],
   easier: {
     base: applyPatch(BEHIND_CHAIR, { body: { root: [0, 86, 2] }, both: { ankle: [19, 7.5, 0] } }),
     keyframes: moveOutAndBack({ body: { root: [-9, 84.6, 2], pelvis: [0, 0, -1] } }),
@@ -98,7 +97,7 @@ const sideLegRaises: AnimationDefinition = {
       [-66, 20, 0],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [-3, 0, 6], radius: 16 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [-3, 0, 6], radius: 22 }],
   easier: {
     keyframes: moveOutAndBack({
       body: OVER_LEFT_FOOT,
@@ -170,7 +169,7 @@ const tandemStand: AnimationDefinition = {
       TANDEM_TIMING,
     ),
   ],
-  highlights: [{ side: 'right', bone: 'foot', center: [0, 4, -3], radius: 13 }],
+  highlights: [{ side: 'right', bone: 'foot', center: [0, 7, -3], radius: 17 }],
   easier: { keyframes: stepAhead(4, 13, 87) },
 };
 

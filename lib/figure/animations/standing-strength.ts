@@ -80,7 +80,8 @@ const sitToStand: AnimationDefinition = {
       [0, 142, 78],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1, 22], radius: 19 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 1, 22], radius: 21 }],
+  unguided: { props: placeChair(-11) },
   easier: {
     keyframes: moveOutAndBack(LEANING),
     keyPhase: KEY_PHASE,
@@ -132,7 +133,7 @@ const standingHeelRaises: AnimationDefinition = {
       [-9, 27, -18],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'shin', center: [0, -1, 14], radius: 15 }],
+  highlights: [{ side: 'right', bone: 'shin', center: [0, -1, 14], radius: 21 }],
   easier: { keyframes: raiseHeels(11) },
 };
 
@@ -171,7 +172,7 @@ const wallPushUps: AnimationDefinition = {
   rig: createRig('world', { headYaw: -16 }),
   props: { wallZ: WALL_Z },
   shot: {
-    camera: { yaw: 98, pitch: 3, target: [0, 88, 26] },
+    camera: { yaw: 100, pitch: 3, target: [0, 88, 26] },
     drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
   },
   keyframes: leanToWall(0, 8.4, 16),
@@ -184,7 +185,7 @@ const wallPushUps: AnimationDefinition = {
       [0, 128, 1],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 13], radius: 12 }],
+  highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 15], radius: 14 }],
   easier: { keyframes: leanToWall(12, 2.8, 6.4) },
 };
 

@@ -8,16 +8,12 @@ import type { PhaseRange } from '../types';
 
 export type BreathDirection = 'in' | 'out' | 'steady';
 
-/**
- * What can be ordered in depth. A forearm includes its hand, and the torso includes the head.
- * 'glow' is the part of the highlight that tints whatever is behind it.
- */
+/** What can be ordered in depth. A forearm includes its hand, and the torso includes the head. */
 export type DrawSlot =
   | 'chairBack'
   | 'chairSeat'
   | 'pelvis'
   | 'torso'
-  | 'glow'
   | `${'left' | 'right'}${'Leg' | 'UpperArm' | 'Forearm'}`;
 
 export type Shot = {
@@ -76,4 +72,6 @@ export type Animation = {
 export type AnimationDefinition = Animation & {
   /** Overrides for the easier variant. `rangeScale` shrinks every keyframe toward `base`. */
   easier: Partial<Animation> & { rangeScale?: number };
+  /** Overrides for pictures without guides, which illustrate rather than instruct. */
+  unguided?: Partial<Pick<Animation, 'base' | 'rig' | 'props' | 'shot'>>;
 };

@@ -3,15 +3,13 @@ import { APPEARANCES } from '../appearance';
 import type { Cycle } from '../cycle';
 import type { Subject } from '../frame';
 import { traceEllipse } from '../geometry/path';
-import { createViewFrame, type Camera, type Circle } from '../geometry/projection';
+import { createViewFrame, type Camera } from '../geometry/projection';
 import { clamp, type Frame } from '../geometry/vector';
 import { PALETTES } from '../palette';
 import { HAIR_SHAPES } from '../parts/hair-styles';
-import { projectHighlight } from '../parts/overlays';
 import { samplePose } from '../rig/clip';
 import { solveSkeleton, type Skeleton } from '../rig/skeleton';
 import type { Drawing, FigureOptions, Layer } from '../types';
-import { createArrowLayer, projectArrows, type ProjectedArrow } from './arrows';
 import {
   bindPaints,
   createForearmLayers,
@@ -23,7 +21,8 @@ import {
   type PartLayer,
 } from './body-layers';
 import { frameCloseUp, frameWholeBody, type Framing } from './framing';
-import { createStroke, mixColors } from './paint';
+import { createGuides, NO_GUIDES } from './guides';
+import { createStroke } from './paint';
 import {
   createChairBackLayers,
   createChairSeatLayers,
@@ -33,7 +32,8 @@ import {
 } from './props';
 
 /** A drawing whose body paths are still to be traced. */
-export type Composition = Omit<Drawing, 'layers'> & {
+export type Composition = {
+  stage: Omit<Drawing, 'layers'>;
   layers: (Layer | PartLayer)[];
   subject: Subject;
   /** One for each of the phases that the composition covers. */
@@ -42,11 +42,9 @@ export type Composition = Omit<Drawing, 'layers'> & {
 
 /** The height, in centimetres, that sets the size of the arrows in a whole-body picture. */
 const BODY_PICTURE_SIZE = 150;
-/** Room for an arrowhead, in centimetres. */
-const GUIDE_PADDING = 4;
 
 function createSlotLayers(
-  slot: Exclude<DrawSlot, 'glow'>,
+  slot: DrawSlot,
   style: BodyStyle,
   chair: Frame | undefined,
 ): (Layer | PartLayer)[] {
@@ -70,32 +68,6 @@ function createSlotLayers(
     case 'rightForearm':
       return createForearmLayers(side, style);
   }
-}
-
-function createHighlightLayers(
-  cycle: Cycle,
-  guideColor: string | undefined,
-): Record<'halo' | 'glow', PartLayer[]> {
-  const layers: Record<'halo' | 'glow', PartLayer[]> = { halo: [], glow: [] };
-  if (!guideColor) return layers;
-  for (const { highlights, phaseRange } of cycle.highlightGroups) {
-    const part = { kind: 'highlights', highlights } as const;
-    layers.halo.push({
-      part,
-      pathName: 'outer',
-      paint: { fill: guideColor, opacity: 0.11 },
-      phaseRange,
-    });
-    for (const pathName of ['outer', 'inner']) {
-      layers.glow.push({
-        part,
-        pathName,
-        paint: { fill: mixColors(guideColor, '#FFFFFF', 0.42), opacity: 0.2 },
-        phaseRange,
-      });
-    }
-  }
-  return layers;
 }
 
 function createOverlayLayers({ animation }: Cycle, { palette }: BodyStyle): PartLayer[] {
@@ -133,24 +105,6 @@ function getFarShade({ yaw }: Camera): number {
   return clamp((sideAngle - 28) / 20, 0, 1);
 }
 
-function getGuideLimits(
-  { highlightGroups }: Cycle,
-  arrows: ProjectedArrow[],
-  skeletons: Skeleton[],
-): Circle[] {
-  const highlights = highlightGroups.flatMap((group) => group.highlights);
-  const halos = skeletons.flatMap((skeleton) =>
-    highlights.map((highlight) => projectHighlight(skeleton, highlight)),
-  );
-  const arrowPoints = arrows.flatMap(({ points }) =>
-    points.map(({ x, y }) => ({ x, y, radius: 0 })),
-  );
-  return [...halos, ...arrowPoints].map((circle) => ({
-    ...circle,
-    radius: circle.radius + GUIDE_PADDING,
-  }));
-}
-
 /** Stages `cycle` in `shot`, with bounds that contain the figure at each of `phases`. */
 export function composeDrawing(
   cycle: Cycle,
@@ -176,25 +130,33 @@ export function composeDrawing(
   const solveAt = (phase: number): Skeleton =>
     solveSkeleton(view, samplePose(cycle.clip, phase), rig, appearance.build);
   const skeletons = phases.map(solveAt);
-  const pictureSize = closeUp?.size ?? BODY_PICTURE_SIZE;
-  const arrows = guideColor ? projectArrows(cycle.arrows, view, solveAt, pictureSize) : [];
-  const guideLimits = guideColor ? getGuideLimits(cycle, arrows, skeletons) : [];
+  const guides = guideColor
+    ? createGuides(
+        cycle,
+        { view, solveAt, skeletons },
+        { color: guideColor, pictureSize: closeUp?.size ?? BODY_PICTURE_SIZE },
+      )
+    : NO_GUIDES;
   const framing = closeUp
     ? frameCloseUp(closeUp.size)
-    : frameWholeBody(view, skeletons, props, guideLimits);
+    : frameWholeBody(view, skeletons, props, guides.limits);
 
-  const highlight = createHighlightLayers(cycle, guideColor);
   const chair = props.chair && getChairFrame(view, props.chair);
   const layers = [
-    ...(props.wallZ === undefined ? [] : createWallLayers(view, props.wallZ, style.palette)),
-    ...highlight.halo,
+    ...guides.behind,
     ...createGroundLayers(props, view, framing, style),
-    ...shot.drawOrder.flatMap((slot) =>
-      slot === 'glow' ? highlight.glow : createSlotLayers(slot, style, chair),
-    ),
+    ...shot.drawOrder.flatMap((slot) => createSlotLayers(slot, style, chair)),
     ...createOverlayLayers(cycle, style),
-    ...(guideColor ? arrows.map((arrow) => createArrowLayer(arrow, guideColor, pictureSize)) : []),
+    ...guides.inFront,
   ];
   const subject = { view, build: appearance.build, hairShape: HAIR_SHAPES[appearance.hairStyle] };
-  return { ...framing, layers, subject, skeletons };
+  const { bounds, horizonY } = framing;
+  const backdrop =
+    props.wallZ === undefined ? [] : createWallLayers(view, props.wallZ, horizonY, style.palette);
+  return {
+    stage: { bounds, horizonY, closeUp: framing.closeUp, backdrop },
+    layers,
+    subject,
+    skeletons,
+  };
 }

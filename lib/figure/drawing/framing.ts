@@ -10,12 +10,12 @@ import {
 import { dot, moveFrame, subtract, transformPoint, type Frame } from '../geometry/vector';
 import type { Skeleton } from '../rig/skeleton';
 import type { Box, Drawing } from '../types';
-import { projectChairFeet, projectPropBases, projectPropTops } from './props';
+import { projectChairCorners, projectChairFeet, projectPropBases } from './props';
 
 /** A rectangle in the picture plane, in centimetres with y pointing up. */
 type Extent = { left: number; right: number; bottom: number; top: number };
 
-export type Framing = Omit<Drawing, 'layers'> & { groundShadow?: Ellipse };
+export type Framing = Pick<Drawing, 'bounds' | 'horizonY' | 'closeUp'> & { groundShadow?: Ellipse };
 
 /** How far the ground shadow extends beyond whatever stands on the floor, in centimetres. */
 const SHADOW_MARGIN = { floor: { x: 12, y: 3.5 }, mat: { x: 6, y: 1 } };
@@ -109,7 +109,7 @@ export function frameWholeBody(
   const extent = getExtent([
     ...ground,
     ...skeletons.flatMap(projectBodyLimits),
-    ...padPoints(projectPropTops(view, props), PROP_PADDING),
+    ...padPoints(projectChairCorners(view, props), PROP_PADDING),
     ...guideLimits,
   ]);
   return {

@@ -1,6 +1,6 @@
 import type { Props } from '../animations/types';
-import { formatPoint, tracePolyline, traceSpline } from '../geometry/path';
-import { projectPoint, type Point } from '../geometry/projection';
+import { formatPoint, tracePolyline, traceSpline, UNITS_PER_CM } from '../geometry/path';
+import { interpolatePoint, projectPoint, type Point } from '../geometry/projection';
 import { rotateFrame, translateFrame, type Frame, type Vector } from '../geometry/vector';
 import type { Palette } from '../palette';
 import type { Layer } from '../types';
@@ -13,7 +13,10 @@ const CHAIR_TUBE_WIDTH = 3;
 const REAR_FOOT: Vector = [18, 1.5, -21];
 const FRONT_FOOT: Vector = [20.5, 1.5, 25];
 
-const WALL = { halfWidth: 42, height: 172, thickness: 4, skirtingHeight: 8 };
+/** The x of the corner where a wall meets the background, and the height of its skirting board. */
+const WALL = { cornerX: 55, skirtingHeight: 9 };
+/** Centimetres in the picture plane that reach beyond every viewport. */
+const OFF_STAGE = 1000;
 
 function projectAll(frame: Frame, points: Vector[]): Point[] {
   return points.map((point) => projectPoint(frame, point[0], point[1], point[2]));
@@ -121,34 +124,35 @@ export function createMatLayers(
   ];
 }
 
-function getWallCorners(wallZ: number): Record<'face' | 'skirting' | 'edge', Vector[]> {
-  const { halfWidth, height, thickness, skirtingHeight } = WALL;
-  const outerZ = wallZ + Math.sign(wallZ) * thickness;
-  return {
-    face: [...mirrorAcross([halfWidth, 0, wallZ]), ...mirrorAcross([-halfWidth, height, wallZ])],
-    skirting: [
-      ...mirrorAcross([halfWidth, 0, wallZ]),
-      ...mirrorAcross([-halfWidth, skirtingHeight, wallZ]),
-    ],
-    edge: [
-      [-halfWidth, 0, wallZ],
-      [-halfWidth, 0, outerZ],
-      [-halfWidth, height, outerZ],
-      [-halfWidth, height, wallZ],
-    ],
-  };
-}
-
-export function createWallLayers(view: Frame, wallZ: number, palette: Palette): Layer[] {
-  const { face, skirting, edge } = getWallCorners(wallZ);
-  const createPanel = (corners: Vector[], color: string): Layer => ({
-    path: `${tracePolyline(projectAll(view, corners))}Z`,
-    paint: createStroke(color, 1, color),
-  });
+/** A side wall, which runs from a corner on the horizon toward the camera and off the stage. */
+export function createWallLayers(
+  view: Frame,
+  wallZ: number,
+  horizonY: number,
+  palette: Palette,
+): Layer[] {
+  const horizon = -horizonY / UNITS_PER_CM;
+  const projectEdge = (height: number, fraction: number): Point =>
+    interpolatePoint(
+      projectPoint(view, WALL.cornerX, height, wallZ),
+      projectPoint(view, 0, height, wallZ),
+      fraction,
+    );
+  const baseDrop = projectEdge(0, 1).y - projectEdge(0, 0).y;
+  const cornerFraction = (horizon - projectEdge(0, 0).y) / baseDrop;
+  const endFraction = OFF_STAGE / Math.abs(projectEdge(0, 1).x - projectEdge(0, 0).x);
+  const corner = projectEdge(0, cornerFraction);
+  const end = projectEdge(0, endFraction);
+  const face = [corner, end, { x: end.x, y: OFF_STAGE }, { x: corner.x, y: OFF_STAGE }];
+  const skirting = [
+    corner,
+    end,
+    projectEdge(WALL.skirtingHeight, endFraction),
+    { x: corner.x, y: projectEdge(WALL.skirtingHeight, cornerFraction).y },
+  ];
   return [
-    createPanel(face, palette.wall),
-    createPanel(skirting, palette.wallEdge),
-    createPanel(edge, palette.wallEdge),
+    { path: `${tracePolyline(face)}Z`, paint: { fill: palette.wall } },
+    { path: `${tracePolyline(skirting)}Z`, paint: { fill: palette.skirting } },
   ];
 }
 
@@ -164,19 +168,19 @@ export function projectPropBases(view: Frame, { mat, wallZ }: Props): Point[] {
   const matCorners = mat ? mat.x.flatMap((x) => mat.z.map((z): Vector => [x, 0, z])) : [];
   return projectAll(
     view,
-    wallZ === undefined ? matCorners : mirrorAcross([WALL.halfWidth, 0, wallZ]),
+    wallZ === undefined
+      ? matCorners
+      : [
+          [WALL.cornerX, 0, wallZ],
+          [0, 0, wallZ],
+        ],
   );
 }
 
-/** The corners of the props above the floor. */
-export function projectPropTops(view: Frame, { chair, wallZ }: Props): Point[] {
-  const chairCorners = [
+export function projectChairCorners(view: Frame, { chair }: Props): Point[] {
+  const corners: Vector[] = [
     [BACKREST.halfWidth, BACKREST.topY, BACKREST.topZ],
     [SEAT.halfWidth, SEAT.height, SEAT.frontZ],
-  ] satisfies Vector[];
-  const wall = wallZ === undefined ? undefined : getWallCorners(wallZ);
-  return [
-    ...(chair ? projectAll(getChairFrame(view, chair), chairCorners.flatMap(mirrorAcross)) : []),
-    ...(wall ? projectAll(view, [...wall.face, ...wall.edge]) : []),
   ];
+  return chair ? projectAll(getChairFrame(view, chair), corners.flatMap(mirrorAcross)) : [];
 }
