@@ -39,24 +39,32 @@ type environment struct {
 	MailFrom             string       `env:"MAIL_FROM,notEmpty"`
 	CORSOrigins          []string     `env:"CORS_ORIGINS"`
 	TrustedProxies       []string     `env:"TRUSTED_PROXIES"`
+	CPUProfilePath       string       `env:"CPU_PROFILE"`
 }
 
-// parseConfig validates the environment variables. Its errors never quote a secret.
-func parseConfig(variables map[string]string) (listenAddress string, config server.Config, err error) {
+// settings holds the server's configuration and that of its process.
+type settings struct {
+	listenAddress  string
+	cpuProfilePath string
+	config         server.Config
+}
+
+// parseSettings validates the environment variables. Its errors never quote a secret.
+func parseSettings(variables map[string]string) (settings, error) {
 	e, err := env.ParseAsWithOptions[environment](env.Options{Environment: variables})
 	if err != nil {
-		return "", server.Config{}, err
+		return settings{}, err
 	}
 	e.CORSOrigins, e.TrustedProxies = trimEntries(e.CORSOrigins), trimEntries(e.TrustedProxies)
 	if err := e.validate(); err != nil {
-		return "", server.Config{}, err
+		return settings{}, err
 	}
 	from, err := netmail.ParseAddress(e.MailFrom)
 	if err != nil {
-		return "", server.Config{}, fmt.Errorf("MAIL_FROM must be a mail address, got %q: %w", e.MailFrom, err)
+		return settings{}, fmt.Errorf("MAIL_FROM must be a mail address, got %q: %w", e.MailFrom, err)
 	}
 
-	return e.ListenAddress, server.Config{
+	config := server.Config{
 		DatabaseURL:          e.DatabaseURL,
 		DatabasePoolSize:     e.DatabasePoolSize,
 		TokenSecret:          e.TokenSecret,
@@ -75,7 +83,8 @@ func parseConfig(variables map[string]string) (listenAddress string, config serv
 		BcryptCost:        bcryptCost,
 		HeartbeatInterval: heartbeatInterval,
 		TransferTimeout:   transferTimeout,
-	}, nil
+	}
+	return settings{listenAddress: e.ListenAddress, cpuProfilePath: e.CPUProfilePath, config: config}, nil
 }
 
 func (e *environment) validate() error {

@@ -26,23 +26,24 @@ func createVariables(overrides map[string]string) map[string]string {
 func TestDefaultsAreRestrictive(t *testing.T) {
 	t.Parallel()
 
-	listenAddress, config, err := parseConfig(createVariables(nil))
+	parsed, err := parseSettings(createVariables(nil))
 
 	require.NoError(t, err)
-	assert.Equal(t, "127.0.0.1:8080", listenAddress)
-	assert.Equal(t, mail.TLSModeStartTLS, config.Mail.TLSMode)
-	assert.Equal(t, 12, config.BcryptCost)
-	assert.Empty(t, config.CORSOrigins)
-	assert.Empty(t, config.TrustedProxies)
+	assert.Equal(t, "127.0.0.1:8080", parsed.listenAddress)
+	assert.Empty(t, parsed.cpuProfilePath)
+	assert.Equal(t, mail.TLSModeStartTLS, parsed.config.Mail.TLSMode)
+	assert.Equal(t, 12, parsed.config.BcryptCost)
+	assert.Empty(t, parsed.config.CORSOrigins)
+	assert.Empty(t, parsed.config.TrustedProxies)
 }
 
 func TestListsAcceptSpaces(t *testing.T) {
 	t.Parallel()
 
-	_, config, err := parseConfig(createVariables(map[string]string{"TRUSTED_PROXIES": "10.0.0.0/8, ::1/128"}))
+	parsed, err := parseSettings(createVariables(map[string]string{"TRUSTED_PROXIES": "10.0.0.0/8, ::1/128"}))
 
 	require.NoError(t, err)
-	assert.Equal(t, []string{"10.0.0.0/8", "::1/128"}, config.TrustedProxies)
+	assert.Equal(t, []string{"10.0.0.0/8", "::1/128"}, parsed.config.TrustedProxies)
 }
 
 func TestInvalidVariableIsNamed(t *testing.T) {
@@ -61,7 +62,7 @@ func TestInvalidVariableIsNamed(t *testing.T) {
 	} {
 		name, value := c[0], c[1]
 
-		_, _, err := parseConfig(createVariables(map[string]string{name: value}))
+		_, err := parseSettings(createVariables(map[string]string{name: value}))
 
 		require.ErrorContains(t, err, name)
 		assert.NotContains(t, err.Error(), "short secret")

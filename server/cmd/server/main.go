@@ -3,11 +3,14 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net"
 	"os"
 	"os/signal"
+	"path/filepath"
+	"runtime/pprof"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -28,13 +31,35 @@ func main() {
 }
 
 func run(ctx context.Context, variables map[string]string, logger *slog.Logger) error {
-	listenAddress, config, err := parseConfig(variables)
+	settings, err := parseSettings(variables)
 	if err != nil {
 		return fmt.Errorf("invalid configuration: %w", err)
 	}
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", listenAddress)
+	if settings.cpuProfilePath != "" {
+		stopProfile, err := startCPUProfile(settings.cpuProfilePath)
+		if err != nil {
+			return fmt.Errorf("start profile at CPU_PROFILE: %w", err)
+		}
+		defer stopProfile()
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.listenAddress)
 	if err != nil {
 		return fmt.Errorf("listen on LISTEN_ADDR: %w", err)
 	}
-	return server.Run(ctx, config, listener, logger)
+	return server.Run(ctx, settings.config, listener, logger)
+}
+
+// startCPUProfile writes a pprof profile to path, which is complete once stop returns.
+func startCPUProfile(path string) (stop func(), err error) {
+	file, err := os.Create(filepath.Clean(path))
+	if err != nil {
+		return nil, err
+	}
+	if err := pprof.StartCPUProfile(file); err != nil {
+		return nil, errors.Join(err, file.Close())
+	}
+	return func() {
+		pprof.StopCPUProfile()
+		_ = file.Close()
+	}, nil
 }
