@@ -2,16 +2,22 @@ package auth
 
 import (
 	"net/mail"
+	"regexp"
 	"strings"
 	"unicode"
+
+	"golang.org/x/text/unicode/norm"
 )
 
 const maxAddressBytes = 254
 
-// normalizeAddress trims and lowercases input. It returns ErrInvalidEmail unless
-// the result is a bare address at a dotted domain name.
+// ParseAddress also accepts domains that cannot receive mail, such as "example.com!" or "localhost".
+var domainPattern = regexp.MustCompile(`^([\pL\pN][\pL\pM\pN-]*\.)+\pL[\pL\pM\pN-]+$`)
+
+// normalizeAddress trims and lowercases input, and composes its accents. It returns
+// ErrInvalidEmail unless the result is a bare address at a dotted domain name.
 func normalizeAddress(input string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(input))
+	email := norm.NFC.String(strings.ToLower(strings.TrimSpace(input)))
 	// ParseAddress accepts any non-ASCII rune, including invisible ones.
 	hasUnprintableRune := strings.ContainsFunc(email, func(r rune) bool { return !unicode.IsPrint(r) })
 	if len(email) > maxAddressBytes || hasUnprintableRune {
@@ -22,7 +28,7 @@ func normalizeAddress(input string) (string, error) {
 		return "", ErrInvalidEmail
 	}
 	_, domain, _ := strings.Cut(email, "@")
-	if !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {
+	if !domainPattern.MatchString(domain) {
 		return "", ErrInvalidEmail
 	}
 	return email, nil

@@ -14,6 +14,8 @@ func TestNormalizeAddressAcceptsAddressesAsTyped(t *testing.T) {
 		"\tAna@Example.COM\n":       "ana@example.com",
 		"\u00a0ana+app@example.com": "ana+app@example.com",
 		"o'neil@mail.example.com":   "o'neil@mail.example.com",
+		"joa\u0303o@example.com":    "joão@example.com",
+		"ana@saúde-1.pt":            "ana@saúde-1.pt",
 		"JOÃO@example.com":          "joão@example.com",
 	} {
 		email, err := normalizeAddress(input)
@@ -27,6 +29,7 @@ func TestNormalizeAddressRejectsAnythingButABareAddress(t *testing.T) {
 	for _, input := range []string{
 		"", "ana", "ana@", "@example.com", "ana@example", "ana@example..com", "ana maria@example.com", "ana@[127.0.0.1]",
 		"Ana <ana@example.com>", `"a b"@example.com`, "ana@example.com, rui@example.com", "ana@example.com\r\nBcc: rui@example.com",
+		"ana@example.com.", "ana@example,com", "ana@example.com!", "ana@example.com/", "ana@-.com", "ana@example.c", "ana@127.0.0.1",
 		"ana\x00@example.com", "ana\u200b@example.com", strings.Repeat("a", 243) + "@example.com",
 	} {
 		_, err := normalizeAddress(input)
