@@ -44,7 +44,7 @@ func (*challengeMailWorker) NextRetry(job *river.Job[challengeMailArgs]) time.Ti
 func (w *challengeMailWorker) Work(ctx context.Context, job *river.Job[challengeMailArgs]) error {
 	challenge, err := w.store.GetChallengeByID(ctx, job.Args.ChallengeID)
 	if err != nil {
-		return cancelIfPermanent(err)
+		return cancelIfNotFound(err)
 	}
 	kind, err := w.selectMailKind(ctx, challenge)
 	if err != nil {
@@ -54,9 +54,9 @@ func (w *challengeMailWorker) Work(ctx context.Context, job *river.Job[challenge
 	if err := w.store.SetChallengeSecrets(ctx, challenge.ID, secrets.TokenHMAC, secrets.CodeHMAC); err != nil {
 		return err
 	}
-	return cancelIfPermanent(w.sender.Send(ctx, mail.Message{
+	return w.sender.Send(ctx, mail.Message{
 		To: challenge.Email, Locale: challenge.Locale, Kind: kind, Token: secrets.Token, Code: secrets.Code,
-	}))
+	})
 }
 
 func (w *challengeMailWorker) selectMailKind(ctx context.Context, challenge store.Challenge) (mail.Kind, error) {
@@ -89,14 +89,14 @@ type passwordNoticeWorker struct {
 func (w *passwordNoticeWorker) Work(ctx context.Context, job *river.Job[passwordNoticeArgs]) error {
 	user, err := w.store.GetUserByID(ctx, job.Args.UserID)
 	if err != nil {
-		return cancelIfPermanent(err)
+		return cancelIfNotFound(err)
 	}
-	return cancelIfPermanent(w.sender.Send(ctx, mail.Message{To: user.Email, Locale: job.Args.Locale, Kind: mail.KindPasswordNotice}))
+	return w.sender.Send(ctx, mail.Message{To: user.Email, Locale: job.Args.Locale, Kind: mail.KindPasswordNotice})
 }
 
-// cancelIfPermanent stops the retries of a job whose row is gone or whose recipient is refused.
-func cancelIfPermanent(err error) error {
-	if errors.Is(err, store.ErrNotFound) || errors.Is(err, mail.ErrRecipientRefused) {
+// cancelIfNotFound stops the retries of a job whose row is gone or expired.
+func cancelIfNotFound(err error) error {
+	if errors.Is(err, store.ErrNotFound) {
 		return river.JobCancel(err)
 	}
 	return err

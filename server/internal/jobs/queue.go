@@ -48,7 +48,7 @@ func NewQueue(pool *pgxpool.Pool, sender *mail.Sender, secrets auth.Secrets, log
 		Workers:                     workers,
 		Queues:                      map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxWorkerCount}},
 		PeriodicJobs:                []*river.PeriodicJob{newPeriodicJob(purgeInterval, purgeArgs{}), newPeriodicJob(storageCheckInterval, storageCheckArgs{})},
-		ErrorHandler:                errorLogger{logger: logger},
+		ErrorHandler:                errorHandler{logger: logger},
 		JobTimeout:                  jobTimeout,
 		RescueStuckJobsAfter:        rescueDelay,
 		SoftStopTimeout:             softStopTimeout,

@@ -123,6 +123,17 @@ func TestMailToARefusedRecipientIsCanceledWithoutStoringTheAddress(t *testing.T)
 	assert.NotContains(t, env.dumpTables()["river_job"], "@example.com")
 }
 
+// A relay that is not configured for this server refuses every recipient.
+func TestRefusedRecipientIsLogged(t *testing.T) {
+	t.Parallel()
+	env := startEnvironment(t)
+
+	env.postChallenge(magicPath, testsmtp.RefusedPrefix+"@example.com", "").RequireStatus(http.StatusAccepted)
+
+	env.waitForMailJob(`state = 'cancelled'`)
+	assert.Regexp(t, `"level":"WARN","msg":"job failed".*SMTP status 550`, env.logs.String())
+}
+
 // The statements after the restore are those of docs/deployment.md.
 func TestScenario18RestoreAcceptsDeviceDataAndReplaysDeletions(t *testing.T) {
 	t.Parallel()
