@@ -53,6 +53,25 @@ func TestPurgeJobDeletesOnlyExpiredRows(t *testing.T) {
 	env.newClient(activeToken).Get(pullPath).RequireStatus(http.StatusOK)
 }
 
+// A purge that waited for a row could deadlock with the request that holds it.
+func TestPurgeJobSkipsLockedRows(t *testing.T) {
+	t.Parallel()
+	env := newEnvironment(t)
+	env.migrateDatabase()
+	env.db.Exec(`INSERT INTO rate_counters VALUES ('a', 'locked', 1, now()), ('a', 'unlocked', 1, now())`)
+	tx, err := env.db.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { _ = tx.Rollback(t.Context()) }()
+	_, err = tx.Exec(t.Context(), `SELECT FROM rate_counters WHERE name = 'locked' FOR UPDATE`)
+	require.NoError(t, err)
+
+	env.startReplica()
+	env.waitForCompletedJob("purge")
+
+	assert.Equal(t, 1, env.db.CountRows(`rate_counters WHERE name = 'locked'`))
+	assert.Zero(t, env.db.CountRows(`rate_counters WHERE name = 'unlocked'`))
+}
+
 func TestStorageJobFlagsAccountsOverFiftyMebibytes(t *testing.T) {
 	t.Parallel()
 	env := newEnvironment(t)

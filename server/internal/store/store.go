@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"net"
+	"slices"
 	"strings"
 
 	"github.com/jackc/pgx/v5"
@@ -66,15 +67,23 @@ func (s *Store) WithAddressLock(ctx context.Context, email string, fn func(Tx) e
 	})
 }
 
+// transientSQLStates holds the SQLSTATE classes and codes after which a retry can succeed.
+var transientSQLStates = []string{
+	"08",    // connection exception
+	"25006", // read-only transaction, as on the former primary after a failover
+	"40",    // transaction rollback, such as a deadlock
+	"53",    // insufficient resources
+	"57",    // operator intervention
+}
+
 // IsUnavailable reports whether err results from a lost, refused or timed out
-// database connection, so that a retry can succeed.
+// database connection or another transient state, so that a retry can succeed.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
 	if pgErr, ok := errors.AsType[*pgconn.PgError](err); ok {
-		// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-		return strings.HasPrefix(pgErr.Code, "08") || strings.HasPrefix(pgErr.Code, "53") || strings.HasPrefix(pgErr.Code, "57")
+		return slices.ContainsFunc(transientSQLStates, func(prefix string) bool { return strings.HasPrefix(pgErr.Code, prefix) })
 	}
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isNetworkError || errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)

@@ -58,6 +58,8 @@ func TestIsUnavailableSeparatesOutagesFromDefects(t *testing.T) {
 	t.Parallel()
 	assert.True(t, store.IsUnavailable(fmt.Errorf("query: %w", &pgconn.PgError{Code: "57P01"})))
 	assert.True(t, store.IsUnavailable(&pgconn.PgError{Code: "53300"}))
+	assert.True(t, store.IsUnavailable(&pgconn.PgError{Code: "40P01"}))
+	assert.True(t, store.IsUnavailable(&pgconn.PgError{Code: "25006"}))
 	assert.True(t, store.IsUnavailable(io.ErrUnexpectedEOF))
 	assert.False(t, store.IsUnavailable(&pgconn.PgError{Code: "42601"}))
 	assert.False(t, store.IsUnavailable(store.ErrNotFound))
