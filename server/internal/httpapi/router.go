@@ -102,6 +102,7 @@ func (h *handler) newRouter() chi.Router {
 	router.Use(
 		h.logRequest,
 		h.recoverPanic,
+		middleware.GetHead,
 		middleware.SetHeader("Cache-Control", "no-store"),
 		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
 	)

@@ -82,6 +82,13 @@ func Mount(router chi.Router) error {
 		w.Header().Set("Referrer-Policy", "no-referrer")
 		_, _ = w.Write(page)
 	})
-	router.Get("/assets/{name}", http.FileServerFS(assetFiles).ServeHTTP)
+	// With exact routes, any other path gets the router's 404 instead of the file server's response.
+	assets, err := assetFiles.ReadDir("assets")
+	if err != nil {
+		return fmt.Errorf("list link page assets: %w", err)
+	}
+	for _, asset := range assets {
+		router.Get("/assets/"+asset.Name(), http.FileServerFS(assetFiles).ServeHTTP)
+	}
 	return nil
 }

@@ -31,7 +31,20 @@ func TestUnknownRouteAndMethodGetAnErrorCode(t *testing.T) {
 	env := startEnvironment(t)
 
 	env.client.Get("/users/"+ownerEmail).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+	for _, path := range []string{"/assets/missing.css", "/assets/.", "/assets/..", "/assets/index.html", "/assets/%00"} {
+		env.client.Get(path).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
+	}
 	env.client.Get(loginPath).RequireError(http.StatusMethodNotAllowed, api.ErrorCodeMethodNotAllowed)
+}
+
+// Uptime monitors and the link scanners of mail services send HEAD.
+func TestHealthChecksAndLinkPageAnswerHEAD(t *testing.T) {
+	t.Parallel()
+	env := startEnvironment(t)
+
+	for _, path := range []string{"/healthz", "/readyz", "/sign-in"} {
+		env.client.Send(http.MethodHead, path, nil).RequireStatus(http.StatusOK)
+	}
 }
 
 func TestMalformedBodiesAreInvalidRequests(t *testing.T) {
