@@ -55,6 +55,7 @@ func parseSettings(variables map[string]string) (settings, error) {
 	if err != nil {
 		return settings{}, err
 	}
+	e.TokenSecret, e.PreviousTokenSecrets = strings.TrimSpace(e.TokenSecret), trimEntries(e.PreviousTokenSecrets)
 	e.CORSOrigins, e.TrustedProxies = trimEntries(e.CORSOrigins), trimEntries(e.TrustedProxies)
 	if err := e.validate(); err != nil {
 		return settings{}, err
@@ -91,6 +92,9 @@ func (e *environment) validate() error {
 	var errs []error
 	if len(e.TokenSecret) < minSecretBytes {
 		errs = append(errs, fmt.Errorf("TOKEN_SECRET must have at least %d bytes, got %d", minSecretBytes, len(e.TokenSecret)))
+	}
+	if strings.Contains(e.TokenSecret, ",") {
+		errs = append(errs, errors.New("TOKEN_SECRET must not contain a comma, which separates PREVIOUS_TOKEN_SECRETS"))
 	}
 	for _, secret := range e.PreviousTokenSecrets {
 		if len(secret) < minSecretBytes {

@@ -46,6 +46,18 @@ func TestListsAcceptSpaces(t *testing.T) {
 	assert.Equal(t, []string{"10.0.0.0/8", "::1/128"}, parsed.config.TrustedProxies)
 }
 
+func TestRotatedSecretEqualsTheSecretThatItWas(t *testing.T) {
+	t.Parallel()
+	secret := strings.Repeat("o", 32)
+	before, err := parseSettings(createVariables(map[string]string{"TOKEN_SECRET": secret + "\n"}))
+	require.NoError(t, err)
+
+	after, err := parseSettings(createVariables(map[string]string{"PREVIOUS_TOKEN_SECRETS": strings.Repeat("p", 32) + ", " + secret}))
+
+	require.NoError(t, err)
+	assert.Contains(t, after.config.PreviousTokenSecrets, before.config.TokenSecret)
+}
+
 func TestInvalidVariableIsNamed(t *testing.T) {
 	t.Parallel()
 	for _, c := range [][2]string{
@@ -54,6 +66,7 @@ func TestInvalidVariableIsNamed(t *testing.T) {
 		{"PUBLIC_URL", "brando.example"},
 		{"TOKEN_SECRET", ""},
 		{"TOKEN_SECRET", "short secret"},
+		{"TOKEN_SECRET", "short secret," + strings.Repeat("s", 32)},
 		{"PREVIOUS_TOKEN_SECRETS", "short secret"},
 		{"SMTP_HOST", ""},
 		{"SMTP_USERNAME", "brando"},
