@@ -1,10 +1,12 @@
 package mail
 
 import (
+	"crypto/rand"
 	"embed"
 	"fmt"
 	htmltemplate "html/template"
 	"net/url"
+	"strings"
 	texttemplate "text/template"
 
 	gomail "github.com/wneessen/go-mail"
@@ -48,6 +50,9 @@ func (s *Sender) composeMessage(message Message) (*gomail.Msg, error) {
 	if msg.To(message.To) != nil {
 		return nil, ErrRecipientRefused // go-mail's error quotes the address.
 	}
+	// go-mail's default would disclose the replica's host name.
+	_, senderDomain, _ := strings.Cut(s.config.From.Address, "@")
+	msg.SetMessageIDWithValue(rand.Text() + "@" + senderDomain)
 	msg.Subject(wording.Subject)
 	msg.SetGenHeader("Auto-Submitted", "auto-generated")
 	if err := msg.SetBodyTextTemplate(textTemplate, data); err != nil {

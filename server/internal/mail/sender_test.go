@@ -102,6 +102,15 @@ func TestIconIsEmbedded(t *testing.T) {
 	assert.Contains(t, received.HTML, `src="cid:icon.png"`)
 }
 
+func TestMessageIDHasTheSendersDomainInsteadOfTheHostName(t *testing.T) {
+	t.Parallel()
+	server := testsmtp.Start(t, testsmtp.Options{})
+
+	require.NoError(t, sendMessage(t, server, mail.TLSModeNone, magicMessage))
+
+	assert.Regexp(t, `^<\w+@brando\.example>$`, server.ReceiveMessage().ID)
+}
+
 func TestSendAuthenticatesOverTLS(t *testing.T) {
 	t.Parallel()
 	for _, tlsMode := range []mail.TLSMode{mail.TLSModeStartTLS, mail.TLSModeImplicit} {
