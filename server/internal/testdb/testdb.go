@@ -88,16 +88,23 @@ func Create(ctx context.Context) (databaseURL string, drop func() error, err err
 		return "", nil, err
 	}
 	parsedURL.Path = name
-	return parsedURL.String(), func() error {
-		return execOnce(context.WithoutCancel(ctx), adminURL, "DROP DATABASE "+name+" WITH (FORCE)")
-	}, nil
+	return parsedURL.String(), func() error { return dropDatabase(context.WithoutCancel(ctx), adminURL, name) }, nil
 }
 
-func execOnce(ctx context.Context, databaseURL, sql string) error {
+// dropDatabase avoids WITH (FORCE), which fails for a role other than a superuser while autovacuum is connected.
+func dropDatabase(ctx context.Context, adminURL, name string) error {
+	err := execOnce(ctx, adminURL, `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'`, name)
+	if err != nil {
+		return err
+	}
+	return execOnce(ctx, adminURL, "DROP DATABASE "+name)
+}
+
+func execOnce(ctx context.Context, databaseURL, sql string, args ...any) error {
 	conn, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
 		return err
 	}
-	_, err = conn.Exec(ctx, sql)
+	_, err = conn.Exec(ctx, sql, args...)
 	return errors.Join(err, conn.Close(ctx))
 }
