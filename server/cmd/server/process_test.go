@@ -3,6 +3,8 @@ package main
 import (
 	"fmt"
 	"net/http"
+	"os"
+	"path/filepath"
 	"sync"
 	"syscall"
 	"testing"
@@ -24,14 +26,14 @@ const (
 )
 
 // newStarter builds the server and returns a function that starts it on database.
-func newStarter(t *testing.T, database *testdb.Database) func() *testprocess.Process {
+func newStarter(t *testing.T, database *testdb.Database) func(variables ...string) *testprocess.Process {
 	t.Helper()
 	executable, err := testprocess.Build(t.Context(), t.TempDir())
 	require.NoError(t, err)
 	smtpPort := testsmtp.Start(t, testsmtp.Options{}).Address.Port
-	return func() *testprocess.Process {
+	return func(variables ...string) *testprocess.Process {
 		process, err := testprocess.Start(t.Context(), executable,
-			"DATABASE_URL="+database.URL, "DATABASE_POOL_SIZE=4", fmt.Sprintf("SMTP_PORT=%d", smtpPort))
+			append(variables, "DATABASE_URL="+database.URL, "DATABASE_POOL_SIZE=4", fmt.Sprintf("SMTP_PORT=%d", smtpPort))...)
 		require.NoError(t, err)
 		t.Cleanup(func() { _ = process.Wait() })
 		return process
@@ -72,6 +74,19 @@ func TestSIGTERMDrainsRequestsAndEndsStreams(t *testing.T) {
 	assert.Equal(t, 1, database.CountRows(`records`))
 }
 
+func TestCPUProfileIsWrittenAtExit(t *testing.T) {
+	t.Parallel()
+	profilePath := filepath.Join(t.TempDir(), "cpu.pprof")
+	process := newStarter(t, testdb.New(t))("CPU_PROFILE=" + profilePath)
+
+	require.NoError(t, process.Process.Signal(syscall.SIGTERM))
+	require.NoError(t, process.Wait())
+
+	profile, err := os.ReadFile(profilePath)
+	require.NoError(t, err)
+	assert.Equal(t, "application/x-gzip", http.DetectContentType(profile))
+}
+
 func TestAcknowledgedRecordsSurviveKillsAndDroppedConnections(t *testing.T) {
 	t.Parallel()
 	const roundCount, deviceCount, recordsPerFault = 3, 8, 60
@@ -82,13 +97,18 @@ func TestAcknowledgedRecordsSurviveKillsAndDroppedConnections(t *testing.T) {
 	for range roundCount {
 		process := startProcess()
 		var devices sync.WaitGroup
-		for range deviceCount {
-			device := testapi.NewClient(t, "http://"+process.Address, testapi.SeedSession(t, database.Pool, email))
-			devices.Go(func() { log.pushUntilDisconnected(t, device) })
+		// Each fault gets new sessions, because earlier ones may have reached their rate limit.
+		startPushes := func() {
+			expectedCount := log.countRecords() + recordsPerFault
+			for _, token := range seedSessions(t, database, deviceCount) {
+				device := testapi.NewClient(t, "http://"+process.Address, token)
+				devices.Go(func() { log.pushUntilRefused(t, device) })
+			}
+			require.Eventually(t, func() bool { return log.countRecords() >= expectedCount }, waitTimeout, time.Millisecond)
 		}
-		log.waitForMoreRecords(t, recordsPerFault)
+		startPushes()
 		database.TerminateBackends("%")
-		log.waitForMoreRecords(t, recordsPerFault)
+		startPushes()
 		require.NoError(t, process.Process.Kill())
 		devices.Wait()
 	}
@@ -104,34 +124,38 @@ func TestAcknowledgedRecordsSurviveKillsAndDroppedConnections(t *testing.T) {
 	assert.GreaterOrEqual(t, len(log.acknowledged), roundCount*recordsPerFault*2)
 }
 
+func seedSessions(t *testing.T, database *testdb.Database, count int) []string {
+	t.Helper()
+	tokens := make([]string, count)
+	for i := range tokens {
+		tokens[i] = testapi.SeedSession(t, database.Pool, email)
+	}
+	return tokens
+}
+
 // pushLog collects the records that the server acknowledged to concurrent devices.
 type pushLog struct {
 	mutex        sync.Mutex
 	acknowledged []testapi.Record
 }
 
-func (l *pushLog) pushUntilDisconnected(t *testing.T, device *testapi.Client) {
+// pushUntilRefused returns when the server is unreachable or the session reaches its rate limit.
+func (l *pushLog) pushUntilRefused(t *testing.T, device *testapi.Client) {
 	t.Helper()
 	for {
 		batch := []testapi.Record{testapi.NewWorkout(), testapi.NewWorkout()}
 		response, err := device.TrySend(http.MethodPost, "/sync", testapi.Object{"records": batch})
-		if err != nil {
+		if err != nil || response.Status == http.StatusTooManyRequests {
 			return
 		}
 		if response.Status != http.StatusOK {
-			assert.Contains(t, []int{http.StatusServiceUnavailable, http.StatusTooManyRequests}, response.Status)
+			assert.Equal(t, http.StatusServiceUnavailable, response.Status)
 			continue
 		}
 		l.mutex.Lock()
 		l.acknowledged = append(l.acknowledged, batch...)
 		l.mutex.Unlock()
 	}
-}
-
-func (l *pushLog) waitForMoreRecords(t *testing.T, additionalCount int) {
-	t.Helper()
-	expectedCount := l.countRecords() + additionalCount
-	require.Eventually(t, func() bool { return l.countRecords() >= expectedCount }, waitTimeout, time.Millisecond)
 }
 
 func (l *pushLog) countRecords() int {
