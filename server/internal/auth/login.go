@@ -3,9 +3,12 @@ package auth
 import (
 	"context"
 	"errors"
+	"time"
 
 	"brando/server/internal/store"
 )
+
+const refundTimeout = 5 * time.Second
 
 // LogIn returns a new session for the account's password, and an
 // *UnverifiedError for the password of the address's newest signup challenge.
@@ -35,13 +38,13 @@ func (s *Service) LogIn(ctx context.Context, emailInput, passwordInput string) (
 	}
 	matches, err := s.Passwords.compareHashes(ctx, password, user.PasswordHash, signup.PasswordHash)
 	if err != nil {
-		return Session{}, err
+		return Session{}, errors.Join(err, s.refundPasswordAttempt(ctx, subject))
 	}
 	matchesAccount, matchesSignup := matches[0], matches[1]
 	if !matchesAccount && !matchesSignup {
 		return Session{}, ErrInvalidCredentials
 	}
-	if err := s.Store.RefundRateLimit(ctx, wrongPasswords, subject); err != nil {
+	if err := s.refundPasswordAttempt(ctx, subject); err != nil {
 		return Session{}, err
 	}
 
@@ -49,6 +52,14 @@ func (s *Service) LogIn(ctx context.Context, emailInput, passwordInput string) (
 		return s.createPasswordSession(ctx, user)
 	}
 	return Session{}, s.reissueSignup(ctx, signup)
+}
+
+// refundPasswordAttempt runs even after ctx ends. Otherwise a client that times
+// out on a busy server would lock its user out with the correct password.
+func (s *Service) refundPasswordAttempt(ctx context.Context, subject []byte) error {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), refundTimeout)
+	defer cancel()
+	return s.Store.RefundRateLimit(ctx, wrongPasswords, subject)
 }
 
 // createPasswordSession fails if a reset or deletion of user committed during the comparison.

@@ -16,7 +16,7 @@ const (
 	requestIDBytes = 16
 )
 
-// Secrets generates challenge secrets and the HMACs that are stored in their place.
+// Secrets generates challenge secrets and the HMACs that are stored instead of them.
 type Secrets struct {
 	key []byte
 }

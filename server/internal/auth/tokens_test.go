@@ -59,3 +59,15 @@ func TestParseRejectsAnyDeviationFromASignedToken(t *testing.T) {
 		assert.ErrorIs(t, err, ErrSessionExpired, name)
 	}
 }
+
+func BenchmarkParseToken(b *testing.B) {
+	tokens := NewTokens("secret")
+	signed, err := tokens.Sign(Identity{UserID: uuid.New(), SessionID: uuid.New()}, time.Now())
+	require.NoError(b, err)
+
+	b.ReportAllocs()
+	for b.Loop() {
+		_, _, err = tokens.parse(signed)
+	}
+	require.NoError(b, err)
+}
