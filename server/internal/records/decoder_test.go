@@ -111,6 +111,19 @@ func TestUnusableRecordGetsItsCode(t *testing.T) {
 	}
 }
 
+func BenchmarkDecodeBatch(b *testing.B) {
+	decoder := newDecoder(b)
+	for _, record := range []testapi.Record{testapi.NewWorkout(), testapi.NewPlan(1)} {
+		bodies := []json.RawMessage{testapi.EncodeJSON(record)}
+		b.Run(record.Type, func(b *testing.B) {
+			b.ReportAllocs()
+			for b.Loop() {
+				decoder.DecodeBatch(bodies)
+			}
+		})
+	}
+}
+
 // FuzzDecodeBatch checks that no input panics, that every record is either
 // accepted or rejected, and that PostgreSQL and the app can read an accepted one.
 func FuzzDecodeBatch(f *testing.F) {

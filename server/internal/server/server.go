@@ -11,8 +11,6 @@ import (
 	"sync"
 	"time"
 
-	"github.com/jackc/pgx/v5/pgxpool"
-
 	"brando/server/internal/auth"
 	"brando/server/internal/httpapi"
 	"brando/server/internal/jobs"
@@ -22,7 +20,6 @@ import (
 )
 
 const (
-	connectTimeout    = 5 * time.Second
 	readHeaderTimeout = 5 * time.Second
 	idleTimeout       = 2 * time.Minute
 	maxHeaderBytes    = 16 << 10
@@ -57,7 +54,7 @@ func Run(ctx context.Context, config Config, listener net.Listener, logger *slog
 	if err != nil {
 		return err
 	}
-	pool, err := openPool(ctx, config)
+	pool, err := store.OpenPool(ctx, config.DatabaseURL, config.DatabasePoolSize)
 	if err != nil {
 		return err
 	}
@@ -113,22 +110,6 @@ func Run(ctx context.Context, config Config, listener net.Listener, logger *slog
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
 	})
-}
-
-func openPool(ctx context.Context, config Config) (*pgxpool.Pool, error) {
-	poolConfig, err := pgxpool.ParseConfig(config.DatabaseURL)
-	if err != nil {
-		return nil, fmt.Errorf("parse database URL: %w", err)
-	}
-	poolConfig.MaxConns = config.DatabasePoolSize
-	if poolConfig.ConnConfig.ConnectTimeout == 0 {
-		poolConfig.ConnConfig.ConnectTimeout = connectTimeout
-	}
-	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
-	if err != nil {
-		return nil, fmt.Errorf("create database pool: %w", err)
-	}
-	return pool, nil
 }
 
 // serveHTTP serves until ctx ends, and then waits for the requests in progress.

@@ -114,7 +114,7 @@ func TestSessionsSurviveASecretRotation(t *testing.T) {
 	t.Parallel()
 	env := startEnvironment(t)
 	device := env.seedDevice(ownerEmail)
-	env.config.TokenSecret, env.config.PreviousTokenSecrets = "the-secret-after-the-rotation-took-place", []string{testapi.TokenSecret}
+	env.config.TokenSecret, env.config.PreviousTokenSecrets = "the-token-secret-after-the-rotation", []string{testapi.TokenSecret}
 
 	device.BaseURL, _ = env.startReplica()
 

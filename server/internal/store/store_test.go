@@ -54,6 +54,22 @@ func TestNotifyChangesSplitsIDsThatExceedOnePayload(t *testing.T) {
 	assert.Equal(t, userIDs, receivedIDs)
 }
 
+func TestPullIsPlannedOnlyOnce(t *testing.T) {
+	t.Parallel()
+	pool, err := store.OpenPool(t.Context(), testdb.New(t).URL, 1)
+	require.NoError(t, err)
+	defer pool.Close()
+	db := store.New(pool)
+	require.NoError(t, db.Migrate(t.Context(), slog.New(slog.DiscardHandler)))
+
+	_, err = db.PullRecords(t.Context(), uuid.New(), 0, func([]byte) {})
+
+	require.ErrorIs(t, err, store.ErrNoSession)
+	var customPlanCount int
+	require.NoError(t, pool.QueryRow(t.Context(), `SELECT custom_plans FROM pg_prepared_statements WHERE statement = $1`, store.PullSQL).Scan(&customPlanCount))
+	assert.Zero(t, customPlanCount)
+}
+
 func TestIsUnavailableSeparatesOutagesFromDefects(t *testing.T) {
 	t.Parallel()
 	assert.True(t, store.IsUnavailable(fmt.Errorf("query: %w", &pgconn.PgError{Code: "57P01"})))
