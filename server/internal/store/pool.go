@@ -1,15 +1,22 @@
 package store
 
 import (
+	"bufio"
 	"context"
 	"fmt"
+	"io"
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgproto3"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// With pgx's own 8 KiB, a full pull takes over 60 read system calls.
+	readBufferBytes = 64 << 10
+)
 
 // OpenPool returns a pool of at most size connections, which it opens on demand.
 func OpenPool(ctx context.Context, databaseURL string, size int32) (*pgxpool.Pool, error) {
@@ -20,6 +27,9 @@ func OpenPool(ctx context.Context, databaseURL string, size int32) (*pgxpool.Poo
 	config.MaxConns = size
 	if config.ConnConfig.ConnectTimeout == 0 {
 		config.ConnConfig.ConnectTimeout = connectTimeout
+	}
+	config.ConnConfig.BuildFrontend = func(reader io.Reader, writer io.Writer) *pgproto3.Frontend {
+		return pgproto3.NewFrontend(bufio.NewReaderSize(reader, readBufferBytes), writer)
 	}
 	config.AfterConnect = enableGenericPlans
 	pool, err := pgxpool.NewWithConfig(ctx, config)

@@ -112,7 +112,10 @@ func (q Queries) PullRecords(ctx context.Context, sessionID uuid.UUID, since int
 		body                   pgtype.DriverBytes
 	)
 	rows, _ := q.db.Query(ctx, PullSQL, toParameter(sessionID), since) // ForEachRow returns the error.
-	_, err := pgx.ForEachRow(rows, []any{&createdAt, &expiresAt, &serverTS, &body}, func() error {
+	targets := []any{&createdAt, &expiresAt, &serverTS, &body}
+	_, err := pgx.ForEachRow(rows, targets, func() error {
+		// Every row repeats the session's times, and pgx skips a nil target.
+		targets[0], targets[1] = nil, nil
 		if !serverTS.Valid {
 			return nil
 		}
