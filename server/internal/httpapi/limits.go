@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"io"
 	"net/http"
 	"time"
 
@@ -9,7 +10,11 @@ import (
 	"github.com/go-chi/httprate"
 )
 
-const maxSessionRequestsPerMinute = 120
+const (
+	maxSessionRequestsPerMinute = 120
+	// Eight times the push limit covers 100 records of the largest size.
+	maxDiscardFactor = 8
+)
 
 // limitDuration replaces chi's Timeout, which writes a second status after writeError.
 func limitDuration(next http.Handler) http.Handler {
@@ -20,11 +25,15 @@ func limitDuration(next http.Handler) http.Handler {
 	})
 }
 
-// limitBody refuses a declared length over maxBytes without reading, and fails the read of a longer chunked body.
+// limitBody refuses a declared length over maxBytes, and fails the read of a longer chunked body.
 func (h *handler) limitBody(maxBytes int64) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			if r.ContentLength > maxBytes {
+				// An unread body resets the connection, and a client that is still sending never sees the status.
+				if r.ContentLength <= maxDiscardFactor*maxBytes {
+					_, _ = io.Copy(io.Discard, r.Body) // It fails only when the client is gone or times out.
+				}
 				h.writeError(w, r, errPayloadTooLarge)
 				return
 			}

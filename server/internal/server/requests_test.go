@@ -1,7 +1,9 @@
 package server_test
 
 import (
+	"bufio"
 	"io"
+	"net"
 	"net/http"
 	"strings"
 	"testing"
@@ -107,6 +109,26 @@ func TestOversizedBodiesGetStatus413(t *testing.T) {
 		device.Post(path, withLength).RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
 		device.Post(path, chunked).RequireError(http.StatusRequestEntityTooLarge, api.ErrorCodePayloadTooLarge)
 	}
+}
+
+// A phone's HTTP client sends its whole body before it reads, and the app halves a batch only on status 413.
+func TestClientThatFinishesAnOversizedPushReceivesStatus413(t *testing.T) {
+	t.Parallel()
+	env := startEnvironment(t)
+	device := env.seedDevice(ownerEmail)
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodPost, device.BaseURL+"/sync", strings.NewReader(strings.Repeat(" ", 100*(64<<10))))
+	require.NoError(t, err)
+	request.Header = device.Header
+	conn, err := new(net.Dialer).DialContext(t.Context(), "tcp", request.Host)
+	require.NoError(t, err)
+	defer conn.Close()
+
+	require.NoError(t, request.Write(conn))
+
+	response, err := http.ReadResponse(bufio.NewReader(conn), request)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	assert.Equal(t, http.StatusRequestEntityTooLarge, response.StatusCode)
 }
 
 func TestPushOfMoreThanOneHundredRecordsGetsStatus413(t *testing.T) {
