@@ -133,7 +133,10 @@ export function createNotifier(): Notifier {
         trigger: convertTrigger(notification),
       });
     },
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    async cancel(id) {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
+    },
     async cancelAll() {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();

@@ -73,6 +73,8 @@ export function createFakeNotifier(): FakeNotifier {
     async cancel(id) {
       calls.push({ method: 'cancel', id });
       pending.delete(id);
+      const deliveredIndex = delivered.findIndex((notification) => notification.id === id);
+      if (deliveredIndex >= 0) delivered.splice(deliveredIndex, 1);
     },
     async cancelAll() {
       calls.push({ method: 'cancelAll' });

@@ -190,10 +190,11 @@ describe('permission', () => {
   });
 });
 
-test('cancel passes the identifier', async () => {
+test('cancel removes the pending and the delivered notification by identifier', async () => {
   await createNotifier().cancel('reminder-weekday-1');
 
   expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('reminder-weekday-1');
+  expect(library.dismissNotificationAsync).toHaveBeenCalledWith('reminder-weekday-1');
 });
 
 test('cancelAll removes pending and delivered notifications, and an unhandled tap', async () => {

@@ -46,7 +46,7 @@ export type Notifier = {
   requestPermission(): Promise<NotificationPermission>;
   /** Replaces the pending notification with the same `id`. */
   schedule(notification: LocalNotification): Promise<void>;
-  /** Does nothing if `id` is not pending. */
+  /** Removes the pending and the delivered notification with this `id`, if either exists. */
   cancel(id: string): Promise<void>;
   /** Removes every pending and delivered notification, of both kinds. */
   cancelAll(): Promise<void>;
