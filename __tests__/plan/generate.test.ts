@@ -1,5 +1,5 @@
 import { EXERCISES } from '@/lib/catalog/exercises';
-import { JOINTS } from '@/lib/catalog/types';
+import { type Condition, JOINTS } from '@/lib/catalog/types';
 import { generateSessions } from '@/lib/plan/generate';
 import { getRampMinutes } from '@/lib/plan/ramp';
 import type { Questionnaire } from '@/lib/records';
@@ -81,6 +81,18 @@ describe('generateSessions', () => {
       return listExercises(session).every((exercise) => previousExercises.includes(exercise));
     });
     expect(repeatedSessions).toEqual([]);
+  });
+
+  it('accepts a questionnaire without excludedExerciseIds', () => {
+    const { excludedExerciseIds: _excludedExerciseIds, ...answers } = createQuestionnaire();
+    expect(generateSessions(answers)).toEqual(generateSessions(createQuestionnaire()));
+  });
+
+  it('ignores a condition that has no rule', () => {
+    const conditions = ['other' as Condition];
+    expect(generateSessions(createQuestionnaire({ conditions }))).toEqual(
+      generateSessions(createQuestionnaire()),
+    );
   });
 
   it('ignores the free text of another condition', () => {

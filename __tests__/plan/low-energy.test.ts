@@ -29,6 +29,12 @@ describe('applyLowEnergyMode', () => {
     });
   });
 
+  it('accepts a questionnaire without excludedExerciseIds', () => {
+    const { excludedExerciseIds: _excludedExerciseIds, ...answers } = createQuestionnaire();
+    const { items } = applyLowEnergyMode(createSession(['side-steps']), answers);
+    expect(items).toMatchObject([{ exerciseId: 'seated-march' }]);
+  });
+
   it('keeps at least one round', () => {
     expect(applyLowEnergyMode(createSession(['sit-tall'], 1), createQuestionnaire()).rounds).toBe(
       1,

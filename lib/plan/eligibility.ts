@@ -6,8 +6,12 @@ import type { Questionnaire } from '@/lib/records';
 /** The smallest pool from which a seated session of every length can be built. */
 export const MIN_SEATED_EXERCISE_COUNT = 5;
 
+/** A questionnaire in which `excludedExerciseIds` is optional and defaults to none. */
+export type PlanAnswers = Omit<Questionnaire, 'excludedExerciseIds'> &
+  Partial<Pick<Questionnaire, 'excludedExerciseIds'>>;
+
 export type EligibilityAnswers = Pick<
-  Questionnaire,
+  PlanAnswers,
   | 'conditions'
   | 'delayedSymptoms'
   | 'painfulJoints'
@@ -22,13 +26,14 @@ export type ExclusionReason =
   | { kind: 'condition'; condition: Condition }
   | { kind: 'delayedSymptoms' | 'noFloor' | 'noMat' | 'seatedOnly' | 'leftOut' };
 
-/** The conditions whose rules apply. Delayed symptoms apply the ME/CFS rule. */
+/** The conditions that have a rule. Delayed symptoms apply the ME/CFS rule. */
 export function getRuleConditions(
   answers: Pick<Questionnaire, 'conditions' | 'delayedSymptoms'>,
 ): Condition[] {
-  return answers.delayedSymptoms === 'yes' && !answers.conditions.includes('me-cfs')
-    ? [...answers.conditions, 'me-cfs']
-    : answers.conditions;
+  const conditions = answers.conditions.filter((condition) => condition in CONDITION_RULES);
+  return answers.delayedSymptoms === 'yes' && !conditions.includes('me-cfs')
+    ? [...conditions, 'me-cfs']
+    : conditions;
 }
 
 function violatesRule(exercise: Exercise, condition: Condition, painfulJoints: Joint[]): boolean {
@@ -72,7 +77,7 @@ function isSeated(exercise: Exercise): boolean {
  * `MIN_SEATED_EXERCISE_COUNT` seated exercises would remain without them.
  */
 export function getRestoredExerciseIds(answers: EligibilityAnswers): ExerciseId[] {
-  if (answers.excludedExerciseIds.length === 0) return [];
+  if (!answers.excludedExerciseIds?.length) return [];
   const seatedIds = EXERCISES.filter(
     (exercise) => isSeated(exercise) && !findAnswerExclusion(exercise, answers),
   ).map((exercise) => exercise.id);
@@ -91,7 +96,7 @@ export function getExclusionReason(
   const answerExclusion = findAnswerExclusion(exercise, answers);
   if (answerExclusion) return answerExclusion;
   const isLeftOut =
-    answers.excludedExerciseIds.includes(exercise.id) &&
+    answers.excludedExerciseIds?.includes(exercise.id) &&
     !getRestoredExerciseIds(answers).includes(exercise.id);
   return isLeftOut ? { kind: 'leftOut' } : null;
 }
@@ -119,6 +124,6 @@ export function getEligibleEasierExercise(
 
 /** False when leaving `exerciseId` out would leave too few seated exercises. */
 export function canLeaveOutExercise(exerciseId: ExerciseId, answers: EligibilityAnswers): boolean {
-  const excludedExerciseIds = [...answers.excludedExerciseIds, exerciseId];
+  const excludedExerciseIds = [...(answers.excludedExerciseIds ?? []), exerciseId];
   return !getRestoredExerciseIds({ ...answers, excludedExerciseIds }).includes(exerciseId);
 }

@@ -1,6 +1,7 @@
 import type { Exercise } from '@/lib/catalog/types';
-import type { PlannedSession, Questionnaire } from '@/lib/records';
+import type { PlannedSession } from '@/lib/records';
 
+import type { PlanAnswers } from './eligibility';
 import { getRampMinutes } from './ramp';
 import { selectExercises, type Selection } from './selection';
 import { allocateWork } from './work-allocation';
@@ -56,7 +57,7 @@ function orderExercises(exercises: Exercise[]): Exercise[] {
 
 /** Like `generateSessions`, with each session's length taken from `getMinutes`. */
 export function generateSessionsWithMinutes(
-  questionnaire: Questionnaire,
+  questionnaire: PlanAnswers,
   getMinutes: (sessionIndex: number) => number,
 ): GeneratedSession[] {
   return selectExercises(questionnaire).map((selection, offset) => {
@@ -77,7 +78,7 @@ export function generateSessionsWithMinutes(
 }
 
 /** The 28 sessions of a new plan. Pure and deterministic. */
-export function generateSessions(questionnaire: Questionnaire): GeneratedSession[] {
+export function generateSessions(questionnaire: PlanAnswers): GeneratedSession[] {
   return generateSessionsWithMinutes(questionnaire, (index) =>
     getRampMinutes(questionnaire, index),
   );

@@ -1,6 +1,6 @@
 import { getExercise } from '@/lib/catalog/exercises';
 import type { Exercise } from '@/lib/catalog/types';
-import type { Questionnaire, SessionItem } from '@/lib/records';
+import type { SessionItem } from '@/lib/records';
 
 import { BODY_REGIONS } from './body-regions';
 import {
@@ -11,7 +11,7 @@ import {
   MIN_WORK_SEC,
   type SessionContent,
 } from './duration';
-import { getEligibleSeatedExercises } from './eligibility';
+import { getEligibleSeatedExercises, type PlanAnswers } from './eligibility';
 
 const REST_MULTIPLIER = 1.5;
 const TEMPO_MULTIPLIER = 1.3;
@@ -44,7 +44,7 @@ function createSlowItem(exercise: Exercise, originalWorkSec: number): SessionIte
  */
 export function applyLowEnergyMode<Session extends SessionContent>(
   session: Session,
-  questionnaire: Questionnaire,
+  questionnaire: PlanAnswers,
 ): Session & { tempoMultiplier: number } {
   const unused = new Set(getEligibleSeatedExercises(questionnaire));
   const claimExercise = (exercise: Exercise | undefined): Exercise | undefined =>

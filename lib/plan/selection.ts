@@ -1,9 +1,8 @@
 import { CONDITION_RULES } from '@/lib/catalog/condition-rules';
 import type { Category, Exercise, ExerciseId } from '@/lib/catalog/types';
-import type { Questionnaire } from '@/lib/records';
 
 import { BODY_REGIONS, type BodyRegion } from './body-regions';
-import { getEligibleExercises, getRuleConditions } from './eligibility';
+import { getEligibleExercises, getRuleConditions, type PlanAnswers } from './eligibility';
 import { allowsPosition, getFocusCycle, type Focus } from './focus';
 import { getWeekNumber, hasHalvedRamp, SESSION_COUNT } from './ramp';
 
@@ -166,7 +165,7 @@ function assignRoles(candidates: Candidate[], context: SessionContext): Assignme
 }
 
 /** Selects the exercises of all 28 sessions. The result does not depend on their minutes. */
-export function selectExercises(questionnaire: Questionnaire): Selection[] {
+export function selectExercises(questionnaire: PlanAnswers): Selection[] {
   const pool = getEligibleExercises(questionnaire);
   const preferredCategories = getRuleConditions(questionnaire).flatMap(
     (condition) => CONDITION_RULES[condition].preferCategories,
