@@ -19,16 +19,19 @@ import { listExercises, listViolations } from '@/test/plan-assertions';
 import { PLAN_CREATED_ON } from '@/test/plan-builders';
 import { createPlanDevice, type PlanDevice } from '@/test/plan-device';
 
-const rarely = <Value>(arbitrary: fc.Arbitrary<Value>, weight: number) =>
-  fc.oneof({ arbitrary, weight: 1 }, { arbitrary: fc.constant(undefined), weight });
+const createRareArbitrary = <Value>(arbitrary: fc.Arbitrary<Value>, absenceWeight: number) =>
+  fc.oneof({ arbitrary, weight: 1 }, { arbitrary: fc.constant(undefined), weight: absenceWeight });
 
 const visitArbitrary = fc.record({
-  dayGap: rarely(fc.integer({ min: 2, max: 9 }), 5),
+  dayGap: createRareArbitrary(fc.integer({ min: 2, max: 9 }), 5),
   checkIn: fc.constantFrom('better', 'same', 'same', 'same', 'same', 'same', 'worse'),
-  undoes: fc.boolean(),
-  action: rarely(fc.constantFrom(pausePlan, resumePlan, resumePlan, resumePlan, restToday), 2),
-  soreJoint: rarely(fc.constantFrom(...JOINTS), 2),
-  editedAnswers: rarely(questionnaireArbitrary, 30),
+  undoesChange: fc.boolean(),
+  action: createRareArbitrary(
+    fc.constantFrom(pausePlan, resumePlan, resumePlan, resumePlan, restToday),
+    2,
+  ),
+  soreJoint: createRareArbitrary(fc.constantFrom(...JOINTS), 2),
+  editedAnswers: createRareArbitrary(questionnaireArbitrary, 30),
   workout: fc.record({
     effort: fc.constantFrom(undefined, 1, 2, 2, 3, 3, 3, 4, 5),
     lowEnergy: fc.constantFrom(false, false, false, true),
@@ -83,7 +86,7 @@ it('keeps 28 sessions within their limits, with no excluded exercise, in any his
             await device.run(answerCheckIn, visit.checkIn);
           if (visit.action) await device.run(visit.action);
           const card = await device.getCard();
-          if (card?.kind === 'change' && visit.undoes)
+          if (card?.kind === 'change' && visit.undoesChange)
             await device.run(overrideMinutes, card.undoMinutes);
           if (card?.kind === 'offer') {
             acceptedMinutes = Math.max(acceptedMinutes, card.offeredMinutes);

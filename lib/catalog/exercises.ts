@@ -31,3 +31,12 @@ export function getExercise(id: string): Exercise {
   if (!exercise) throw new Error(`Unknown exercise id "${id}"`);
   return exercise;
 }
+
+export function isBreathing(exercise: Exercise): boolean {
+  return exercise.category === 'breathing';
+}
+
+/** A seated exercise is its own seated alternative. */
+export function getSeatedAlternativeId(exercise: Exercise): ExerciseId {
+  return exercise.seatedAltId ?? exercise.id;
+}

@@ -1,3 +1,4 @@
+import { getSeatedAlternativeId } from '@/lib/catalog/exercises';
 import type { Category, Exercise } from '@/lib/catalog/types';
 
 import { BODY_REGIONS, type BodyRegion } from './body-regions';
@@ -101,7 +102,7 @@ function isSupported(focus: Focus, pool: Exercise[]): boolean {
   const exercises = pool.filter(
     (exercise) => allowsPosition(focus, exercise) && focus.includes(exercise),
   );
-  const distinctIds = new Set(exercises.map((exercise) => exercise.seatedAltId ?? exercise.id));
+  const distinctIds = new Set(exercises.map(getSeatedAlternativeId));
   const hasOpener = focus !== MAT_FOCUS || exercises.some((exercise) => exercise.intensity === 1);
   return distinctIds.size >= MIN_FOCUS_EXERCISE_COUNT && hasOpener;
 }

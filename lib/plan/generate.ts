@@ -1,3 +1,4 @@
+import { isBreathing } from '@/lib/catalog/exercises';
 import type { Exercise } from '@/lib/catalog/types';
 import type { PlannedSession } from '@/lib/records';
 
@@ -12,10 +13,6 @@ const REST_SEC = 30;
 const MAX_MINUTES_FOR_FOUR_ITEMS = 13;
 
 export type GeneratedSession = Omit<PlannedSession, 'id'>;
-
-function isBreathing(exercise: Exercise): boolean {
-  return exercise.category === 'breathing';
-}
 
 /** Floor transfers take time, so a floor session has fewer items than others of its length. */
 function getItemCount({ focus, exercises }: Selection, minutes: number): number {

@@ -1,4 +1,4 @@
-import { getExercise } from '@/lib/catalog/exercises';
+import { getExercise, getSeatedAlternativeId, isBreathing } from '@/lib/catalog/exercises';
 import type { Exercise } from '@/lib/catalog/types';
 import type { SessionItem } from '@/lib/records';
 
@@ -19,7 +19,7 @@ const TEMPO_MULTIPLIER = 1.3;
 /** Lower is better: a movement before breathing, then the gentlest, then the same body region. */
 function rankSubstitute(substitute: Exercise, original: Exercise): number {
   return (
-    (substitute.category === 'breathing' ? 100 : 0) +
+    (isBreathing(substitute) ? 100 : 0) +
     substitute.intensity * 10 +
     (BODY_REGIONS[substitute.id] === BODY_REGIONS[original.id] ? 0 : 1)
   );
@@ -54,7 +54,7 @@ export function applyLowEnergyMode<Session extends SessionContent>(
   const items = session.items
     .map(({ exerciseId, workSec }) => {
       const original = getExercise(exerciseId);
-      const seated = claimExercise(getExercise(original.seatedAltId ?? original.id));
+      const seated = claimExercise(getExercise(getSeatedAlternativeId(original)));
       return { original, seated, workSec };
     })
     .flatMap(({ original, seated, workSec }) => {

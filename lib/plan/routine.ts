@@ -1,3 +1,4 @@
+import { isBreathing } from '@/lib/catalog/exercises';
 import type { Exercise } from '@/lib/catalog/types';
 import type { Questionnaire } from '@/lib/records';
 
@@ -18,8 +19,8 @@ function compareGentleness(first: Exercise, second: Exercise): number {
 /** The gentlest eligible movement, then breathing. A second movement replaces left-out breathing. */
 export function createTwoMinuteRoutine(questionnaire: Questionnaire): SessionContent {
   const pool = getEligibleSeatedExercises(questionnaire).sort(compareGentleness);
-  const movements = pool.filter((exercise) => exercise.category !== 'breathing');
-  const closer = pool.find((exercise) => exercise.category === 'breathing');
+  const movements = pool.filter((exercise) => !isBreathing(exercise));
+  const closer = pool.find(isBreathing);
   const exercises = closer ? [...movements.slice(0, 1), closer] : movements.slice(0, 2);
   return {
     titleKey: 'twoMinuteRoutine',

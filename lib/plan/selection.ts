@@ -1,4 +1,5 @@
 import { CONDITION_RULES } from '@/lib/catalog/condition-rules';
+import { getSeatedAlternativeId, isBreathing } from '@/lib/catalog/exercises';
 import type { Category, Exercise, ExerciseId } from '@/lib/catalog/types';
 
 import { BODY_REGIONS, type BodyRegion } from './body-regions';
@@ -64,7 +65,7 @@ function createCandidate(exercise: Exercise, preferredCategories: Category[]): C
   return {
     exercise,
     region: BODY_REGIONS[exercise.id],
-    seatedId: exercise.seatedAltId ?? exercise.id,
+    seatedId: getSeatedAlternativeId(exercise),
     isSmall,
     baseScore: (isSmall ? SCORES.smallMovement : 0) + (isPreferred ? SCORES.preferredCategory : 0),
     useCount: 0,
@@ -74,12 +75,11 @@ function createCandidate(exercise: Exercise, preferredCategories: Category[]): C
 }
 
 function scoreRole({ exercise, region }: Candidate, role: Role, focus: Focus): number {
-  const isBreathing = exercise.category === 'breathing';
   const isGentle = exercise.intensity === 1;
   switch (role) {
     case 'opener': {
       const position = focus.position === 'floor' ? 'floor' : 'seated';
-      if (isBreathing || exercise.position !== position) return -SCORES.roleMatch;
+      if (isBreathing(exercise) || exercise.position !== position) return -SCORES.roleMatch;
       if (!isGentle) return 0;
       return (
         (exercise.category === 'mobility' ? SCORES.roleMatch : SCORES.partialRoleMatch) +
@@ -88,7 +88,7 @@ function scoreRole({ exercise, region }: Candidate, role: Role, focus: Focus): n
     }
     case 'closer':
       if (exercise.position !== 'seated') return -SCORES.roleMatch;
-      if (isBreathing) return SCORES.roleMatch;
+      if (isBreathing(exercise)) return SCORES.roleMatch;
       return isGentle ? SCORES.partialRoleMatch : 0;
     case 'main':
       return focus.includes(exercise) ? SCORES.partialRoleMatch : 0;
@@ -179,7 +179,8 @@ export function selectExercises(questionnaire: PlanAnswers): Selection[] {
   const maxStandingCount = MAX_STANDING_COUNT[questionnaire.standing];
   const candidates = pool.map((exercise) => createCandidate(exercise, preferredCategories));
 
-  const focuses = Array.from({ length: SESSION_COUNT }, () => focusCycle).flat();
+  const cycleCount = Math.ceil(SESSION_COUNT / focusCycle.length);
+  const focuses = Array.from({ length: cycleCount }, () => focusCycle).flat();
   return focuses.slice(0, SESSION_COUNT).map((focus, offset) => {
     const sessionIndex = offset + 1;
     const allowsIntensity3 = getWeekNumber(sessionIndex) >= firstWeekWithIntensity3;
