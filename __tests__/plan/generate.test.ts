@@ -83,6 +83,33 @@ describe('generateSessions', () => {
     expect(repeatedSessions).toEqual([]);
   });
 
+  it.each<[number, Partial<Questionnaire>]>([
+    [5, { conditions: ['lupus'], energy: 1 }],
+    [6, { energy: 5 }],
+  ])('varies the items of consecutive sessions in a pool of %i', (_poolSize, changes) => {
+    const answers = createQuestionnaire({ painfulJoints: [...JOINTS], ...changes });
+    const itemSets = generateSessions(answers).map(({ items }) =>
+      items
+        .map((item) => item.exerciseId)
+        .sort()
+        .join(),
+    );
+    expect(itemSets.filter((itemSet, offset) => itemSet === itemSets[offset - 1])).toEqual([]);
+  });
+
+  it.each<[Condition, number]>([
+    ['me-cfs', 5],
+    ['pots', 8],
+  ])(
+    'with the floor exercises that %s allows, plans %i mat sessions',
+    (condition, expectedCount) => {
+      const sessions = generateSessions(createQuestionnaire({ conditions: [condition] }));
+      expect(sessions.filter(({ titleKey }) => titleKey === 'onTheMat')).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
   it('accepts a questionnaire without excludedExerciseIds', () => {
     const { excludedExerciseIds: _excludedExerciseIds, ...answers } = createQuestionnaire();
     expect(generateSessions(answers)).toEqual(generateSessions(createQuestionnaire()));

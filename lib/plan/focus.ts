@@ -16,6 +16,8 @@ export type Focus = {
 
 const MIN_FOCUS_EXERCISE_COUNT = 2;
 const MIN_FOCUS_COUNT = 4;
+/** With fewer floor exercises, a second mat session in the cycle would repeat the first. */
+const MIN_FLOOR_COUNT_FOR_TWO_MAT_SESSIONS = 3;
 
 function matchCategories(...categories: Category[]): Focus['includes'] {
   return (exercise) => categories.includes(exercise.category);
@@ -109,7 +111,12 @@ function isSupported(focus: Focus, pool: Exercise[]): boolean {
 
 /** The cycle of focuses that `pool` supports. No focus follows itself, also across the wrap. */
 export function getFocusCycle(pool: Exercise[], preferredCategories: Category[]): Focus[] {
-  const supported = FOCUS_ROTATION.filter((focus) => isSupported(focus, pool));
+  const floorCount = pool.filter(MAT_FOCUS.includes).length;
+  const rotation =
+    floorCount >= MIN_FLOOR_COUNT_FOR_TWO_MAT_SESSIONS
+      ? FOCUS_ROTATION
+      : [...new Set(FOCUS_ROTATION)];
+  const supported = rotation.filter((focus) => isSupported(focus, pool));
   const needsMoreFocuses = new Set(supported).size <= MIN_FOCUS_COUNT;
   const focuses = supported.filter(
     (focus) =>

@@ -26,12 +26,14 @@ type SessionContext = {
   sessionIndex: number;
   focus: Focus;
   maxStandingCount: number;
+  /** Only long sessions play the later roles, so these do not count towards an exercise's use. */
+  countedRoleCount: number;
 };
 
 const ROLES: Role[] = ['opener', 'closer', 'main', 'main', 'complement', 'main'];
 const FLOOR_ROLES: Role[] = ['opener', 'closer', 'main', 'complement', 'main', 'complement'];
-/** Only long sessions play the last role, so it does not count towards an exercise's use. */
-const COUNTED_ROLE_COUNT = 5;
+/** Enough items of at most 60 s to fill the longest session. */
+const REQUIRED_ROLE_COUNT = 5;
 
 const FIRST_WEEK_WITH_INTENSITY_3 = { standardRamp: 3, halvedRamp: 5 };
 const MAX_STANDING_COUNT = { ok: 3, short: 2, seated: 0 };
@@ -123,9 +125,11 @@ function scorePair(candidate: Candidate, selected: Candidate): number {
 }
 
 function assignRoles(candidates: Candidate[], context: SessionContext): Assignment[] {
-  // Low-energy mode needs a different seated exercise for every item.
+  // Low-energy mode needs a different seated exercise for every item, and the next session
+  // needs one that this session leaves unused.
   const seatedCount = candidates.filter(({ exercise }) => exercise.position === 'seated').length;
-  const roles = (context.focus.position === 'floor' ? FLOOR_ROLES : ROLES).slice(0, seatedCount);
+  const roleCount = Math.max(REQUIRED_ROLE_COUNT, seatedCount - 1);
+  const roles = (context.focus.position === 'floor' ? FLOOR_ROLES : ROLES).slice(0, roleCount);
   const entries = candidates.map((candidate) => ({
     candidate,
     score: scoreForSession(candidate, context),
@@ -137,7 +141,7 @@ function assignRoles(candidates: Candidate[], context: SessionContext): Assignme
     const previous = assignments.at(-1)?.candidate;
     const canStand = standingCount < context.maxStandingCount;
     const needsNewExercise =
-      assignments.length === COUNTED_ROLE_COUNT - 1 &&
+      assignments.length === context.countedRoleCount - 1 &&
       assignments.every(({ candidate }) => isInPreviousSession(candidate, context));
     let best: Candidate | undefined;
     let bestScore = -Infinity;
@@ -177,6 +181,7 @@ export function selectExercises(questionnaire: PlanAnswers): Selection[] {
   const firstWeekWithIntensity3 =
     FIRST_WEEK_WITH_INTENSITY_3[hasHalvedRamp(questionnaire) ? 'halvedRamp' : 'standardRamp'];
   const maxStandingCount = MAX_STANDING_COUNT[questionnaire.standing];
+  const countedRoleCount = Math.min(REQUIRED_ROLE_COUNT, pool.length - 1);
   const candidates = pool.map((exercise) => createCandidate(exercise, preferredCategories));
 
   const cycleCount = Math.ceil(SESSION_COUNT / focusCycle.length);
@@ -189,9 +194,9 @@ export function selectExercises(questionnaire: PlanAnswers): Selection[] {
         ({ exercise }) =>
           allowsPosition(focus, exercise) && (allowsIntensity3 || exercise.intensity < 3),
       ),
-      { sessionIndex, focus, maxStandingCount },
+      { sessionIndex, focus, maxStandingCount, countedRoleCount },
     );
-    for (const { candidate, role } of assignments.slice(0, COUNTED_ROLE_COUNT)) {
+    for (const { candidate, role } of assignments.slice(0, countedRoleCount)) {
       candidate.useCountByRole[role]++;
       candidate.useCount++;
       candidate.lastSessionIndex = sessionIndex;
