@@ -13,7 +13,7 @@ export function addSoreJoints(questionnaire: Questionnaire, soreJoints: Joint[])
 
 /**
  * Returns `session` if `answers` allow all its items. Otherwise returns a session of the same length
- * built for `answers`, with the same focus where their pool supports it.
+ * built for `answers`, with the same focus where their pool supports it, and else off the floor.
  */
 export function restrictSession<Session extends PlannedSession>(
   session: Session,
@@ -26,6 +26,8 @@ export function restrictSession<Session extends PlannedSession>(
   // A later session could hold harder exercises than this week allows.
   const candidates = replacements.slice(0, session.index);
   const replacement =
-    candidates.findLast(({ titleKey }) => titleKey === session.titleKey) ?? candidates.at(-1);
+    candidates.findLast(({ titleKey }) => titleKey === session.titleKey) ??
+    candidates.findLast(({ titleKey }) => titleKey !== 'onTheMat') ??
+    candidates.at(-1);
   return { ...session, ...replacement, index: session.index };
 }
