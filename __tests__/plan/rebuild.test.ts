@@ -1,4 +1,5 @@
 import { derivePlanView } from '@/lib/plan/plan-view';
+import { rebuildRemainingSessions } from '@/lib/plan/rebuild';
 import type { Questionnaire } from '@/lib/records';
 import { listExercises, listViolations } from '@/test/plan-assertions';
 import { createPlanRecords, getOnTimeDate, type PlanScenario } from '@/test/plan-builders';
@@ -51,4 +52,29 @@ it('rebuilds a pending session that names an unknown exercise', () => {
   const sessions = plan.sessions.map((session) => ({ ...session, items }));
   const view = derivePlanView({ ...records, plan: { ...plan, sessions } }, getOnTimeDate(1));
   expect(view.sessions).toMatchObject(plan.sessions);
+});
+
+describe('a session reopened by deleting its workout after an edit', () => {
+  function reopenSession(sessionIndex: number, changes: Partial<Questionnaire>) {
+    const records = createPlanRecords({ doneCount: sessionIndex });
+    const questionnaire = { ...records.questionnaire, ...changes };
+    const plan = rebuildRemainingSessions(records.plan, questionnaire, sessionIndex + 1);
+    const workouts = records.workouts.slice(0, -1);
+    return derivePlanView({ plan, questionnaire, workouts }, getOnTimeDate(sessionIndex))
+      .nextSession!;
+  }
+
+  it('loads no joint that the edit marked as painful', () => {
+    const exercises = listExercises(reopenSession(11, { painfulJoints: ['knees'] }));
+    expect(exercises.flatMap((exercise) => exercise.jointsLoaded)).not.toContain('knees');
+  });
+
+  it('has the length that the edit selected', () => {
+    expect(reopenSession(13, { fixedDuration: true }).estMinutes).toBe(10);
+  });
+
+  it('has at most 2 standing items after an edit to short standing', () => {
+    const exercises = listExercises(reopenSession(25, { standing: 'short' }));
+    expect(exercises.filter(({ position }) => position === 'standing')).toHaveLength(2);
+  });
 });

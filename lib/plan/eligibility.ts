@@ -6,6 +6,9 @@ import type { Questionnaire } from '@/lib/records';
 /** The smallest pool from which a seated session of every length can be built. */
 export const MIN_SEATED_EXERCISE_COUNT = 5;
 
+/** The most standing items in one session, by the `standing` answer. */
+export const MAX_STANDING_COUNT = { ok: 3, short: 2, seated: 0 };
+
 /** A questionnaire in which `excludedExerciseIds` is optional and defaults to none. */
 export type PlanAnswers = Omit<Questionnaire, 'excludedExerciseIds'> &
   Partial<Pick<Questionnaire, 'excludedExerciseIds'>>;

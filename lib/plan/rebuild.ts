@@ -1,6 +1,7 @@
-import { isExerciseId } from '@/lib/catalog/exercises';
+import { getExercise, isExerciseId } from '@/lib/catalog/exercises';
 import type { Plan, PlannedSession, Questionnaire } from '@/lib/records';
 
+import { isEligible, MAX_STANDING_COUNT } from './eligibility';
 import { generateSessionsWithMinutes } from './generate';
 import { getPlannedSessionId } from './history';
 import { getRampMinutes } from './ramp';
@@ -20,9 +21,22 @@ function serializeAnswers(answers: Questionnaire): string {
   ]);
 }
 
-/** A plan synced from a newer release can name an exercise that this release lacks. */
-function isPlayable(session: PlannedSession): boolean {
-  return session.items.every((item) => isExerciseId(item.exerciseId));
+/**
+ * A matching snapshot does not guarantee this: deleting the latest workout reopens a session built
+ * from earlier answers, and a newer release can plan an exercise that this release lacks.
+ */
+function fitsAnswers(
+  { index, items, estMinutes }: PlannedSession,
+  answers: Questionnaire,
+): boolean {
+  if (!items.every((item) => isExerciseId(item.exerciseId))) return false;
+  const exercises = items.map((item) => getExercise(item.exerciseId));
+  const standingCount = exercises.filter(({ position }) => position === 'standing').length;
+  return (
+    exercises.every((exercise) => isEligible(exercise, answers)) &&
+    standingCount <= MAX_STANDING_COUNT[answers.standing] &&
+    estMinutes <= getRampMinutes(answers, index)
+  );
 }
 
 /**
@@ -37,7 +51,7 @@ export function rebuildRemainingSessions(
   const remaining = plan.sessions.slice(nextIndex - 1);
   const isCurrent =
     serializeAnswers(plan.questionnaireSnapshot) === serializeAnswers(questionnaire) &&
-    remaining.every(isPlayable);
+    remaining.every((session) => fitsAnswers(session, questionnaire));
   if (!remaining[0] || isCurrent) return { ...plan, questionnaireSnapshot: questionnaire };
 
   const gapMinutes = getRampMinutes(questionnaire, nextIndex) - remaining[0].estMinutes;

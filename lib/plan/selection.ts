@@ -3,7 +3,12 @@ import { getSeatedAlternativeId, isBreathing } from '@/lib/catalog/exercises';
 import type { Category, Exercise, ExerciseId } from '@/lib/catalog/types';
 
 import { BODY_REGIONS, type BodyRegion } from './body-regions';
-import { getEligibleExercises, getRuleConditions, type PlanAnswers } from './eligibility';
+import {
+  getEligibleExercises,
+  getRuleConditions,
+  MAX_STANDING_COUNT,
+  type PlanAnswers,
+} from './eligibility';
 import { allowsPosition, getFocusCycle, type Focus } from './focus';
 import { getWeekNumber, hasHalvedRamp, SESSION_COUNT } from './ramp';
 
@@ -36,7 +41,6 @@ const FLOOR_ROLES: Role[] = ['opener', 'closer', 'main', 'complement', 'main', '
 const REQUIRED_ROLE_COUNT = 5;
 
 const FIRST_WEEK_WITH_INTENSITY_3 = { standardRamp: 3, halvedRamp: 5 };
-const MAX_STANDING_COUNT = { ok: 3, short: 2, seated: 0 };
 
 /** Role scores outweigh all others, which only rank the exercises that suit a role equally. */
 const SCORES = {
