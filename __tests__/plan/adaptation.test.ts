@@ -66,6 +66,16 @@ describe('rule 1: worse, or effort 5', () => {
       [10, 10, 11, 13, 14, 15, 16],
     ],
     [
+      'an accepted offer yields to a worse answer from another device',
+      {
+        answers: FIXED,
+        plan: { durationOverrides: [{ fromSessionIndex: 22, minutes: 11 }] },
+        doneCount: 21,
+        feedback: { 21: { answers: { 48: 'worse' } } },
+      },
+      [10, 10],
+    ],
+    [
       'a fixed duration returns to 10',
       {
         answers: FIXED,
@@ -134,6 +144,14 @@ describe('pause', () => {
       expect(listUpcomingMinutes({ doneCount, plan, today: endDate })).toEqual(expectedMinutes);
     },
   );
+
+  it('shortens the session after it when another device completed one during it', () => {
+    const plan = { pauseIntervals: [{ startDate: '2027-01-26', endDate: '2027-02-04' }] };
+    expect(getNextAdaptation({ doneCount: 14, plan, today: '2027-02-04' })).toMatchObject({
+      minutes: 12,
+      lowEnergyReason: 'longPause',
+    });
+  });
 
   it('of seven days preselects low-energy mode, also at 10 minutes', () => {
     const plan = { pauseIntervals: [{ startDate: '2027-01-05', endDate: '2027-01-12' }] };

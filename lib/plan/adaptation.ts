@@ -62,11 +62,13 @@ export function adaptPlan(plan: Plan, history: SessionWorkout[]): SessionAdaptat
     const reductions = allReductions.filter((reduction) => reduction.fromSessionIndex === index);
     const lowEnergyReason = reductions.at(-1)?.reason;
     const override = plan.durationOverrides.findLast((entry) => entry.fromSessionIndex === index);
+    const isIncrease = override !== undefined && override.minutes > steppedMinutes;
 
     let reason: ChangeReason | undefined;
-    if (override) {
+    // An accepted offer yields to feedback that was synced or edited after it.
+    if (override && !(isIncrease && reductions.length > 0)) {
       minutes = override.minutes;
-      if (minutes > steppedMinutes) reason = 'accepted';
+      if (isIncrease) reason = 'accepted';
     } else {
       reason = lowEnergyReason;
       if (skipsNextStep) reason ??= 'heldAfterReduction';
@@ -77,7 +79,8 @@ export function adaptPlan(plan: Plan, history: SessionWorkout[]): SessionAdaptat
       );
       skipsNextStep ||= reductions.some((reduction) => reduction.reason !== 'longPause');
     }
-    if (index % SESSIONS_PER_WEEK === 1) skipsNextStep = false;
+    const isFirstOfWeek = index % SESSIONS_PER_WEEK === 1;
+    if (isFirstOfWeek) skipsNextStep = false;
     previousGeneratedMinutes = generatedMinutes;
 
     const change =

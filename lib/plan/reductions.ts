@@ -12,7 +12,8 @@ export type ReductionReason = 'worse' | 'veryHard' | 'longPause';
 /** An event that shortens the plan, from the first session that was still pending at the time. */
 type Reduction = { reason: ReductionReason; fromSessionIndex: number };
 
-export function isLongPause({ startDate, endDate }: PauseInterval): boolean {
+export function isLongPause(interval: PauseInterval): interval is Required<PauseInterval> {
+  const { startDate, endDate } = interval;
   return endDate !== undefined && endDate >= addLocalDays(startDate, LONG_PAUSE_DAY_COUNT);
 }
 
@@ -35,8 +36,9 @@ function listFeedbackReductions(history: SessionWorkout[]): Reduction[] {
 }
 
 export function listReductions(plan: Plan, history: SessionWorkout[]): Reduction[] {
-  const pauseReductions = plan.pauseIntervals.filter(isLongPause).map(({ startDate }) => {
-    const completed = history.filter((workout) => workout.localDate <= startDate);
+  const pauseReductions = plan.pauseIntervals.filter(isLongPause).map(({ endDate }) => {
+    // A device that has not synced the pause can still complete a session during it.
+    const completed = history.filter((workout) => workout.localDate < endDate);
     return { reason: 'longPause' as const, fromSessionIndex: getNextSessionIndex(completed) };
   });
   return [...listFeedbackReductions(history), ...pauseReductions];
