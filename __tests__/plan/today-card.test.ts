@@ -111,6 +111,8 @@ describe('rule 4: the offer of one more minute', () => {
     ['a growing plan', { answers: { fixedDuration: false } }],
     ['seven sessions', { doneCount: 7 }],
     ['an effort of 4', { feedback: { 2: { ...comfortable, effort: 4 } } }],
+    ['a low-energy session', { feedback: { 2: { ...comfortable, lowEnergy: true } } }],
+    ['a session ended early', { feedback: { 2: { ...comfortable, completedFully: false } } }],
     ['a session without an effort', { feedback: { 2: { ...comfortable, effort: undefined } } }],
     [
       'a session without a 48-hour answer',
@@ -119,12 +121,7 @@ describe('rule 4: the offer of one more minute', () => {
     ['a worse answer', { feedback: { 2: { effort: 2, answers: { 24: 'worse', 48: 'same' } } } }],
     [
       'two recent low-energy sessions',
-      {
-        feedback: {
-          7: { ...comfortable, lowEnergy: true },
-          8: { ...comfortable, lowEnergy: true },
-        },
-      },
+      { doneCount: 10, feedback: { 9: { lowEnergy: true }, 10: { lowEnergy: true } } },
     ],
     ['a declined offer', { plan: { durationOverrides: [{ fromSessionIndex: 9, minutes: 10 }] } }],
     [

@@ -12,6 +12,18 @@ function hasAdverseFeedback({ effort = 0, checkIns = [] }: SessionWorkout): bool
   return effort > MAX_COMFORTABLE_EFFORT || checkIns.some(({ answer }) => answer === 'worse');
 }
 
+/** A shortened session, or one without feedback, says nothing about the full length. */
+function confirmsLength(workout: SessionWorkout): boolean {
+  const isFullLength = workout.completedFully && !workout.lowEnergy;
+  return isFullLength && workout.effort !== undefined && hasFollowUpAnswer(workout);
+}
+
+/** The session index from which all of `adaptations` last `minutes`. */
+function findFirstIndexAtLength(adaptations: SessionAdaptation[], minutes: number): number {
+  const lastOtherIndex = adaptations.findLastIndex((entry) => entry.minutes !== minutes) + 1;
+  return lastOtherIndex + 1;
+}
+
 /**
  * The length to offer for the next session of a `fixedDuration` plan, or null for no offer.
  * Accepting or declining stores an override, which restarts the count of sessions.
@@ -26,14 +38,16 @@ export function getOfferedMinutes(
   if (!plan.questionnaireSnapshot.fixedDuration || minutes === undefined) return null;
   if (minutes >= MAX_SESSION_MINUTES || followsDemandingSessions(history, nextIndex)) return null;
 
+  const lastReducedIndex =
+    adaptations.slice(0, nextIndex).findLastIndex((entry) => entry.lowEnergyReason) + 1;
   const firstCountedIndex = Math.max(
-    adaptations.slice(0, nextIndex).findLastIndex((entry) => entry.minutes !== minutes) + 2,
-    adaptations.slice(0, nextIndex).findLastIndex((entry) => entry.lowEnergyReason) + 1,
+    lastReducedIndex,
+    findFirstIndexAtLength(adaptations.slice(0, nextIndex), minutes),
     ...plan.durationOverrides.map((override) => override.fromSessionIndex),
     ...history.filter(hasAdverseFeedback).map((workout) => workout.sessionIndex + 1),
   );
   const confirmedIndexes = history
-    .filter((workout) => workout.effort !== undefined && hasFollowUpAnswer(workout))
+    .filter(confirmsLength)
     .map((workout) => workout.sessionIndex)
     .filter((index) => index >= firstCountedIndex);
   return new Set(confirmedIndexes).size >= REQUIRED_SESSION_COUNT ? minutes + 1 : null;
