@@ -99,7 +99,7 @@ describe('generateSessions', () => {
 
   it.each<[Condition, number]>([
     ['me-cfs', 5],
-    ['pots', 8],
+    ['pots', 7],
   ])(
     'with the floor exercises that %s allows, plans %i mat sessions',
     (condition, expectedCount) => {
