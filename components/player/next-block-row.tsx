@@ -26,13 +26,8 @@ export function NextBlockRow({ next }: Props): ReactElement {
 
   if (!hasPicture) {
     return (
-      <Text variant="footnote" numberOfLines={numberOfLines}>
-        {next ? `${caption}: ` : caption}
-        {next && (
-          <Text variant="footnoteStrong">
-            {name} · {t('common:secondsShort', { count: next.durationSec })}
-          </Text>
-        )}
+      <Text variant="footnoteStrong" color="textSecondary" numberOfLines={numberOfLines}>
+        {next ? `${caption}: ${name}` : caption}
       </Text>
     );
   }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FigureViewport } from '@/components/figure/figure-viewport';
 import { Text } from '@/components/ui/text';
-import { LARGE_TEXT_SCALE, MAX_FONT_SCALE, RADII, SPACING } from '@/constants/design-tokens';
+import { LARGE_TEXT_SCALE, RADII, SPACING } from '@/constants/design-tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { PlayerView } from '@/lib/player/player-view';
 
@@ -46,7 +46,6 @@ export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactEleme
         <Text
           role="heading"
           variant={titleVariant}
-          maxFontSizeMultiplier={isCompact ? LARGE_TEXT_SCALE : MAX_FONT_SCALE}
           centered
           style={{ marginTop: isCompact ? SPACING.xs : SPACING.sm }}
         >

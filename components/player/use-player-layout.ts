@@ -31,7 +31,7 @@ export function usePlayerLayout(): PlayerLayout {
 
   if (isLargeText) {
     const ringSize = isTablet ? RING_SIZES.phone : RING_SIZES.compact;
-    const titleVariant = isTablet ? 'title' : 'heading';
+    const titleVariant = isTablet ? 'title' : isCompact ? 'tag' : 'heading';
     return { ...common, arrangement: 'scroll', ringSize, titleVariant };
   }
   if (isTablet) {
