@@ -20,7 +20,9 @@ func normalizeAddress(input string) (string, error) {
 	email := norm.NFC.String(strings.ToLower(strings.TrimSpace(input)))
 	// ParseAddress accepts any non-ASCII rune, including invisible ones.
 	hasUnprintableRune := strings.ContainsFunc(email, func(r rune) bool { return !unicode.IsPrint(r) })
-	if len(email) > maxAddressBytes || hasUnprintableRune {
+	// Some relays decode a MIME encoded word, and would deliver to another address.
+	hasEncodedWord := strings.Contains(email, "=?")
+	if len(email) > maxAddressBytes || hasUnprintableRune || hasEncodedWord {
 		return "", ErrInvalidEmail
 	}
 	parsed, err := mail.ParseAddress(email)

@@ -30,6 +30,7 @@ func TestNormalizeAddressRejectsAnythingButABareAddress(t *testing.T) {
 		"", "ana", "ana@", "@example.com", "ana@example", "ana@example..com", "ana maria@example.com", "ana@[127.0.0.1]",
 		"Ana <ana@example.com>", `"a b"@example.com`, "ana@example.com, rui@example.com", "ana@example.com\r\nBcc: rui@example.com",
 		"ana@example.com.", "ana@example,com", "ana@example.com!", "ana@example.com/", "ana@-.com", "ana@example.c", "ana@127.0.0.1",
+		"=?utf-8?q?ana?=@example.com",
 		"ana\x00@example.com", "ana\u200b@example.com", strings.Repeat("a", 243) + "@example.com",
 	} {
 		_, err := normalizeAddress(input)
