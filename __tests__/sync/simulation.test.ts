@@ -6,6 +6,7 @@ import { deleteWorkout } from '@/db/records';
 import { listSyncRecords } from '@/db/sync-records';
 import { createStandInServer } from '@/dev/stand-in-server';
 import { TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
+import { readOwner } from '@/lib/account/owner';
 import { createPlan } from '@/lib/plan/save-answers';
 import { savePreferences } from '@/lib/preferences';
 import {
@@ -30,6 +31,11 @@ const DEVICE_COUNT = 3;
 async function pickWorkoutId(device, value) {
   const workouts = await listWorkouts(device);
   return workouts[value % workouts.length]?.id;
+}
+
+/** Signing in uploads everything again, so a needless one would hide a record that sync missed. */
+async function signInIfExpired(device) {
+  if ((await device.database.read(readOwner)).isExpired) await signIn(device);
 }
 
 /** Each action receives the simulation, the acting device and a number for its own choices. */
@@ -67,36 +73,45 @@ const ACTIONS = {
     Object.assign(device, await startAccount(device));
   },
   expireSessions: ({ server }) => server.expireSessions(TEST_USER.email),
-  signIn: (_simulation, device) => device.networkMonitor.isOnline() && signIn(device),
+  async signIn(_simulation, device) {
+    if (device.networkMonitor.isOnline()) await signInIfExpired(device);
+  },
 };
-// Repeated names make new workouts and passing time more frequent.
-const ACTION_NAMES = [
-  ...Object.keys(ACTIONS),
-  'finishWorkout',
-  'finishWorkout',
-  'editNote',
-  'advanceTime',
-  'signIn',
-];
+const ACTION_WEIGHTS = {
+  finishWorkout: 12,
+  editNote: 12,
+  advanceTime: 6,
+  signIn: 4,
+  expireSessions: 1,
+};
+const DEFAULT_ACTION_WEIGHT = 2;
+const FAULT_WEIGHTS = {
+  none: 10,
+  dropRequest: 1,
+  dropResponse: 1,
+  delayRequest: 2,
+  delayResponse: 4,
+};
+
+function pickWeighted(names, getWeight) {
+  return fc.oneof(
+    ...names.map((name) => ({ arbitrary: fc.constant(name), weight: getWeight(name) })),
+  );
+}
 
 const stepsArbitrary = fc.array(
   fc.record({
-    action: fc.constantFrom(...ACTION_NAMES),
+    action: pickWeighted(
+      Object.keys(ACTIONS),
+      (name) => ACTION_WEIGHTS[name] ?? DEFAULT_ACTION_WEIGHT,
+    ),
     deviceIndex: fc.nat(DEVICE_COUNT - 1),
     value: fc.nat(1000),
   }),
   { minLength: 10, maxLength: 60, size: 'max' },
 );
 const faultsArbitrary = fc.array(
-  fc.constantFrom(
-    'none',
-    'none',
-    'none',
-    'dropRequest',
-    'dropResponse',
-    'delayRequest',
-    'delayResponse',
-  ),
+  pickWeighted(Object.keys(FAULT_WEIGHTS), (name) => FAULT_WEIGHTS[name]),
   { maxLength: 150, size: 'max' },
 );
 
@@ -139,10 +154,7 @@ async function runSimulation(steps, faults) {
     await setOnline(true, device);
   }
   await advanceTime(60_000);
-  // Signing in uploads everything again, which would hide a record that sync had missed.
-  for (const device of devices) {
-    if (device.account.syncState.getSnapshot().hasFailed) await signIn(device);
-  }
+  for (const device of devices) await signInIfExpired(device);
   await advanceTime(60_000);
   return simulation;
 }
