@@ -42,7 +42,6 @@ function renderCell(scene: Scene, phase: number, scheme: ColorScheme): string {
     insetTop: 0,
     align: 'center',
     lowEnergy: false,
-    hasPlant: false,
   });
   const frame = computeFrame(scene.model, phase);
   const layers = scene.layers.map((layer) =>

@@ -8,7 +8,6 @@ const PHONE: ViewportOptions = {
   insetTop: 150,
   align: 'center',
   lowEnergy: false,
-  hasPlant: false,
 };
 const DRAWINGS = EXERCISE_IDS.flatMap((exerciseId) =>
   [undefined, '#2563EB'].map((guideColor) =>
@@ -19,7 +18,7 @@ const DRAWINGS = EXERCISE_IDS.flatMap((exerciseId) =>
 test.each([
   PHONE,
   { ...PHONE, width: 280, height: 120, insetTop: 0 },
-  { ...PHONE, width: 700, height: 820, hasPlant: true },
+  { ...PHONE, width: 700, height: 820, plantSide: 'right' as const },
 ])('every figure fits below the inset of a $width × $height viewport', (options) => {
   const overflowing = DRAWINGS.map((drawing) => layOutViewport(drawing, options).figure).filter(
     ({ x, y, width, height }) =>
@@ -35,6 +34,12 @@ test('right alignment leaves the left of the viewport free for text', () => {
   );
 
   expect(Math.min(...leftEdges)).toBeGreaterThan(PHONE.width * 0.42);
+});
+
+test.each(['left', 'right'] as const)('the plant stands on the %s of the figure', (plantSide) => {
+  const { plant, circle } = layOutViewport(DRAWINGS[0], { ...PHONE, plantSide });
+
+  expect(plant!.x < circle.x ? 'left' : 'right').toBe(plantSide);
 });
 
 test('low energy lowers the circle', () => {

@@ -58,7 +58,7 @@ export function FigureStage({
         <G transform={formatFitTransform(drawing.bounds, box)}>
           <StaticLayers layers={drawing.backdrop} />
         </G>
-        {viewport.hasPlant && <PottedPlant box={plant} />}
+        {plant && <PottedPlant box={plant} />}
       </Svg>
       <View
         style={[

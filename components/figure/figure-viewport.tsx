@@ -46,6 +46,7 @@ type FigureViewportProps = {
   /** Height at the top to keep clear for overlaid content. */
   insetTop?: number;
   plant?: boolean;
+  plantSide?: 'left' | 'right';
   /** Defaults to the appearance chosen in Settings. */
   appearance?: AppearanceName;
   /** Hides the figure from screen readers, and freezes its loop under Reduce Motion. */
@@ -83,6 +84,7 @@ export function FigureViewport({
   align = 'center',
   insetTop = 0,
   plant = false,
+  plantSide = 'right',
   appearance,
   decorative = false,
   style,
@@ -150,7 +152,7 @@ export function FigureViewport({
                   insetTop,
                   align,
                   lowEnergy,
-                  hasPlant: plant,
+                  plantSide: plant ? plantSide : undefined,
                 }}
                 colors={stageColors}
                 mirrored={mirrored}

@@ -1,29 +1,12 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useCallback, useEffect, useState, useSyncExternalStore, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import { useIsForeground } from '@/hooks/use-is-foreground';
+import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { useServices } from '@/hooks/use-services';
 
 /** React Native has no event for a view that scrolls out of sight, so its position is polled. */
 const POSITION_POLL_MS = 400;
-
-/** Unlike React Navigation's `useIsFocused`, this is true outside a navigator instead of throwing. */
-function useIsScreenFocused(): boolean {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const unsubscribeFocus = navigation?.addListener('focus', onChange);
-      const unsubscribeBlur = navigation?.addListener('blur', onChange);
-      return () => {
-        unsubscribeFocus?.();
-        unsubscribeBlur?.();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
 
 function useIsScrolledAway(viewRef: RefObject<View | null>, isPolling: boolean): boolean {
   const { clock } = useServices();

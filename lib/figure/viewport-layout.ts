@@ -7,19 +7,21 @@ export type ViewportOptions = {
   insetTop: number;
   align: 'center' | 'right';
   lowEnergy: boolean;
-  hasPlant: boolean;
+  /** Without it, there is no plant. */
+  plantSide?: 'left' | 'right';
 };
 
 export type ViewportLayout = {
   figure: Box;
   circle: { x: number; y: number; radius: number };
   floorY: number;
-  plant: Box;
+  plant?: Box;
 };
 
 /** Fraction of the width that `align: 'right'` leaves free for text. */
 const TEXT_WIDTH_FRACTION = 0.44;
 const PLANT_ASPECT_RATIO = 0.66;
+const CENTER_FRACTION_BY_PLANT_SIDE = { left: 0.54, right: 0.46 };
 
 function getContentArea({ width, height, insetTop, align }: ViewportOptions): Box {
   const margin = Math.min(width, height - insetTop) * 0.04;
@@ -32,10 +34,14 @@ function getContentArea({ width, height, insetTop, align }: ViewportOptions): Bo
   };
 }
 
-function layOutPlant(figure: Box, floorY: number, area: Box): Box {
+function layOutPlant(figure: Box, floorY: number, area: Box, side: 'left' | 'right'): Box {
   const height = Math.min(area.height, area.width) * 0.36;
   const width = height * PLANT_ASPECT_RATIO;
-  const x = Math.min(figure.x + figure.width + width * 0.3, area.x + area.width - width);
+  const gap = width * 0.3;
+  const x =
+    side === 'left'
+      ? Math.max(figure.x - gap - width, area.x)
+      : Math.min(figure.x + figure.width + gap, area.x + area.width - width);
   return { x, y: floorY - height * 0.84, width, height };
 }
 
@@ -45,7 +51,7 @@ function layOutCloseUp(area: Box): ViewportLayout {
   const y = area.y + area.height - radius - (area.height - 2 * radius) * 0.25;
   const figure = { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
   const floorY = y + radius * 0.72;
-  return { figure, circle: { x, y, radius }, floorY, plant: layOutPlant(figure, floorY, area) };
+  return { figure, circle: { x, y, radius }, floorY };
 }
 
 /** Fits `drawing` into a viewport of any aspect ratio. A close-up fills the circle. */
@@ -54,11 +60,13 @@ export function layOutViewport(drawing: Drawing, options: ViewportOptions): View
   if (drawing.closeUp) return layOutCloseUp(area);
 
   const { bounds, horizonY } = drawing;
-  const maxWidth = area.width * (options.hasPlant ? 0.72 : 1);
+  const { plantSide } = options;
+  const maxWidth = area.width * (plantSide ? 0.72 : 1);
   const scale = Math.min(maxWidth / bounds.width, area.height / bounds.height);
   const width = bounds.width * scale;
   const height = bounds.height * scale;
-  const centerX = area.x + area.width * (options.hasPlant ? 0.46 : 0.5);
+  const centerX =
+    area.x + area.width * (plantSide ? CENTER_FRACTION_BY_PLANT_SIDE[plantSide] : 0.5);
   const y = area.y + (area.height - height) * 0.85;
   const figure = { x: centerX - width / 2, y, width, height };
   const floorY = y + (horizonY - bounds.y) * scale;
@@ -69,6 +77,6 @@ export function layOutViewport(drawing: Drawing, options: ViewportOptions): View
     figure,
     circle: { x: centerX, y: circleY, radius },
     floorY,
-    plant: layOutPlant(figure, floorY, area),
+    plant: plantSide && layOutPlant(figure, floorY, area, plantSide),
   };
 }

@@ -32,9 +32,9 @@ const clamshell: AnimationDefinition = {
     },
   }),
   rig: createRig('world', { sideLyingHeight: 17.5 }),
-  props: { mat: { x: [-82, 86], z: [-24, 46] } },
+  props: { mat: { x: [-82, 86], z: [-30, 44] } },
   shot: {
-    camera: { yaw: 10, pitch: 15, target: [0, 18, 10] },
+    camera: { yaw: 8, pitch: 27, target: [0, 18, 10] },
     drawOrder: ['leftLeg', 'pelvis', 'rightLeg', ...LEFT_ARM, 'torso', ...RIGHT_ARM],
   },
   keyframes: moveOutAndBack({ right: { kneePole: [0.72, 0, 0.7], footRoll: -14 } }),
@@ -42,9 +42,9 @@ const clamshell: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [-55, 40, 24],
-      [-53, 51, 22],
-      [-45, 60, 16],
+      [-57, 46, 22],
+      [-55, 57, 20],
+      [-47, 66, 16],
     ]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 22 }],

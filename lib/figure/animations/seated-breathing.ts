@@ -77,7 +77,7 @@ const ribBreathing: AnimationDefinition = {
       BREATH_TIMING,
     ),
   ),
-  highlights: [{ bone: 'ribs', center: [0, -3, 0], radius: 25 }],
+  highlights: [{ bone: 'ribs', center: [0, -3, 0], radius: 31 }],
   overlay: 'ribs',
   easier: { rangeScale: 0.5 },
 };
@@ -111,7 +111,7 @@ const pursedLipBreathing: AnimationDefinition = {
   closeUp: shootPortrait({ yaw: 66, pitch: 3, target: [0, 112, 4] }, 54),
   ...timePursedBreath(1 / 3),
   arrows: [],
-  highlights: [],
+  highlights: [{ bone: 'head', center: [0, -5, 13], radius: 9 }],
   overlay: 'air',
   easier: timePursedBreath(1 / 2),
 };

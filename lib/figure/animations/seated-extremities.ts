@@ -33,7 +33,7 @@ function pointAtBrows(timing?: Timing): Arrow[] {
 }
 
 const smileAndBrowLifts: AnimationDefinition = {
-  base: SEATED,
+  base: applyPatch(SEATED, { body: { smile: -0.25 } }),
   rig: createRig('thigh'),
   props: placeChair(-2),
   shot: shootSeatedFront(18),
@@ -111,7 +111,10 @@ const fingerFans: AnimationDefinition = {
       FINGER_TIMING,
     ),
   ),
-  highlights: [],
+  highlights: [
+    { side: 'left', bone: 'hand', center: [-1, 0, 9], radius: 10 },
+    { side: 'right', bone: 'hand', center: [1, 0, 9], radius: 10 },
+  ],
   easier: { rangeScale: 0.55 },
 };
 

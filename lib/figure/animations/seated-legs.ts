@@ -81,9 +81,9 @@ const seatedKneeExtensions: AnimationDefinition = {
     rangeScale: 0.52,
     arrows: [
       pointOutAndBack([
-        [0, 4, 78],
-        [0, 8, 89],
-        [0, 18, 96],
+        [0, 3, 86],
+        [0, 8, 97],
+        [0, 19, 103],
       ]),
     ],
   },

@@ -34,9 +34,9 @@ const neckTurns: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [-15, 107, 6],
-      [-23, 107, 4],
-      [-27, 112, 0],
+      [-17, 110, 4],
+      [-23, 107.5, 4],
+      [-29, 110, 4],
     ]),
   ],
   highlights: [{ bone: 'collar', center: [0, 4, 0], radius: 15 }],

@@ -22,13 +22,13 @@ import type { AnimationDefinition } from './types';
 
 const SIT_TALL_TIMING: Timing = { outward: [0.02, 0.33], back: [0.665, 1] };
 const LENGTHEN_ARROW: Vector[] = [
-  [0, 94, 28],
-  [0, 116, 28],
+  [0, 94, 35],
+  [0, 116, 35],
 ];
 
 const sitTall: AnimationDefinition = {
   base: applyPatch(SEATED, {
-    body: { pelvis: [-9, 0, 0], lumbar: [10, 0, 0], thoracic: [19, 0, 0], head: [-14, 0, 0] },
+    body: { pelvis: [-9, 0, 0], lumbar: [8, 0, 0], thoracic: [18, 0, 0], head: [-12, 0, 0] },
     both: { shoulder: [0, -0.6, 1.8] },
   }),
   rig: createRig('thigh', { headYaw: -8 }),
@@ -57,7 +57,7 @@ const sitTall: AnimationDefinition = {
   highlights: [{ bone: 'ribs', center: [0, -2, -4], radius: 24 }],
   easier: {
     base: applyPatch(SEATED_SUPPORTED, {
-      body: { thoracic: [19, 0, 0], head: [-8, 0, 0] },
+      body: { thoracic: [18, 0, 0], head: [-7, 0, 0] },
       both: { shoulder: [0, -0.6, 1.4] },
     }),
     props: placeChair(0),
@@ -124,12 +124,12 @@ const seatedTwist: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [-25, 101, 0],
-      [-39, 100, 0],
-      [-45, 109, 0],
+      [-26, 105, 0],
+      [-37, 100, 0],
+      [-48, 105, 0],
     ]),
   ],
-  highlights: [{ bone: 'waist', center: [0, 2, 0], radius: 21 }],
+  highlights: [{ bone: 'waist', center: [0, 6, 0], radius: 30 }],
   easier: { rangeScale: 0.5 },
 };
 

@@ -14,7 +14,7 @@ export type BodyStyle = {
   appearance: Appearance;
   palette: Palette;
   scheme: ColorScheme;
-  /** From 0 to 1: how much darker the left limbs are, being farther from the camera. */
+  /** From 0 to 1: how much darker the left limbs are, being farther away or underneath. */
   farShade: number;
   showsLap: boolean;
   barefoot: boolean;

@@ -120,7 +120,7 @@ export function composeDrawing(
     appearance,
     palette: PALETTES[scheme],
     scheme,
-    farShade: getFarShade(shot.camera),
+    farShade: rig.sideLyingHeight ? 1 : getFarShade(shot.camera),
     showsLap: shot.showsLap ?? false,
     barefoot,
     detail: closeUp?.detail,
