@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSeed } from '@/test/fixtures';
 import { listReminderTimes } from '@/test/reminder-device';
@@ -30,6 +30,16 @@ test('a plan from an earlier day makes no offer', async () => {
 
   await screen.findByRole('button', { name: 'Start session' });
   expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+});
+
+test('the offer does not cover the player', async () => {
+  const app = await startNewPlan();
+  await screen.findByText(OFFER_TITLE);
+
+  act(() => app.services.notifier.respond('start'));
+
+  expect(await screen.findByText('Before you start')).toBeOnTheScreen();
+  expect(screen.queryByText(OFFER_TITLE, { includeHiddenElements: true })).toBeNull();
 });
 
 test('accepting asks for permission and schedules the plan’s days at the chosen time', async () => {

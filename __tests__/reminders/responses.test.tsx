@@ -110,6 +110,18 @@ test('Start asks about an unsaved edit instead of discarding it', async () => {
   expect(await findSession(app)).toBeNull();
 });
 
+test('a sheet that was left open does not cover the session that Start opens', async () => {
+  const app = await startApp();
+  await app.press('Sore today?');
+  expect(screen.getByText(/Choose the joints to leave out/)).toBeOnTheScreen();
+
+  await respond(app, 'start');
+
+  expect(
+    screen.queryByText(/Choose the joints to leave out/, { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 describe('Remind me in an hour', () => {
   test('adds one reminder and confirms its time', async () => {
     const app = await startApp();

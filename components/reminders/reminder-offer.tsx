@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { type ReactElement, useState } from 'react';
@@ -28,7 +27,6 @@ import { TimeCard } from './time-card';
 export function ReminderOffer(): ReactElement | null {
   const { t } = useTranslation(['reminders', 'common']);
   const { locale } = usePreferences();
-  const isFocused = useIsFocused();
   const today = toLocalDate(useNow());
   const { data: records } = useReminderRecords();
   const status = useReminderStatus();
@@ -48,7 +46,7 @@ export function ReminderOffer(): ReactElement | null {
   if (isExplainingProblem && !problem) setIsExplainingProblem(false);
 
   // Each branch returns a `Sheet`, so that one modal stays open while its content changes.
-  if (!records || !isFocused) return null;
+  if (!records) return null;
   if (problem) {
     const closeSheet = (): void => setIsExplainingProblem(false);
     return (
