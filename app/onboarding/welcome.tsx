@@ -40,8 +40,8 @@ export function WelcomeScreen({ navigation }: AuthenticationScreenProps<'Welcome
       <Button label={t('welcome.start')} onPress={start} />
     </>
   );
-  // A fixed button would cover the checkbox that it needs.
-  const isButtonInline = isLargeText || height < FIXED_BUTTON_MIN_HEIGHT;
+  // Where the screen scrolls, a fixed button would hide the checkbox that is still to be ticked.
+  const isButtonInline = !isAccepted && (isLargeText || height < FIXED_BUTTON_MIN_HEIGHT);
   return (
     <Screen
       hero={<WelcomeHero isCompact={isLargeText || isDeleted} />}
