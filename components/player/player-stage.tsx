@@ -63,7 +63,7 @@ export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactEleme
         )}
       </View>
       <FigureViewport
-        exerciseId={exerciseId}
+        exerciseId={isRest && view.isOnFloor ? 'lying-breathing' : exerciseId}
         easier={isEasier}
         motion={{ elapsedMs, running: isRunning, tempoMultiplier, secondSide: side === 'second' }}
         showGuides={!isRest}
