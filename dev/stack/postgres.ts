@@ -50,5 +50,5 @@ export function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
-  return runAsAdmin(databaseUrl, (client) => client.query(`DROP DATABASE ${name} WITH (FORCE)`));
+  return runAsAdmin(databaseUrl, (client) => client.query(`DROP DATABASE ${name}`));
 }
