@@ -5,6 +5,7 @@ import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useNow } from '@/hooks/use-now';
 import { usePlanView } from '@/hooks/use-plan-view';
 import { getWeekStart, toLocalDate } from '@/lib/dates';
+import { type CheckInAnswer, getRecentResponse } from '@/lib/plan/check-in';
 import { loadTodayRecords } from '@/lib/plan/load-today';
 import { type DayState, getDayState, type PlanView } from '@/lib/plan/plan-view';
 import { getTodayCard, type TodayCard } from '@/lib/plan/today-card';
@@ -18,6 +19,8 @@ export type Today = {
   /** Null unless the next session can be started today. */
   session: TodaySession | null;
   card: TodayCard | null;
+  /** The check-in answer of the last few minutes, which can still be changed. */
+  recentAnswer: CheckInAnswer | null;
 };
 
 type TodayResult = {
@@ -45,6 +48,7 @@ export function useToday(): TodayResult {
       weekDays: listWeekDays(view, records.doneDates),
       session: canStart ? getTodaySession(view, day.session, records.choices) : null,
       card: getTodayCard(view, records.choices, now.getTime()),
+      recentAnswer: getRecentResponse(view.history, now.getTime())?.answer ?? null,
     };
   }, [view, records, now]);
 

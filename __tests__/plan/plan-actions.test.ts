@@ -5,6 +5,7 @@ import {
   pausePlan,
   restToday,
   resumePlan,
+  retractCheckIn,
   toggleSoreJoint,
 } from '@/lib/plan/plan-actions';
 import { listExercises } from '@/test/plan-assertions';
@@ -35,6 +36,19 @@ describe('answerCheckIn', () => {
     device.setDate('2027-01-19');
     await device.run(answerCheckIn, 'worse');
     expect(await getNextMinutes(device)).toBe(11);
+  });
+});
+
+describe('retractCheckIn', () => {
+  it('removes the latest answer from every workout, and keeps earlier answers', async () => {
+    const device = await createDeviceAfter(1);
+    await device.run(answerCheckIn, 'same');
+    await device.completeSession();
+    device.setDate('2027-01-06');
+    await device.run(answerCheckIn, 'worse');
+    await device.run(retractCheckIn);
+    const { history } = await device.getView();
+    expect(history.map((workout) => workout.checkIns)).toMatchObject([[{ answer: 'same' }], []]);
   });
 });
 

@@ -36,6 +36,10 @@ describe('check-in', () => {
     },
   );
 
+  it('also follows the plan’s last session', () => {
+    expect(getCard({ doneCount: 28 }, 24)?.kind).toBe('checkIn');
+  });
+
   it('stays dismissed until the next question is due', () => {
     const scenario = { answers: FIXED, doneCount: 1 };
     const choices = { dismissedCardIds: { checkIn: getCard(scenario, 24)!.id } };

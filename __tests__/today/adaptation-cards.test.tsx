@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { renderApp } from '@/test/render-app';
 import { createInterruptedSeed } from '@/test/session-builders';
@@ -47,6 +48,23 @@ describe('check-in', () => {
     ).toBeOnTheScreen();
     await app.press('Undo and change to 12 minutes');
     expect(await screen.findByLabelText('12 minutes, 3 rounds')).toBeOnTheScreen();
+  });
+
+  it.each(['Same', 'Worse'])('asks again when %s is changed, at the same length', async (name) => {
+    const app = await renderApp({ seed: createCheckInSeed() });
+    await app.press(name);
+    await app.press(/Change my answer/);
+    expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
+    expect(screen.getByLabelText('12 minutes, 3 rounds')).toBeOnTheScreen();
+  });
+
+  it('shows the answer for ten minutes', async () => {
+    const app = await renderApp({ seed: createCheckInSeed() });
+    await app.press('Better');
+    await app.advance(9 * millisecondsInMinute);
+    expect(screen.getByText('You answered “Better”')).toBeOnTheScreen();
+    await app.advance(2 * millisecondsInMinute);
+    expect(screen.queryByText('You answered “Better”')).toBeNull();
   });
 
   it('offers no session choices while the plan is paused', async () => {

@@ -8,6 +8,7 @@ import { ExercisesSheet } from '@/components/today/exercises-sheet';
 import { LowEnergyRow } from '@/components/today/low-energy-row';
 import { MainCard } from '@/components/today/main-card';
 import { PrimaryAction } from '@/components/today/primary-action';
+import { RecentAnswerCard } from '@/components/today/recent-answer-card';
 import { RestDayCard } from '@/components/today/rest-day-card';
 import { SessionExerciseList } from '@/components/today/session-exercise-list';
 import { SoreJointsSheet } from '@/components/today/sore-joints-sheet';
@@ -40,7 +41,7 @@ export function TodayScreen(): ReactElement {
   const [sheet, setSheet] = useState<SheetName | null>(null);
   if (!today) return <QueryFallback query={query} />;
 
-  const { view, day, weekDays, session, card } = today;
+  const { view, day, weekDays, session, card, recentAnswer } = today;
   const lowEnergy = session?.lowEnergy ?? false;
   const closeSheet = (): void => setSheet(null);
   const listsExercises = isTablet || isWide;
@@ -52,6 +53,8 @@ export function TodayScreen(): ReactElement {
         <AdaptationCard key={card.kind} card={card} onAnsweredWorse={() => setSheet('worse')} />
       );
     }
+    // "Worse" is changed from its sheet, so that the choice made there shows at once.
+    if (recentAnswer && recentAnswer !== 'worse') return <RecentAnswerCard answer={recentAnswer} />;
     if (day.kind !== 'rest') return null;
     return (
       <RestDayCard view={view} sessionIndex={day.session.index} sessionDate={day.sessionDate} />

@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/button';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
 import { Sheet } from '@/components/ui/sheet';
 import { useWriteAction } from '@/hooks/use-write-action';
-import { chooseLowEnergy, restToday } from '@/lib/plan/plan-actions';
+import { chooseLowEnergy, restToday, retractCheckIn } from '@/lib/plan/plan-actions';
 
 type Props = {
-  /** False when the plan is paused or today's session is done, which leaves nothing to choose. */
+  /** False when the plan is paused or finished, or today's session is done. */
   hasSession: boolean;
   onClose: () => void;
 };
@@ -18,6 +18,7 @@ export function WorseSheet({ hasSession, onClose }: Props): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const rest = useWriteAction(restToday, onClose);
   const choose = useWriteAction(chooseLowEnergy, onClose);
+  const retract = useWriteAction(retractCheckIn, onClose);
   return (
     <Sheet
       icon={Feather}
@@ -36,11 +37,17 @@ export function WorseSheet({ hasSession, onClose }: Props): ReactElement {
               onPress={() => choose.run(true)}
             />
           </LowEnergyTheme>
-          <Button variant="text" label={t('worse.keep')} onPress={() => choose.run(false)} />
+          <Button variant="neutral" label={t('worse.keep')} onPress={() => choose.run(false)} />
         </>
       ) : (
         <Button variant="secondary" label={t('common:close')} onPress={onClose} />
       )}
+      <Button
+        variant="text"
+        size="compact"
+        label={t('checkIn.change')}
+        onPress={() => retract.run()}
+      />
     </Sheet>
   );
 }

@@ -32,6 +32,9 @@ defineScenario('today: session due', async ({ page, texts, open, capture }) => {
 defineScenario('today: check-in', async ({ page, texts, open, capture }) => {
   await open({ seed: createCheckInSeed() });
   await capture('today-check-in');
+  await tap(page, texts.today.checkIn.same);
+  await capture('today-answered');
+  await tap(page, new RegExp(texts.today.checkIn.change));
   await tap(page, texts.today.checkIn.worse);
   await expect(page.getByText(texts.today.worse.title)).toBeVisible();
   await capture('today-worse');

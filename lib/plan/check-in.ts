@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { CheckIn } from '@/lib/records';
 
@@ -7,6 +7,7 @@ import type { SessionWorkout } from './history';
 const WINDOW_START_MS = 20 * millisecondsInHour;
 const FOLLOW_UP_START_MS = 48 * millisecondsInHour;
 const WINDOW_END_MS = 72 * millisecondsInHour;
+const CORRECTION_PERIOD_MS = 10 * millisecondsInMinute;
 
 export type CheckInAnswer = CheckIn['answer'];
 
@@ -52,6 +53,16 @@ export function listCheckInResponses(history: SessionWorkout[]): CheckInResponse
     }
   }
   return [...responses.values()].sort((a, b) => a.answeredAtMs - b.answeredAtMs);
+}
+
+/** The answer just given, for as long as Today offers to change it, or null. */
+export function getRecentResponse(
+  history: SessionWorkout[],
+  nowMs: number,
+): CheckInResponse | null {
+  const latest = listCheckInResponses(getWorkoutsInWindow(history, nowMs)).at(-1);
+  // `nowMs` can precede the answer, because Today reads the clock once a minute.
+  return latest && Math.abs(nowMs - latest.answeredAtMs) < CORRECTION_PERIOD_MS ? latest : null;
 }
 
 /** The time of the latest answer when it and the one before it are both "worse", else null. */

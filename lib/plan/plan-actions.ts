@@ -2,11 +2,11 @@ import { saveRecord } from '@/db/records';
 import { type Joint, JOINTS } from '@/lib/catalog/types';
 import type { Transaction } from '@/lib/database';
 import { toLocalDate } from '@/lib/dates';
-import type { DurationOverride, Plan } from '@/lib/records';
+import type { CheckIn, DurationOverride, Plan } from '@/lib/records';
 
-import { type CheckInAnswer, getWorkoutsInWindow } from './check-in';
+import { type CheckInAnswer, getWorkoutsInWindow, listCheckInResponses } from './check-in';
 import { getSoreJoints, readDayChoices, updateDayChoices } from './day-choices';
-import { getNextSessionIndex } from './history';
+import { getNextSessionIndex, type SessionWorkout } from './history';
 import { requirePlanView } from './load-plan';
 import type { PlanView } from './plan-view';
 import { isLongPause } from './reductions';
@@ -26,6 +26,14 @@ function listCompletedOverrides({ plan, history }: PlanView): DurationOverride[]
   return plan.durationOverrides.filter((override) => override.fromSessionIndex < nextIndex);
 }
 
+function saveCheckIns(
+  transaction: Transaction,
+  { sessionIndex: _sessionIndex, endedAtMs: _endedAtMs, ...workout }: SessionWorkout,
+  checkIns: CheckIn[],
+): Promise<void> {
+  return saveRecord(transaction, 'workout', { ...workout, checkIns });
+}
+
 /** Stores `answer` on every workout in its window. */
 export async function answerCheckIn(
   transaction: Transaction,
@@ -34,10 +42,8 @@ export async function answerCheckIn(
   const now = transaction.getNow();
   const view = await requirePlanView(transaction, now);
   const checkIn = { answer, answeredAt: now.toISOString() };
-  for (const entry of getWorkoutsInWindow(view.history, now.getTime())) {
-    const { sessionIndex: _sessionIndex, endedAtMs: _endedAtMs, ...workout } = entry;
-    const checkIns = [...(workout.checkIns ?? []), checkIn];
-    await saveRecord(transaction, 'workout', { ...workout, checkIns });
+  for (const workout of getWorkoutsInWindow(view.history, now.getTime())) {
+    await saveCheckIns(transaction, workout, [...(workout.checkIns ?? []), checkIn]);
   }
   if (answer !== 'worse') return;
 
@@ -46,6 +52,19 @@ export async function answerCheckIn(
   const durationOverrides = listCompletedOverrides(view);
   if (durationOverrides.length < view.plan.durationOverrides.length) {
     await savePlan(transaction, view, { durationOverrides });
+  }
+}
+
+/** Removes the latest answer from every workout that holds it, so that Today asks again. */
+export async function retractCheckIn(transaction: Transaction): Promise<void> {
+  const { history } = await loadView(transaction);
+  const latest = listCheckInResponses(history).at(-1);
+  for (const workout of history) {
+    const { checkIns = [] } = workout;
+    const remaining = checkIns.filter(
+      ({ answeredAt }) => Date.parse(answeredAt) !== latest?.answeredAtMs,
+    );
+    if (remaining.length < checkIns.length) await saveCheckIns(transaction, workout, remaining);
   }
 }
 

@@ -29,12 +29,11 @@ function getPauseSuggestionTime({ plan, history }: PlanView): number | null {
 /** In order of priority. */
 function listCards(view: PlanView, nowMs: number): TodayCard[] {
   const { plan, questionnaire, history, adaptations, nextSession } = view;
-  if (!nextSession) return [];
   const cards: TodayCard[] = [];
 
   const checkInDueMs = getCheckInDueTime(history, questionnaire.fixedDuration, nowMs);
   if (checkInDueMs !== null) cards.push({ kind: 'checkIn', id: String(checkInDueMs) });
-  if (isPaused(plan)) return cards;
+  if (!nextSession || isPaused(plan)) return cards;
 
   const suggestionMs = getPauseSuggestionTime(view);
   if (suggestionMs !== null) cards.push({ kind: 'pauseSuggestion', id: String(suggestionMs) });

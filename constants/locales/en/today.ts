@@ -69,6 +69,8 @@ export const today = {
     better: 'Better',
     same: 'Same',
     worse: 'Worse',
+    answered: 'You answered “{{answer}}”',
+    change: 'Change my answer',
   },
   worse: {
     title: 'Let’s go gently',

@@ -70,6 +70,8 @@ export const today: typeof english = {
     better: 'Melhor',
     same: 'Igual',
     worse: 'Pior',
+    answered: 'Respondeu «{{answer}}»',
+    change: 'Alterar a minha resposta',
   },
   worse: {
     title: 'Vamos com calma',
