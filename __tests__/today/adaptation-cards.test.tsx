@@ -40,12 +40,18 @@ describe('check-in', () => {
     expect(screen.queryByText('Let’s go gently')).toBeNull();
   });
 
-  it('explains the shorter session and can undo it', async () => {
+  it('explains the shorter session under a title', async () => {
     const app = await answerWorse();
     await app.press('Keep my session');
+    expect(await screen.findByRole('heading', { name: 'A gentler pace' })).toBeOnTheScreen();
     expect(
-      await screen.findByText('You felt worse, so a full session now lasts 11 minutes.'),
+      screen.getByText('You felt worse, so a full session now lasts 11 minutes.'),
     ).toBeOnTheScreen();
+  });
+
+  it('restores the length on Undo', async () => {
+    const app = await answerWorse();
+    await app.press('Keep my session');
     await app.press('Undo and change to 12 minutes');
     expect(await screen.findByLabelText('12 minutes, 3 rounds')).toBeOnTheScreen();
   });

@@ -2,6 +2,8 @@ import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Sprout from 'lucide-react-native/icons/sprout';
+import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,20 +58,21 @@ export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
     case 'pauseSuggestion':
       return (
         <PromptCard
+          icon={CirclePause}
           title={t('pauseSuggestion.title')}
           message={t('pauseSuggestion.body')}
           onDismiss={handleDismiss}
         >
-          <CardButton
-            icon={CirclePause}
-            label={t('pauseSuggestion.pause')}
-            onPress={() => pause.run()}
-          />
+          <CardButton label={t('pauseSuggestion.pause')} onPress={() => pause.run()} />
         </PromptCard>
       );
     case 'change':
       return (
-        <PromptCard message={t(`change.reasons.${card.reason}`, { minutes: card.minutes })}>
+        <PromptCard
+          icon={Timer}
+          title={t(`change.titles.${card.reason}`)}
+          message={t(`change.reasons.${card.reason}`, { minutes: card.minutes })}
+        >
           <CardButton label={t('change.accept')} onPress={handleDismiss} />
           <CardButton
             icon={Undo2}
@@ -82,6 +85,7 @@ export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
     case 'offer':
       return (
         <PromptCard
+          icon={Sprout}
           title={t('offer.title')}
           message={t('offer.body', { minutes: card.currentMinutes })}
         >

@@ -4,30 +4,38 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import type { IconGlyph } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
 
 type Props = {
-  title?: string;
+  title: string;
+  icon?: IconGlyph;
   message?: string;
   onDismiss?: () => void;
   /** Buttons. They share a row, and wrap when their labels need the room. */
   children: ReactNode;
 };
 
-export function PromptCard({ title, message, onDismiss, children }: Props): ReactElement {
+export function PromptCard({ title, icon, message, onDismiss, children }: Props): ReactElement {
   const { t } = useTranslation('today');
+  const { isLargeText, isNarrow } = useLayout();
   return (
     <Card>
       <View style={styles.header}>
+        {icon && !isLargeText && !isNarrow && <IconTile icon={icon} />}
         <View style={styles.texts}>
-          {title !== undefined && (
-            <Text role="heading" variant="button">
-              {title}
+          <Text role="heading" variant="button">
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text variant="footnote" color="textBody">
+              {message}
             </Text>
           )}
-          {message !== undefined && <Text>{message}</Text>}
         </View>
         {onDismiss && (
           <View style={styles.dismiss}>
@@ -41,8 +49,8 @@ export function PromptCard({ title, message, onDismiss, children }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row' },
+  header: { flexDirection: 'row', gap: SPACING.sm },
   texts: { flex: 1, gap: SPACING.xxs },
-  dismiss: { marginTop: -SPACING.sm, marginRight: -SPACING.sm },
+  dismiss: { margin: -SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

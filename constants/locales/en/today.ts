@@ -88,6 +88,14 @@ export const today = {
     accept: 'OK',
     undo: 'Undo',
     undoLabel: 'Undo and change to {{minutes}} minutes',
+    titles: {
+      worse: 'A gentler pace',
+      veryHard: 'A gentler pace',
+      longPause: 'Easing back in',
+      heldAfterReduction: 'The same length for now',
+      heldAfterDemand: 'The same length for now',
+      accepted: 'One minute more',
+    },
     reasons: {
       worse: 'You felt worse, so a full session now lasts {{minutes}} minutes.',
       veryHard:

@@ -89,6 +89,14 @@ export const today: typeof english = {
     accept: 'Está bem',
     undo: 'Anular',
     undoLabel: 'Anular e mudar para {{minutes}} minutos',
+    titles: {
+      worse: 'Um ritmo mais suave',
+      veryHard: 'Um ritmo mais suave',
+      longPause: 'Recomeçar com calma',
+      heldAfterReduction: 'A mesma duração, por agora',
+      heldAfterDemand: 'A mesma duração, por agora',
+      accepted: 'Mais um minuto',
+    },
     reasons: {
       worse: 'Como se sentiu pior, o treino completo passa a durar {{minutes}} minutos.',
       veryHard:
