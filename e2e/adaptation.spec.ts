@@ -26,6 +26,7 @@ test('a check-in, a pause and a resume adapt the plan as the date moves', async 
   await expect(page.getByLabel('15 minutes, 3 rounds')).toBeVisible();
   await tap(page, 'Worse');
   await tap(page, 'Rest today');
+  await expect(page.getByText('Let’s go gently')).toBeHidden();
   await expect(
     page.getByText('You felt worse, so a full session now lasts 14 minutes.'),
   ).toBeVisible();

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useInterruptedSession } from '@/hooks/use-interrupted-session';
 import { useNow } from '@/hooks/use-now';
 import { usePlanView } from '@/hooks/use-plan-view';
 import { getWeekStart, toLocalDate } from '@/lib/dates';
@@ -11,11 +12,14 @@ import { type DayState, getDayState, type PlanView } from '@/lib/plan/plan-view'
 import { getTodayCard, type TodayCard } from '@/lib/plan/today-card';
 import { getTodaySession, type TodaySession } from '@/lib/plan/today-session';
 import { listWeekDays, type WeekDay } from '@/lib/plan/week';
+import type { Session } from '@/lib/player/session';
 
 export type Today = {
   view: PlanView;
   day: DayState;
   weekDays: WeekDay[];
+  /** Until it is resumed or ended, it replaces `session` and `card`. */
+  interruptedSession: Session | null;
   /** Null unless the next session can be started today. */
   session: TodaySession | null;
   card: TodayCard | null;
@@ -37,20 +41,22 @@ export function useToday(): TodayResult {
     loadTodayRecords(reader, weekStart),
   );
   const records = todayQuery.data;
+  const interruptedSession = useInterruptedSession();
 
   const today = useMemo(() => {
     if (!view || !records) return null;
     const day = getDayState(view);
-    const canStart = day.kind === 'due' || day.kind === 'rest';
+    const canStart = !interruptedSession && (day.kind === 'due' || day.kind === 'rest');
     return {
       view,
       day,
       weekDays: listWeekDays(view, records.doneDates),
+      interruptedSession,
       session: canStart ? getTodaySession(view, day.session, records.choices) : null,
-      card: getTodayCard(view, records.choices, now.getTime()),
+      card: interruptedSession ? null : getTodayCard(view, records.choices, now.getTime()),
       recentAnswer: getRecentResponse(view.history, now.getTime())?.answer ?? null,
     };
-  }, [view, records, now]);
+  }, [view, records, now, interruptedSession]);
 
   return { today, query: view ? todayQuery : planQuery };
 }

@@ -92,6 +92,12 @@ it('gives an interrupted session the card and the primary action', async () => {
   expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();
 });
 
+it('shows the interrupted session instead of the next planned one', async () => {
+  await renderApp({ seed: createInterruptedSeed(240) });
+  expect(await screen.findByRole('heading', { name: 'Gentle movement' })).toBeOnTheScreen();
+  expect(screen.queryByText('Easy mobility')).toBeNull();
+});
+
 it('suggests a pause after two worse answers', async () => {
   const app = await renderApp({ seed: createRepeatedWorseSeed() });
   await app.press('Pause my plan');

@@ -8,9 +8,9 @@ import { useWriteAction } from '@/hooks/use-write-action';
 import { chooseLowEnergy } from '@/lib/plan/plan-actions';
 import type { TodaySession } from '@/lib/plan/today-session';
 
-type Props = { session: TodaySession };
+type Props = Pick<TodaySession, 'lowEnergy' | 'lowEnergySuggestion'>;
 
-export function LowEnergyRow({ session: { lowEnergy, lowEnergySuggestion } }: Props): ReactElement {
+export function LowEnergyRow({ lowEnergy, lowEnergySuggestion }: Props): ReactElement {
   const { t } = useTranslation('today');
   const choose = useWriteAction(chooseLowEnergy);
   return (

@@ -1,28 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { RADII } from '@/constants/design-tokens';
 import { useDayNames } from '@/hooks/use-day-names';
 import type { Today } from '@/hooks/use-today';
 import { SESSION_COUNT } from '@/lib/plan/ramp';
 
 import { FinishedCard } from './finished-card';
-import { SessionHero } from './session-hero';
+import { SessionCard } from './session-card';
 import { StatusCard } from './status-card';
-import { ThumbnailRow } from './thumbnail-row';
 
-type Props = {
-  today: Today;
-  /** Without it, the thumbnails are left out, because the screen lists the exercises itself. */
-  onOpenExercises?: () => void;
-};
+type Props = { today: Today; onOpenExercises?: () => void };
 
-export function MainCard({ today: { view, day, session }, onOpenExercises }: Props): ReactElement {
+export function MainCard({ today, onOpenExercises }: Props): ReactElement {
+  const { view, day, session, interruptedSession } = today;
   const { t } = useTranslation(['today', 'common']);
   const dayNames = useDayNames(view.nextSession?.scheduledDate ?? view.today, view.today);
+  const formatPosition = (index: number): string =>
+    t('common:sessionOfTotal', { index, total: SESSION_COUNT });
 
+  if (interruptedSession) {
+    const { index, content, lowEnergy } = interruptedSession;
+    return (
+      <SessionCard
+        caption={index === undefined ? undefined : formatPosition(index)}
+        content={content}
+        lowEnergy={lowEnergy}
+        onOpenExercises={onOpenExercises}
+      />
+    );
+  }
   if (day.kind === 'finished') return <FinishedCard view={view} />;
   const { index } = day.session;
   if (day.kind === 'paused') {
@@ -31,19 +37,12 @@ export function MainCard({ today: { view, day, session }, onOpenExercises }: Pro
     );
   }
   if (!session) return <StatusCard title={t('done.title')} message={t('done.body', dayNames)} />;
-
-  const caption =
-    day.kind === 'due'
-      ? t('common:sessionOfTotal', { index, total: SESSION_COUNT })
-      : t('next', dayNames);
   return (
-    <Card flush style={styles.card}>
-      <SessionHero caption={caption} content={session.content} />
-      {onOpenExercises && <ThumbnailRow items={session.content.items} onPress={onOpenExercises} />}
-    </Card>
+    <SessionCard
+      caption={day.kind === 'due' ? formatPosition(index) : t('next', dayNames)}
+      content={session.content}
+      lowEnergy={session.lowEnergy}
+      onOpenExercises={onOpenExercises}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, borderRadius: RADII.primaryCard },
-});

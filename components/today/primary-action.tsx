@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
-import type { Today } from '@/hooks/use-today';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { resumePlan } from '@/lib/plan/plan-actions';
+import type { DayState } from '@/lib/plan/plan-view';
 
-type Props = { today: Today };
+type Props = { day: DayState; lowEnergy: boolean };
 
-/** Every branch returns a `Button`, so one repeated-tap guard spans "Resume plan" and "Start". */
-export function PrimaryAction({ today: { day, session } }: Props): ReactElement {
+export function PrimaryAction({ day, lowEnergy }: Props): ReactElement {
   const { t } = useTranslation('today');
   const navigation = useRootNavigation();
   const resume = useWriteAction(resumePlan);
-  const lowEnergy = session?.lowEnergy ?? false;
   const startSession = (): void => navigation.navigate('Player', { kind: 'planned', lowEnergy });
 
   switch (day.kind) {

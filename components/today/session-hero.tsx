@@ -39,7 +39,7 @@ function SessionLength({ content: { estMinutes, rounds } }: LengthProps): ReactE
   );
 }
 
-type Props = { caption: string; content: SessionContent };
+type Props = { caption?: string; content: SessionContent };
 
 /** The figure is beside the text on a phone, and below it on a tablet or with large text. */
 export function SessionHero({ caption, content }: Props): ReactElement {
@@ -64,9 +64,11 @@ export function SessionHero({ caption, content }: Props): ReactElement {
       )}
       <View style={[styles.texts, isStacked ? styles.textsAboveFigure : styles.textsBesideFigure]}>
         <View style={styles.heading}>
-          <Text variant="footnoteStrong" color="accentText">
-            {caption}
-          </Text>
+          {caption !== undefined && (
+            <Text variant="footnoteStrong" color="accentText">
+              {caption}
+            </Text>
+          )}
           <Text
             role="heading"
             variant={isTablet ? 'largeTitle' : phoneTitleVariant}

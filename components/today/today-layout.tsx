@@ -13,7 +13,7 @@ type Props = {
   heading: ReactNode;
   weekStrip: ReactNode;
   card: ReactNode;
-  /** In a single column, the card takes the week strip's place. */
+  /** In a single column, the card replaces the week strip. */
   cardReplacesWeek: boolean;
   mainCard: ReactNode;
   exerciseList: ReactNode;
@@ -56,7 +56,7 @@ export function TodayLayout({
           {primaryAction}
         </View>
         <View style={styles.sideColumn}>
-          <Card>{weekStrip}</Card>
+          {weekStrip && <Card>{weekStrip}</Card>}
           {exerciseList}
           {options}
         </View>

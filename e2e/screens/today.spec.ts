@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { JOINTS } from '@/lib/catalog/types';
 import { createSeed } from '@/test/fixtures';
@@ -15,6 +15,11 @@ import { defineScenario } from './scenario';
 
 const FRIDAY = '2027-01-29T09:41:00Z';
 
+/** The low-energy cross-fade has ended once its copy of the previous button is removed. */
+async function waitForLowEnergyFade(page: Page, previousLabel: string) {
+  await expect(page.getByText(previousLabel, { exact: true })).toHaveCount(0);
+}
+
 defineScenario('today: session due', async ({ page, texts, open, capture }) => {
   await open({ seed: createSeed({ doneCount: 10, answers: { painfulJoints: ['neck'] } }) });
   await capture('today-due');
@@ -26,6 +31,7 @@ defineScenario('today: session due', async ({ page, texts, open, capture }) => {
   await capture('today-sore-joints');
   await tap(page, texts.common.done);
   await tap(page, new RegExp(texts.today.lowEnergy.title), 'switch');
+  await waitForLowEnergyFade(page, texts.today.start);
   await capture('today-low-energy');
 });
 
@@ -37,6 +43,7 @@ defineScenario('today: check-in', async ({ page, texts, open, capture }) => {
   await tap(page, new RegExp(texts.today.checkIn.change));
   await tap(page, texts.today.checkIn.worse);
   await expect(page.getByText(texts.today.worse.title)).toBeVisible();
+  await waitForLowEnergyFade(page, texts.today.start);
   await capture('today-worse');
   await tap(page, texts.today.worse.lowEnergy);
   await capture('today-shortened');
@@ -53,6 +60,8 @@ defineScenario('today: resumed', async ({ page, texts, open, capture }) => {
   const seed = createSeed({ doneCount: 18, now: new Date('2027-01-15T09:41:00Z') });
   await open({ seed: changePlan(seed, { pauseIntervals: [{ startDate: '2027-01-15' }] }) });
   await tap(page, texts.today.paused.resume);
+  await waitForLowEnergyFade(page, texts.today.paused.resume);
+  await waitForLowEnergyFade(page, texts.today.start);
   await capture('today-resumed');
 });
 
