@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { createSeed } from '@/test/fixtures';
 import { renderApp } from '@/test/render-app';
 import { createInterruptedSeed } from '@/test/session-builders';
-import { createCheckInSeed, createOfferSeed, createRepeatedWorseSeed } from '@/test/today-seeds';
+import {
+  changeLastWorkouts,
+  createCheckInSeed,
+  createOfferSeed,
+  createRepeatedWorseSeed,
+} from '@/test/today-seeds';
 import { PHONE_WINDOW, setWindow } from '@/test/window';
 
 const QUESTION = 'How have you felt since your last session?';
@@ -62,6 +68,15 @@ describe('check-in', () => {
     await app.press(/Change my answer/);
     expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
     expect(screen.getByLabelText('12 minutes, 3 rounds')).toBeOnTheScreen();
+  });
+
+  it('names the earlier session when another has just been done', async () => {
+    const seed = createSeed({ doneCount: 11, now: new Date('2027-01-29T09:00:00Z') });
+    await renderApp({
+      seed: changeLastWorkouts(seed, 2, () => ({ checkIns: [] })),
+      now: new Date('2027-01-28T12:00:00Z'),
+    });
+    expect(await screen.findByText('How have you felt since Tuesday’s session?')).toBeOnTheScreen();
   });
 
   it('shows the answer for ten minutes', async () => {

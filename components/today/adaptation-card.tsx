@@ -12,7 +12,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
+import { usePreferences } from '@/hooks/use-preferences';
 import { useWriteAction } from '@/hooks/use-write-action';
+import { parseLocalDate } from '@/lib/dates';
+import { formatDate } from '@/lib/format';
 import { answerCheckIn, dismissCard, overrideMinutes, pausePlan } from '@/lib/plan/plan-actions';
 import type { TodayCard } from '@/lib/plan/today-card';
 
@@ -32,6 +35,7 @@ type Props = { card: TodayCard; onAnsweredWorse: () => void };
 
 export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
   const { t } = useTranslation('today');
+  const { locale } = usePreferences();
   const { isNarrow } = useLayout();
   const dismiss = useWriteAction(dismissCard);
   const override = useWriteAction(overrideMinutes);
@@ -44,7 +48,16 @@ export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
   switch (card.kind) {
     case 'checkIn':
       return (
-        <PromptCard title={t('checkIn.question')} onDismiss={handleDismiss}>
+        <PromptCard
+          title={
+            card.earlierDate
+              ? t('checkIn.earlierQuestion', {
+                  day: formatDate(parseLocalDate(card.earlierDate), 'weekday', locale),
+                })
+              : t('checkIn.question')
+          }
+          onDismiss={handleDismiss}
+        >
           {CHECK_IN_OPTIONS.map(({ answer, icon }) => (
             <CardButton
               key={answer}

@@ -1,19 +1,21 @@
-import { toLocalDate } from '@/lib/dates';
+import { type LocalDate, toLocalDate } from '@/lib/dates';
 
 import type { ChangeReason } from './adaptation';
-import { getCheckInDueTime, getRepeatedWorseTime } from './check-in';
+import { getCheckInDueTime, getRepeatedWorseTime, getWorkoutsInWindow } from './check-in';
 import type { DayChoices } from './day-choices';
 import { getOfferedMinutes } from './offer';
 import type { PlanView } from './plan-view';
 import { isPaused } from './schedule';
 
 /** `id` differs for each occurrence, so that dismissing one does not hide the next. */
-export type TodayCard = { id: string } & (
-  | { kind: 'checkIn' }
-  | { kind: 'pauseSuggestion' }
-  | { kind: 'change'; reason: ChangeReason; minutes: number; undoMinutes: number }
-  | { kind: 'offer'; currentMinutes: number; offeredMinutes: number }
-);
+export type TodayCard = { id: string } &
+  /** `earlierDate` is set when the question is not about the latest session, which is too recent. */
+  (
+    | { kind: 'checkIn'; earlierDate?: LocalDate }
+    | { kind: 'pauseSuggestion' }
+    | { kind: 'change'; reason: ChangeReason; minutes: number; undoMinutes: number }
+    | { kind: 'offer'; currentMinutes: number; offeredMinutes: number }
+  );
 
 /** Two "worse" answers suggest a pause, until the user pauses or does another session. */
 function getPauseSuggestionTime({ plan, history }: PlanView): number | null {
@@ -32,7 +34,11 @@ function listCards(view: PlanView, nowMs: number): TodayCard[] {
   const cards: TodayCard[] = [];
 
   const checkInDueMs = getCheckInDueTime(history, questionnaire.fixedDuration, nowMs);
-  if (checkInDueMs !== null) cards.push({ kind: 'checkIn', id: String(checkInDueMs) });
+  if (checkInDueMs !== null) {
+    const workout = getWorkoutsInWindow(history, nowMs).at(-1);
+    const earlierDate = workout === history.at(-1) ? undefined : workout?.localDate;
+    cards.push({ kind: 'checkIn', id: String(checkInDueMs), earlierDate });
+  }
   if (!nextSession || isPaused(plan)) return cards;
 
   const suggestionMs = getPauseSuggestionTime(view);

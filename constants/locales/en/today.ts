@@ -66,6 +66,7 @@ export const today = {
   dismiss: 'Dismiss',
   checkIn: {
     question: 'How have you felt since your last session?',
+    earlierQuestion: 'How have you felt since {{day}}’s session?',
     better: 'Better',
     same: 'Same',
     worse: 'Worse',

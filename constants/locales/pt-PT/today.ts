@@ -67,6 +67,7 @@ export const today: typeof english = {
   dismiss: 'Dispensar',
   checkIn: {
     question: 'Como se tem sentido desde o último treino?',
+    earlierQuestion: 'Como se tem sentido desde o treino de {{day}}?',
     better: 'Melhor',
     same: 'Igual',
     worse: 'Pior',
