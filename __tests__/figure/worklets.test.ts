@@ -1,38 +1,12 @@
-// The UI runtime receives each worklet as source text with a copy of its closure, and has none of
-// the modules. These tests rebuild the worklets in that way from the Babel plugin's output.
-import { createContext, runInContext } from 'node:vm';
-
 import { computeFrame, getPhaseOpacity } from '@/lib/figure/frame';
 import { advanceClock, alignClock } from '@/lib/figure/playback-clock';
 import { createScene } from '@/lib/figure/scene';
+import { copyToUiRuntime } from '@/test/ui-runtime';
 
 import { ANIMATION_CASES, APPEARANCE_NAMES } from './animation-cases';
 
-type Worklet = { name: string; __closure?: Record<string, unknown>; __initData?: { code: string } };
-
-const uiRuntime = createContext({});
-const rebuiltWorklets = new Map<Worklet, unknown>();
-
-function copyToUiRuntime<Value>(value: Value): Value {
-  if (typeof value !== 'function') return structuredClone(value);
-  const worklet = value as Worklet;
-  // Coverage instrumentation adds its counter function to every closure.
-  if (worklet.name.startsWith('cov_')) return value;
-  if (!worklet.__initData) throw new Error(`${worklet.name} is captured but is not a worklet`);
-  if (!rebuiltWorklets.has(worklet)) {
-    const entries = Object.entries(worklet.__closure ?? {}).map(([name, captured]) => {
-      if (captured === undefined)
-        throw new Error(`${worklet.name} captures ${name} before its declaration`);
-      return [name, copyToUiRuntime(captured)];
-    });
-    const rebuilt = runInContext(`(${worklet.__initData.code})`, uiRuntime);
-    rebuiltWorklets.set(worklet, rebuilt.bind({ __closure: Object.fromEntries(entries) }));
-  }
-  return rebuiltWorklets.get(worklet) as Value;
-}
-
 test.each(ANIMATION_CASES.filter(({ easier }) => !easier))(
-  '$name draws the same frames in an isolated runtime',
+  '$name draws the same frames as the UI runtime receives it',
   ({ exerciseId }) => {
     for (const appearance of APPEARANCE_NAMES) {
       const { model } = createScene({
@@ -52,7 +26,7 @@ test.each(ANIMATION_CASES.filter(({ easier }) => !easier))(
   },
 );
 
-test('the clock and the arrow fade run in an isolated runtime', () => {
+test('the clock and the arrow fade run as the UI runtime receives them', () => {
   const clock = copyToUiRuntime(advanceClock)(
     copyToUiRuntime(alignClock)({ elapsedMs: 0, driftMs: 0 }, 5000),
     16,

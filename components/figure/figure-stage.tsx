@@ -11,7 +11,7 @@ import { AnimatedFigure } from './animated-figure';
 import { FigurePicture, StaticLayers } from './figure-drawing';
 import { PottedPlant } from './potted-plant';
 
-export type StageColors = { background: string; circle: string; floor: string };
+type StageColors = { background: string; circle: string; floor: string };
 export type Playback = { running: boolean; tempoMultiplier: number; sessionElapsedMs?: number };
 
 type FigureStageProps = {

@@ -22,7 +22,7 @@ import type { AnimationId, AppearanceName } from '@/lib/figure/types';
 
 import { FigureStage, type Playback } from './figure-stage';
 
-export type FigureMotion = {
+type FigureMotion = {
   /** The session clock's time into the phase at this render. */
   elapsedMs: number;
   running: boolean;

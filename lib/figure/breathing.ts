@@ -6,7 +6,7 @@ import type { BreathDirection } from './animations/types';
 
 export type { BreathDirection };
 
-export type BreathPhase = {
+type BreathPhase = {
   direction: BreathDirection;
   /** Time until the direction changes or the repetition ends; always positive. */
   remainingMs: number;

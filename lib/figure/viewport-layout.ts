@@ -11,7 +11,7 @@ export type ViewportOptions = {
   plantSide?: 'left' | 'right';
 };
 
-export type ViewportLayout = {
+type ViewportLayout = {
   figure: Box;
   circle: { x: number; y: number; radius: number };
   floorY: number;

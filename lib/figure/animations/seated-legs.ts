@@ -7,7 +7,6 @@ import {
   SEATED_SUPPORTED,
   shootSeatedFront,
   shootSeatedSide,
-  zoomIn,
 } from './staging';
 import {
   BREATHE_OUT_FIRST,
@@ -94,7 +93,11 @@ const seatedHeelToeRocks: AnimationDefinition = {
   rig: createRig('thigh', { headYaw: -12 }),
   props: placeChair(0),
   shot: shootSeatedSide(76),
-  thumbnail: zoomIn(shootSeatedSide(68), [0, 27, 42], 74),
+  thumbnail: {
+    camera: { yaw: 68, pitch: 5, target: [0, 22, 46] },
+    drawOrder: ['chairSeat', 'leftLeg', 'rightLeg'],
+    size: 60,
+  },
   keyframes: [
     { phase: 0 },
     { phase: 0.22, holdUntil: 0.28, both: { heelLift: 32 } },

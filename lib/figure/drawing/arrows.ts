@@ -6,7 +6,7 @@ import { getBone, type Skeleton } from '../rig/skeleton';
 import type { Layer, PhaseRange } from '../types';
 import { createStroke } from './paint';
 
-export type ProjectedArrow = { points: Point[]; phaseRange: PhaseRange };
+type ProjectedArrow = { points: Point[]; phaseRange: PhaseRange };
 
 /** The following sizes are fractions of the picture's size. */
 const MIN_LENGTH = 0.11;

@@ -47,7 +47,7 @@ function traceSleeveShadow(
     : '';
 }
 
-export type UpperArmPaths = Record<'skin' | 'sleeve' | 'sleeveShadow', string>;
+type UpperArmPaths = Record<'skin' | 'sleeve' | 'sleeveShadow', string>;
 
 export function traceUpperArm({ upperArm }: Side, ribs: Frame, build: Build): UpperArmPaths {
   const girth = build.armGirth;
@@ -77,7 +77,7 @@ export function traceUpperArm({ upperArm }: Side, ribs: Frame, build: Build): Up
   };
 }
 
-export type ForearmPaths = Record<'skin' | 'shadow', string>;
+type ForearmPaths = Record<'skin' | 'shadow', string>;
 
 export function traceForearm({ upperArm, forearm }: Side, build: Build): ForearmPaths {
   // A shifted copy separates the forearm from the upper arm when the two overlap in the picture.

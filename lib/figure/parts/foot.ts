@@ -17,7 +17,7 @@ const TOES = [
   { inward: -3.6, start: -1, length: 3.5, radius: 0.76 },
 ];
 
-export type ShoePaths = Record<'sole' | 'shoe', string>;
+type ShoePaths = Record<'sole' | 'shoe', string>;
 
 export function traceShoe({ foot, toes }: Side): ShoePaths {
   const ball = projectEllipsoid(toes, 0, 1.6, -0.5, 4.6, 2.3, 3.6);
@@ -37,7 +37,7 @@ export function traceShoe({ foot, toes }: Side): ShoePaths {
   };
 }
 
-export type BareFootPaths = DigitPaths & Record<'skin' | 'ankleBone', string>;
+type BareFootPaths = DigitPaths & Record<'skin' | 'ankleBone', string>;
 
 export function traceBareFoot({ sign, shin, foot, toes, pose }: Side): BareFootPaths {
   const inward = -sign;

@@ -83,7 +83,7 @@ function tracePalm({ hand, sign }: Side, directionCount: number): string {
   return traceHull(masses, hand.z, directionCount);
 }
 
-export type HandPaths = Record<'palm' | 'fingers', string>;
+type HandPaths = Record<'palm' | 'fingers', string>;
 
 /** `fingers` holds centre lines, to be stroked. */
 export function traceHand(side: Side): HandPaths {
@@ -93,7 +93,7 @@ export function traceHand(side: Side): HandPaths {
   return { palm: tracePalm(side, 8), fingers };
 }
 
-export type DetailedHandPaths = DigitPaths & Record<'palm' | 'palmCreases' | 'fingertips', string>;
+type DetailedHandPaths = DigitPaths & Record<'palm' | 'palmCreases' | 'fingertips', string>;
 
 /** The pads of fingers that curl back toward the wrist, where they lie over their own outlines. */
 function traceFingertips({ hand, pose }: Side, fingers: Digit[]): string {

@@ -31,7 +31,7 @@ function traceSkull(head: Frame, jawWidth: number, lipPurse: number): string {
   return traceHull(masses, head.y, 16) + traceHull(nose, head.y, 8) + pursedLips;
 }
 
-export type HeadPaths = FacePaths &
+type HeadPaths = FacePaths &
   Record<'backHair' | 'skin' | 'hair' | 'strands' | 'ears' | 'earFolds', string>;
 
 export function traceHead(

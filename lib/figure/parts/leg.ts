@@ -40,7 +40,7 @@ export function getGluteCenter(pelvis: Frame, sign: SideSign, build: Build): Vec
   return transformPoint(pelvis, (build.hipWidth - GLUTE_RADIUS * build.legGirth) * sign, 0.3, -2.2);
 }
 
-export type LegPaths = Record<'ankle' | 'trousers' | 'lap', string>;
+type LegPaths = Record<'ankle' | 'trousers' | 'lap', string>;
 
 /** `showsLap` is for a thigh that points at the camera, whose lit top surface gives it depth. */
 export function traceLeg(

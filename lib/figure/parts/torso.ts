@@ -108,7 +108,7 @@ function traceShirtShade({ left, right, startApex }: Loft): string {
   );
 }
 
-export type ShirtPaths = Record<'shirt' | 'shade', string>;
+type ShirtPaths = Record<'shirt' | 'shade', string>;
 
 export function traceShirt(skeleton: Skeleton, build: Build): ShirtPaths {
   const { collar, left, right } = skeleton;
@@ -154,7 +154,7 @@ function projectNeckRing(
   );
 }
 
-export type NeckPaths = Record<'skin' | 'shade', string>;
+type NeckPaths = Record<'skin' | 'shade', string>;
 
 /** The lowest ring is the shirt's scoop neckline. */
 export function traceNeck({ collar, neck, head }: Skeleton, build: Build): NeckPaths {

@@ -50,8 +50,8 @@ export type Skeleton = Spine & {
   pose: BodyPose;
 };
 
-export type SideBoneName = keyof Leg | keyof Arm;
-export type BoneName = keyof Spine | 'head';
+type SideBoneName = keyof Leg | keyof Arm;
+type BoneName = keyof Spine | 'head';
 /** A bone of the trunk, or a bone of one side. */
 export type BoneReference =
   { bone: BoneName; side?: undefined } | { bone: SideBoneName; side: 'left' | 'right' };
