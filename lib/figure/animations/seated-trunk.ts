@@ -115,10 +115,10 @@ const seatedTwist: AnimationDefinition = {
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),
-  shot: shootSeatedFront(14),
-  thumbnail: zoomIn(shootSeatedFront(14), [0, 88, 6], 96),
+  shot: shootSeatedFront(9),
+  thumbnail: zoomIn(shootSeatedFront(9), [0, 88, 6], 96),
   keyframes: moveOutAndBack({
-    body: { lumbar: [0, -7, 0], thoracic: [3, -26, 0], head: [-2, -7, 0] },
+    body: { lumbar: [0, -7, 0], thoracic: [3, -26, 0], head: [-2, -4, 0] },
   }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
