@@ -80,7 +80,8 @@ export function AnimatedFigure({
   // A loop that starts paused shows the key pose, which says more than the start pose.
   const initialMs = sessionElapsedMs ?? (running ? 0 : scene.keyPhase * cycleMs);
   const viewRef = useRef<View>(null);
-  const isOnScreen = useIsOnScreen(viewRef, running);
+  // A figure on the session clock is in the player, whose stage does not scroll.
+  const isOnScreen = useIsOnScreen(viewRef, running && sessionElapsedMs === undefined);
   const clock = usePlaybackClock({ running, isOnScreen, initialMs, sessionElapsedMs });
   return (
     <View ref={viewRef} collapsable={false} style={StyleSheet.absoluteFill}>

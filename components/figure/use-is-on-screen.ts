@@ -14,11 +14,15 @@ function useIsScrolledAway(viewRef: RefObject<View | null>, isPolling: boolean):
 
   useEffect(() => {
     if (!isPolling) return;
+    // React may commit for an unchanged state value, so only changes reach it.
+    let wasScrolledAway: boolean | undefined;
     let cancelPoll = clock.setTimeout(pollPosition, POSITION_POLL_MS);
     function pollPosition(): void {
-      viewRef.current?.measureInWindow((_x, y, _width, height) =>
-        setIsScrolledAway(y + height < 0),
-      );
+      viewRef.current?.measureInWindow((_x, y, _width, height) => {
+        const isAboveWindow = y + height < 0;
+        if (isAboveWindow !== wasScrolledAway) setIsScrolledAway(isAboveWindow);
+        wasScrolledAway = isAboveWindow;
+      });
       cancelPoll = clock.setTimeout(pollPosition, POSITION_POLL_MS);
     }
     return () => cancelPoll();

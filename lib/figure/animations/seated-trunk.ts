@@ -62,8 +62,8 @@ const sitTall: AnimationDefinition = {
     }),
     props: placeChair(0),
     keyframes: moveOutAndBack({
-      body: { thoracic: [7, 0, 0], head: [0, 0, 0], chestBreath: 1 },
-      both: { shoulder: [0, 0, -0.8] },
+      body: { thoracic: [8.5, 0, 0], head: [-1, 0, 0], chestBreath: 1 },
+      both: { shoulder: [0, 0, -0.2] },
     }),
     keyPhase: KEY_PHASE,
     breathing: BREATHE_IN_FIRST,
