@@ -5,9 +5,9 @@ import type { Seed } from '@/dev/seed';
 import { createSeed, createWorkout } from '@/test/fixtures';
 import { createVariedSeed } from '@/test/progress-fixtures';
 import { renderApp } from '@/test/render-app';
-import { setWindow } from '@/test/set-window';
+import { PHONE_WINDOW, setWindow } from '@/test/window';
 
-beforeEach(() => setWindow({ width: 390, height: 844 }));
+beforeEach(() => setWindow(PHONE_WINDOW));
 
 async function openProgress(seed: Seed) {
   const app = await renderApp({ seed });
@@ -23,7 +23,7 @@ test('the empty state leads to Today', async () => {
 });
 
 test.each([
-  ['a phone', { width: 390, height: 844 }],
+  ['a phone', PHONE_WINDOW],
   ['a small phone with large text', { width: 320, height: 568, fontScale: 2 }],
   ['a tablet in portrait', { width: 820, height: 1180 }],
   ['a tablet in landscape', { width: 1180, height: 820 }],

@@ -4,7 +4,7 @@ import { deleteWorkout, findSingleton } from '@/db/records';
 import { TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
 import { createVariedSeed } from '@/test/progress-fixtures';
 import { renderApp } from '@/test/render-app';
-import { setWindow } from '@/test/set-window';
+import { PHONE_WINDOW, setWindow } from '@/test/window';
 
 const SEED = {
   ...createVariedSeed({ doneCount: 3, answers: { conditions: ['lupus'] } }),
@@ -12,7 +12,7 @@ const SEED = {
   healthSettings: { enabled: false },
 };
 
-beforeEach(() => setWindow({ width: 390, height: 844 }));
+beforeEach(() => setWindow(PHONE_WINDOW));
 
 async function openSettings() {
   const app = await renderApp({ seed: SEED });
