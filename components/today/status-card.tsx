@@ -22,6 +22,7 @@ export function StatusCard({ title, message, tone, badge, children }: Props): Re
       <FigureViewport
         decorative
         plant
+        plantSide="left"
         exerciseId="belly-breathing"
         tone={tone}
         insetTop={SPACING.md}
