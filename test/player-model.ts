@@ -8,6 +8,8 @@ export type PlayerModel = {
   isPaused: boolean;
   /** The transition tones that a running process has played. */
   toneCount: number;
+  /** The countdowns that a running process has started. */
+  countdownCount: number;
   checkpoint: { positionMs: number; activeMs: number };
 };
 
@@ -28,7 +30,7 @@ const findPrevious = (timesMs: number[], beforeMs: number): number =>
 
 export function createPlayerModel(): PlayerModel {
   const start = { positionMs: 0, activeMs: 0 };
-  return { ...start, isPaused: false, toneCount: 1, checkpoint: start };
+  return { ...start, isPaused: false, toneCount: 1, countdownCount: 0, checkpoint: start };
 }
 
 export function isModelFinished({ positionMs }: PlayerModel): boolean {
@@ -48,7 +50,9 @@ export function advanceModel(model: PlayerModel, durationMs: number, isSuspended
   for (let ms = 0; ms < durationMs && !model.isPaused && !isModelFinished(model); ms += TICK_MS) {
     model.positionMs += TICK_MS;
     model.activeMs += TICK_MS;
-    if (isSuspended || !PHASE_STARTS_MS.includes(model.positionMs)) continue;
+    if (isSuspended) continue;
+    if (getModelRemainingMs(model) === 3000) model.countdownCount += 1;
+    if (!PHASE_STARTS_MS.includes(model.positionMs)) continue;
     model.toneCount += 1;
     saveModelCheckpoint(model);
   }
