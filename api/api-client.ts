@@ -1,8 +1,9 @@
 import { type AxiosAdapter, type AxiosRequestConfig, create, isAxiosError } from 'axios';
 
-import { convertAxiosError } from './api-error';
+import { ApiError, convertAxiosError } from './api-error';
 import { type ChangeListener, readChangeStream, type StreamingFetch } from './change-stream';
 import type { components } from './openapi';
+import { RESPONSE_SCHEMAS, type ResponseKind } from './response-schemas';
 
 type Schemas = components['schemas'];
 
@@ -40,29 +41,41 @@ function createAuthorization(token: string): Record<string, string> {
 export function createApiClient({ baseUrl, fetchStream, adapter }: ApiClientOptions): ApiClient {
   const http = create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
 
-  async function sendRequest<Body>(config: AxiosRequestConfig, token?: string): Promise<Body> {
-    try {
-      const headers = token === undefined ? {} : createAuthorization(token);
-      return (await http.request<Body>({ ...config, headers })).data;
-    } catch (error) {
+  async function sendRequest<Body>(
+    responseKind: ResponseKind,
+    config: AxiosRequestConfig,
+    token?: string,
+  ): Promise<Body> {
+    const headers = token === undefined ? {} : createAuthorization(token);
+    const response = await http.request<Body>({ ...config, headers }).catch((error: unknown) => {
       throw isAxiosError(error) ? convertAxiosError(error) : error;
+    });
+    if (!RESPONSE_SCHEMAS[responseKind].safeParse(response).success) {
+      throw new ApiError('service_unavailable');
     }
+    return response.data;
   }
 
-  function postJson<Body>(url: string, data: object, token?: string): Promise<Body> {
-    return sendRequest({ method: 'POST', url, data }, token);
+  function postJson<Body>(
+    responseKind: ResponseKind,
+    url: string,
+    data: object,
+    token?: string,
+  ): Promise<Body> {
+    return sendRequest(responseKind, { method: 'POST', url, data }, token);
   }
 
   return {
-    signUp: (body) => postJson('/auth/signup', body),
-    resetPassword: (body) => postJson('/auth/password/reset', body),
-    requestMagicLink: (body) => postJson('/auth/magic/request', body),
-    verifyChallenge: (body) => postJson('/auth/magic/verify', body),
-    logIn: (body) => postJson('/auth/login', body),
-    logOut: (token) => postJson('/auth/logout', { allDevices: false }, token),
-    deleteAccount: (token) => sendRequest({ method: 'DELETE', url: '/account' }, token),
-    pullRecords: (token, since) => sendRequest({ url: '/sync', params: { since } }, token),
-    pushRecords: (token, records) => postJson('/sync', { records }, token),
+    signUp: (body) => postJson('challenge', '/auth/signup', body),
+    resetPassword: (body) => postJson('challenge', '/auth/password/reset', body),
+    requestMagicLink: (body) => postJson('challenge', '/auth/magic/request', body),
+    verifyChallenge: (body) => postJson('session', '/auth/magic/verify', body),
+    logIn: (body) => postJson('session', '/auth/login', body),
+    logOut: (token) => postJson('noContent', '/auth/logout', { allDevices: false }, token),
+    deleteAccount: (token) =>
+      sendRequest('noContent', { method: 'DELETE', url: '/account' }, token),
+    pullRecords: (token, since) => sendRequest('pull', { url: '/sync', params: { since } }, token),
+    pushRecords: (token, records) => postJson('push', '/sync', { records }, token),
     async streamChanges(token, signal, listener) {
       const headers = { ...createAuthorization(token), Accept: 'text/event-stream' };
       const url = http.getUri({ url: '/sync/live' });

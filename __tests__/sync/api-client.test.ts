@@ -58,6 +58,23 @@ test.each([
   await expect(api.pullRecords('token', 0)).rejects.toMatchObject({ code });
 });
 
+test.each([
+  'signUp',
+  'resetPassword',
+  'requestMagicLink',
+  'verifyChallenge',
+  'logIn',
+  'logOut',
+  'deleteAccount',
+  'pullRecords',
+  'pushRecords',
+])('%s rejects the page of a captive portal', async (method) => {
+  const adapter = async (config) => ({ status: 200, data: '<html>Wi-Fi</html>', config });
+  const api = createApiClient({ baseUrl: BASE_URL, adapter, fetchStream: jest.fn() });
+
+  await expect(api[method]('argument')).rejects.toMatchObject({ code: 'service_unavailable' });
+});
+
 test('the stream reports heartbeats and changes across chunk boundaries', async () => {
   const chunks = [': heartbeat\n\nevent: cha', 'nged\ndata: {}\n\nevent: other\ndata: {}\n\n'];
   const { api, fetchStream } = createStreamingClient(200, chunks);

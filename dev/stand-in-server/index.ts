@@ -76,9 +76,10 @@ export function createStandInServer(clock: Clock): StandInServer {
 
   return {
     async adapter(config) {
-      const response = { status: 200, statusText: '', headers: {}, config };
+      const response = { statusText: '', headers: {}, config };
       try {
-        return { ...response, data: JSON.stringify(routeRequest(config)) };
+        const body = routeRequest(config);
+        return { ...response, status: body === undefined ? 204 : 200, data: JSON.stringify(body) };
       } catch (error) {
         if (!(error instanceof Failure)) throw error;
         const { message, status, headers, body } = error;
