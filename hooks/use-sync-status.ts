@@ -7,6 +7,7 @@ import type { SyncState } from '@/lib/sync/sync-state';
 import { type ChangeCount, countChanges, readStoredSyncStatus } from '@/lib/sync/unsynced-changes';
 
 export type SyncStatus = Omit<SyncState, 'rejectedWriteIds'> & {
+  /** False when the system reports no network and the latest cycle confirms it. */
   isOnline: boolean;
   waiting: ChangeCount[];
   rejected: ChangeCount[];
@@ -15,7 +16,7 @@ export type SyncStatus = Omit<SyncState, 'rejectedWriteIds'> & {
 export function useSyncStatus(): SyncStatus {
   const { networkMonitor } = useServices();
   const { syncState } = useAccount();
-  const isOnline = useSyncExternalStore(networkMonitor.subscribe, networkMonitor.isOnline);
+  const hasNetwork = useSyncExternalStore(networkMonitor.subscribe, networkMonitor.isOnline);
   const { rejectedWriteIds, ...state } = useSyncExternalStore(
     syncState.subscribe,
     syncState.getSnapshot,
@@ -24,7 +25,7 @@ export function useSyncStatus(): SyncStatus {
   const versions = stored?.dirtyVersions ?? [];
   return {
     ...state,
-    isOnline,
+    isOnline: hasNetwork || !state.hasFailed,
     lastSyncedAtMs: state.lastSyncedAtMs ?? stored?.lastSyncedAtMs ?? null,
     waiting: countChanges(versions.filter(({ writeId }) => !rejectedWriteIds.includes(writeId))),
     rejected: countChanges(versions.filter(({ writeId }) => rejectedWriteIds.includes(writeId))),

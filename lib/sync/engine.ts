@@ -40,8 +40,8 @@ export function startSyncEngine(
   let stopLiveUpdates: Unsubscribe | undefined;
 
   const database = guardDatabase(services.database, () => isStopped);
-  const canPoll = (): boolean =>
-    !isStopped && !isExpired && appLifecycle.isForeground() && networkMonitor.isOnline();
+  // `networkMonitor` never holds a cycle back: the system can report no network while one works.
+  const canPoll = (): boolean => !isStopped && !isExpired && appLifecycle.isForeground();
   const scheduler = createScheduler(services, runCycle, canPoll);
 
   function updateState(changes: Partial<SyncState>): void {
@@ -97,7 +97,7 @@ export function startSyncEngine(
   }
 
   async function syncLocalWrites(): Promise<void> {
-    if (isExpired || !networkMonitor.isOnline()) return;
+    if (isExpired) return;
     const versions = await database.read(listDirtyVersions);
     const { rejectedWriteIds } = state.getSnapshot();
     if (versions.some(({ writeId }) => !rejectedWriteIds.includes(writeId))) {
@@ -120,9 +120,9 @@ export function startSyncEngine(
       if (isForeground) scheduler.restart();
       else storeLastSyncTime().catch(logFailure);
     }),
-    networkMonitor.subscribe((isOnline) => {
+    networkMonitor.subscribe(() => {
       closeStream();
-      if (isOnline) scheduler.restart();
+      scheduler.restart();
     }),
   ];
   state.update(INITIAL_SYNC_STATE);

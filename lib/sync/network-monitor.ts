@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/lib/device';
 
 export type NetworkMonitor = {
-  /** False only when the system reports no network. True does not imply a reachable server. */
+  /** False when the system reports no network. Either value can be wrong about the server. */
   isOnline(): boolean;
   /** Calls `listener` when the device loses, regains or changes its network. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
