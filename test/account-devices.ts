@@ -1,6 +1,9 @@
 import type { SyncRecord } from '@/api/api-client';
 import { listRecords, saveRecord } from '@/db/records';
 import { listDirtyVersions } from '@/db/sync-records';
+import { createDevApiClient } from '@/dev/api-client';
+import type { Seed } from '@/dev/seed';
+import { createStandInServer } from '@/dev/stand-in-server';
 import { TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
 import type { Login } from '@/dev/test-logins';
 import { type AccountController, createAccountController } from '@/lib/account/account-controller';
@@ -126,4 +129,13 @@ export async function startPollingDevice(
   const device = await startAccount(services);
   await signIn(device);
   return device;
+}
+
+/** A stopped device that has synced `seed`, and whose server then lost its records and sessions. */
+export async function restoreServer(seed: Seed): Promise<TestServices> {
+  const device = await startDevice({ seed });
+  device.stop();
+  const server = createStandInServer(device.clock);
+  server.expireSessions(TEST_USER.email);
+  return { ...device, server, api: createDevApiClient(server, device.networkMonitor) };
 }

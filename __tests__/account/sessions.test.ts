@@ -1,8 +1,7 @@
 import { ApiError } from '@/api/api-error';
 import { findSingleton } from '@/db/records';
 import * as schema from '@/db/schema';
-import { createDevApiClient } from '@/dev/api-client';
-import { createStandInServer } from '@/dev/stand-in-server';
+import { listSyncRecords } from '@/db/sync-records';
 import { OTHER_TEST_USER, TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
 import { acceptDisclaimer } from '@/lib/account/disclaimer';
 import { readOwner } from '@/lib/account/owner';
@@ -12,6 +11,7 @@ import {
   holdNextResponse,
   listServerWorkouts,
   listWorkouts,
+  restoreServer,
   saveWorkout,
   setOnline,
   settleSync,
@@ -194,21 +194,13 @@ describe('scenario 15', () => {
 });
 
 test('scenario 18: sign-in returns the device’s records to a restored server', async () => {
-  const device = await startDevice({ seed: createSeed({ doneCount: 3 }) });
-  const records = device.server.listRecords(TEST_USER.email);
-  device.stop();
-  const server = createStandInServer(device.clock);
-  server.expireSessions(TEST_USER.email);
-  const restored = await startAccount({
-    ...device,
-    server,
-    api: createDevApiClient(server, device.networkMonitor),
-  });
-  expect(await getOwner(restored)).toMatchObject({ isExpired: true });
+  const device = await startAccount(await restoreServer(createSeed({ doneCount: 3 })));
+  const records = await device.database.read((reader) => listSyncRecords(reader, 'existing'));
+  expect(await getOwner(device)).toMatchObject({ isExpired: true });
 
-  await signIn(restored);
+  await signIn(device);
 
-  expect(server.listRecords(TEST_USER.email)).toEqual(records);
+  expect(device.server.listRecords(TEST_USER.email)).toEqual(records);
 });
 
 test('sign-out leaves only the language and theme in the database', async () => {

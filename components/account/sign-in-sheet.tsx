@@ -14,7 +14,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useAction } from '@/hooks/use-action';
 import { useTheme } from '@/hooks/use-theme';
 import type { ApiError } from '@/lib/account/request-failure';
-import type { SignInConfirmation } from '@/lib/account/sign-in-state';
+import type { PreviousOwner, SignInConfirmation } from '@/lib/account/sign-in-state';
 
 import { RequestFailureBanner } from './request-failure-banner';
 import { useFormatChanges } from './use-format-changes';
@@ -38,12 +38,19 @@ export function SignInSheet({
   const { colors } = useTheme();
   const account = useAccount();
   const adoption = useAction(account.adoptSession);
+  const transfer = useAction(account.adoptSession);
   const formatChanges = useFormatChanges();
 
   if (confirmation) {
-    const { session, loss } = confirmation;
+    const { session, previousOwner } = confirmation;
+    const canTransfer = previousOwner?.email === session.email;
+    const describeRecords = ({ email, unsyncedChanges }: PreviousOwner): string => {
+      if (canTransfer) return t('confirmation.missingRecords');
+      if (unsyncedChanges.length === 0) return t('confirmation.otherRecords', { email });
+      return t('confirmation.loss', { email, changes: formatChanges(unsyncedChanges) });
+    };
     const decline = (): void => {
-      if (adoption.isPending) return;
+      if (adoption.isPending || transfer.isPending) return;
       account.discardSession(session);
       onClose();
     };
@@ -57,19 +64,20 @@ export function SignInSheet({
         {session.passwordDiscarded && (
           <Banner tone="info" icon={KeyRound} message={t('confirmation.passwordDiscarded')} />
         )}
-        {loss && (
-          <Banner
-            icon={CloudOff}
-            message={t('confirmation.loss', {
-              email: loss.email,
-              changes: formatChanges(loss.changes),
-            })}
+        {previousOwner && <Banner icon={CloudOff} message={describeRecords(previousOwner)} />}
+        {canTransfer && (
+          <Button
+            label={t('confirmation.transferRecords')}
+            busy={transfer.isPending}
+            disabled={adoption.isPending}
+            onPress={() => transfer.run(session, { transfersRecords: true })}
           />
         )}
         <Button
-          variant={loss ? 'danger' : 'primary'}
-          label={t(loss ? 'confirmation.discardChanges' : 'confirmation.accept')}
+          variant={previousOwner ? 'danger' : 'primary'}
+          label={t(previousOwner ? 'confirmation.discardChanges' : 'confirmation.accept')}
           busy={adoption.isPending}
+          disabled={transfer.isPending}
           onPress={() => adoption.run(session)}
         />
         <Button variant="neutral" label={t('common:cancel')} onPress={decline} />

@@ -15,8 +15,8 @@ import { useFormatChanges } from './use-format-changes';
 type Props = { onClose: () => void; children?: ReactNode };
 
 export function SignOutSheet({ onClose, children }: Props): ReactElement | null {
-  const { t } = useTranslation('account');
-  const email = useOwner()?.email;
+  const { t } = useTranslation(['account', 'common']);
+  const owner = useOwner();
   const { data: unsynced } = useDatabaseQuery(['unsyncedChanges'], listUnsyncedChanges);
   const formatChanges = useFormatChanges();
   const signOut = useAction(useAccount().signOut);
@@ -46,11 +46,24 @@ export function SignOutSheet({ onClose, children }: Props): ReactElement | null 
     <Sheet
       icon={LogOut}
       title={t('signOut.title')}
-      message={t('signOut.message', { email })}
+      message={
+        owner?.isExpired
+          ? t('signOut.expiredMessage')
+          : t('signOut.message', { email: owner?.email })
+      }
       onClose={onClose}
     >
-      <Button label={t('signOut.action')} busy={signOut.isPending} onPress={signOut.run} />
-      <Button variant="neutral" label={t('signOut.cancel')} onPress={onClose} />
+      <Button
+        variant={owner?.isExpired ? 'danger' : 'primary'}
+        label={t('signOut.action')}
+        busy={signOut.isPending}
+        onPress={signOut.run}
+      />
+      <Button
+        variant="neutral"
+        label={t(owner?.isExpired ? 'common:cancel' : 'signOut.cancel')}
+        onPress={onClose}
+      />
       {children}
     </Sheet>
   );

@@ -145,4 +145,16 @@ defineScenario('unsynced changes', async ({ page, texts: { account, common }, op
   await submitCredentials(page, 'signIn', OTHER_TEST_USER, account);
   await expect(findControl(page, account.confirmation.discardChanges)).toBeVisible();
   await capture('sign-in-other-user');
+  await tap(page, common.cancel);
+
+  await page.evaluate(() =>
+    window.services.database.write((transaction) =>
+      transaction.run(
+        `update device_values set value = json_set(value, '$.userId', 'lost') where key = 'owner'`,
+      ),
+    ),
+  );
+  await submitCredentials(page, 'signIn', TEST_USER, account);
+  await expect(findControl(page, account.confirmation.transferRecords)).toBeVisible();
+  await capture('sign-in-after-restore');
 });

@@ -1,5 +1,6 @@
 import type { Session } from '@/api/api-client';
 import { ApiError, hasErrorCode } from '@/api/api-error';
+import type { Database } from '@/db/database';
 import { createSerialQueue } from '@/db/serial-queue';
 import type { Unsubscribe } from '@/lib/device';
 import { createObservableState, type ObservableState } from '@/lib/observable-state';
@@ -7,7 +8,7 @@ import type { Services } from '@/lib/services';
 import { startSyncEngine, type SyncEngine, type SyncServices } from '@/lib/sync/engine';
 import { INITIAL_SYNC_STATE, type SyncState } from '@/lib/sync/sync-state';
 
-import { clearDevice, storeSession } from './device-session';
+import { type AdoptionOptions, adoptSession, clearDevice } from './device-session';
 import { markPulled, markSessionExpired, readOwner } from './owner';
 import { watchSignInLinks } from './sign-in-link';
 
@@ -25,8 +26,8 @@ export type AccountController = {
   syncState: ObservableState<SyncState>;
   /** Resumes the stored session, without waiting for the network. */
   start(): Unsubscribe;
-  /** Replaces another user's records: the caller confirms the loss of unsynced ones first. */
-  adoptSession(session: Session): Promise<void>;
+  /** Removes or transfers another user's records: the caller asks for confirmation first. */
+  adoptSession(session: Session, options?: AdoptionOptions): Promise<void>;
   /** Revokes a session that the user chose not to adopt. */
   discardSession(session: Session): void;
   signOut(): Promise<void>;
@@ -59,7 +60,7 @@ export function createAccountController(
     engine = startSyncEngine(services, syncState, {
       onPulled: (sessionDatabase) => markPulled(sessionDatabase, deviceLocale),
       onSessionExpired: markSessionExpired,
-      onAccountDeleted: () => endSession('deleted'),
+      onAccountDeleted: clearDeletedAccount,
     });
   }
 
@@ -79,6 +80,15 @@ export function createAccountController(
     return changeSession(() => {
       state.update({ endReason, linkToken: null });
       return clearDevice(services);
+    });
+  }
+
+  /** The engine stops last, so that its backoff spaces the retries if clearing fails. */
+  function clearDeletedAccount(sessionDatabase: Database): Promise<void> {
+    return enqueue(async () => {
+      await clearDevice({ ...services, database: sessionDatabase });
+      engine?.stop();
+      state.update({ endReason: 'deleted', linkToken: null });
     });
   }
 
@@ -109,9 +119,9 @@ export function createAccountController(
         stopLinks();
       };
     },
-    adoptSession: (session) =>
+    adoptSession: (session, options) =>
       changeSession(async () => {
-        await storeSession(services, session);
+        await adoptSession(services, session, options);
         state.update({ endReason: null, linkToken: null });
       }),
     discardSession: ({ token }) => revokeToken(token),
@@ -126,8 +136,11 @@ export function createAccountController(
         if (!token) throw new ApiError('session_expired');
         await api.deleteAccount(token);
       } catch (error) {
-        if (hasErrorCode(error, 'session_expired')) engine?.syncNow();
-        if (!hasErrorCode(error, 'account_deleted')) throw error;
+        if (!hasErrorCode(error, 'account_deleted')) {
+          // A cycle detects an expired session, and a deletion whose response was lost.
+          engine?.syncNow();
+          throw error;
+        }
       }
       await endSession('deleted');
     },

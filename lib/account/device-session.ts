@@ -10,12 +10,17 @@ import { SYNC_CURSOR } from '@/lib/sync/pull';
 
 import { PENDING_CHALLENGE } from './challenges';
 import { DISCLAIMER_ACCEPTED_AT } from './disclaimer';
-import { OWNER, readOwner } from './owner';
+import { OWNER, type Owner, readOwner } from './owner';
 
 type SessionServices = Pick<
   Services,
   'database' | 'deviceLocale' | 'logger' | 'notifier' | 'tokenStore'
 >;
+
+export type AdoptionOptions = {
+  /** Moves the previous owner's records to the session's user, where the default removes them. */
+  transfersRecords?: boolean;
+};
 
 /** Keeps only the language and theme, so that the next screen is still readable. */
 async function clearDatabase(transaction: Transaction, deviceLocale: DeviceLocale): Promise<void> {
@@ -38,33 +43,45 @@ export async function clearDevice(services: SessionServices): Promise<void> {
   await clearTokenAndNotifications(services);
 }
 
+/** Keeps the accepted disclaimer too, because the user has just passed it. */
+async function removePreviousUser(services: SessionServices): Promise<void> {
+  await services.database.write(async (transaction) => {
+    const acceptedAt = await readDeviceValue(transaction, DISCLAIMER_ACCEPTED_AT);
+    await clearDatabase(transaction, services.deviceLocale);
+    await writeDeviceValue(transaction, DISCLAIMER_ACCEPTED_AT, acceptedAt);
+  });
+  await clearTokenAndNotifications(services);
+}
+
+/** A server restored from a backup ends all sessions, and regains its newer records this way. */
+async function prepareFullSync(transaction: Transaction, owner: Owner): Promise<void> {
+  await writeDeviceValue(transaction, OWNER, owner);
+  await writeDeviceValue(transaction, SYNC_CURSOR, null);
+  await markAllDirty(transaction);
+}
+
 /**
- * Makes `session` this device's session. Another user's rows go before the token is stored, so that
- * no interruption leaves one user's token with another's rows.
+ * Makes `session` this device's session. The rows are removed or prepared before the token is
+ * stored, so that no interruption leaves a working token with rows in the wrong state.
  */
-export async function storeSession(
+export async function adoptSession(
   services: SessionServices,
   { token, userId, email }: Session,
+  { transfersRecords = false }: AdoptionOptions = {},
 ): Promise<void> {
-  const { database, deviceLocale, tokenStore } = services;
+  const { database, tokenStore } = services;
   const owner = await database.read(readOwner);
-  const isSameUser = owner?.userId === userId;
-  if (!isSameUser) {
-    await database.write(async (transaction) => {
-      const acceptedAt = await readDeviceValue(transaction, DISCLAIMER_ACCEPTED_AT);
-      await clearDatabase(transaction, deviceLocale);
-      await writeDeviceValue(transaction, DISCLAIMER_ACCEPTED_AT, acceptedAt);
-    });
-    await clearTokenAndNotifications(services);
+  const keepsRecords = owner !== null && (owner.userId === userId || transfersRecords);
+  if (keepsRecords) {
+    await database.write((transaction) => prepareFullSync(transaction, { ...owner, userId }));
+  } else {
+    await removePreviousUser(services);
   }
 
   await tokenStore.writeToken(token);
   await database.write(async (transaction) => {
-    const hasPulled = isSameUser && owner.hasPulled;
+    const hasPulled = keepsRecords && owner.hasPulled;
     await writeDeviceValue(transaction, OWNER, { userId, email, hasPulled, isExpired: false });
     await writeDeviceValue(transaction, PENDING_CHALLENGE, null);
-    // A server restored from a backup ends all sessions, and regains its newer records this way.
-    await writeDeviceValue(transaction, SYNC_CURSOR, null);
-    await markAllDirty(transaction);
   });
 }

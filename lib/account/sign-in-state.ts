@@ -20,10 +20,15 @@ export type SignInResult = {
   isRequestedAddress: boolean;
 };
 
+export type PreviousOwner = { email: string; unsyncedChanges: ChangeCount[] };
+
 export type SignInConfirmation = {
   session: Session;
-  /** Another user's unsynced changes, which adopting `session` deletes. */
-  loss: { email: string; changes: ChangeCount[] } | null;
+  /**
+   * The other user whose records the device holds. Even synced ones can be the only copy: a server
+   * restored from an older backup has lost that user, and gives the same address a new id.
+   */
+  previousOwner: PreviousOwner | null;
 };
 
 export async function readSignInState(reader: Reader): Promise<SignInState> {
@@ -42,9 +47,10 @@ export async function getSignInConfirmation(
   { session, isRequestedAddress }: SignInResult,
 ): Promise<SignInConfirmation | null> {
   const owner = await readOwner(reader);
-  if (owner && owner.userId !== session.userId) {
-    const changes = await listUnsyncedChanges(reader);
-    if (changes.length > 0) return { session, loss: { email: owner.email, changes } };
+  if (owner?.hasPulled && owner.userId !== session.userId) {
+    const unsyncedChanges = await listUnsyncedChanges(reader);
+    return { session, previousOwner: { email: owner.email, unsyncedChanges } };
   }
-  return isRequestedAddress && !session.passwordDiscarded ? null : { session, loss: null };
+  if (isRequestedAddress && !session.passwordDiscarded) return null;
+  return { session, previousOwner: null };
 }

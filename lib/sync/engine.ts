@@ -22,7 +22,7 @@ export type SyncServices = Pick<
 export type SessionListener = {
   onPulled(database: Database): Promise<void>;
   onSessionExpired(database: Database): Promise<void>;
-  onAccountDeleted(): Promise<void>;
+  onAccountDeleted(database: Database): Promise<void>;
 };
 
 export type SyncEngine = { syncNow(): void; stop(): void };
@@ -77,7 +77,7 @@ export function startSyncEngine(
 
   async function handleFailure(error: unknown): Promise<void> {
     if (isStopped) return;
-    if (hasErrorCode(error, 'account_deleted')) return listener.onAccountDeleted();
+    if (hasErrorCode(error, 'account_deleted')) return listener.onAccountDeleted(database);
     if (!hasErrorCode(error, 'session_expired')) return logFailure(error);
     isExpired = true;
     closeStream();

@@ -77,6 +77,11 @@ export const account = {
     passwordDiscarded:
       'The new password was not saved, because this link was requested elsewhere or is not the newest. You can set one later with “Forgot password”.',
     loss: 'This device holds changes from {{email}} that have not synced: {{changes}}. Signing in deletes them.',
+    otherRecords:
+      'This device holds the plan and history of {{email}}, which may be the only copy. Signing in deletes them from this device.',
+    missingRecords:
+      'The plan and history on this device are not in this account. Keep them to add them to it.',
+    transferRecords: 'Keep them and sign in',
     discardChanges: 'Delete them and sign in',
   },
   failure: {
@@ -121,6 +126,8 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'Your data is removed from this device and stays in your account, {{email}}.',
+    expiredMessage:
+      'Your data is removed from this device, which may hold the only copy. To keep it, sign in again first.',
     cancel: 'Stay signed in',
     unsyncedTitle: 'Some changes have not synced',
     unsyncedMessage: 'Saved only on this device: {{changes}}. Signing out deletes these changes.',

@@ -80,6 +80,11 @@ export const account: typeof english = {
     passwordDiscarded:
       'A nova palavra-passe não foi guardada, porque esta ligação foi pedida noutro dispositivo ou não é a mais recente. Pode definir uma mais tarde em «Esqueci-me da palavra-passe».',
     loss: 'Este dispositivo tem alterações de {{email}} por sincronizar: {{changes}}. Iniciar sessão elimina-as.',
+    otherRecords:
+      'Este dispositivo tem o plano e o histórico de {{email}}, que podem ser a única cópia. Iniciar sessão elimina-os deste dispositivo.',
+    missingRecords:
+      'O plano e o histórico deste dispositivo não estão nesta conta. Se os mantiver, passam a fazer parte dela.',
+    transferRecords: 'Manter e iniciar sessão',
     discardChanges: 'Eliminar e iniciar sessão',
   },
   failure: {
@@ -124,6 +129,8 @@ export const account: typeof english = {
     action: 'Terminar sessão',
     title: 'Terminar sessão?',
     message: 'Os seus dados são removidos deste dispositivo e continuam na sua conta, {{email}}.',
+    expiredMessage:
+      'Os seus dados são removidos deste dispositivo, que pode ter a única cópia. Para os manter, volte primeiro a iniciar sessão.',
     cancel: 'Manter sessão iniciada',
     unsyncedTitle: 'Há alterações por sincronizar',
     unsyncedMessage: 'Só neste dispositivo: {{changes}}. Terminar sessão elimina estas alterações.',
