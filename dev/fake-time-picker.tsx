@@ -7,7 +7,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/design-tokens';
-import { convertDateToTime, convertTimeToDate } from '@/lib/reminders/time';
+import { formatTime } from '@/lib/format';
+import { convertTimeToDate } from '@/lib/reminders/time';
 import type { InlineTimePickerProps, TimePicker } from '@/lib/reminders/time-picker';
 
 export type FakeTimePicker = TimePicker;
@@ -43,7 +44,7 @@ function Stepper({ unit, digits, onStep }: StepperProps): ReactElement {
 
 function TimeSteppers({ time, onChange }: InlineTimePickerProps): ReactElement {
   const shiftTime = (minuteCount: number): void =>
-    onChange(convertDateToTime(addMinutes(convertTimeToDate(time), minuteCount)));
+    onChange(formatTime(addMinutes(convertTimeToDate(time), minuteCount), true));
   return (
     <View style={styles.picker}>
       <Stepper unit="hour" digits={time.slice(0, 2)} onStep={(step) => shiftTime(step * 60)} />

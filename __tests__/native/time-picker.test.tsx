@@ -10,8 +10,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-const INITIAL_DATE = new Date(2001, 0, 15, 18, 0);
-const PICKED_DATE = new Date(2027, 0, 28, 7, 5);
+const INITIAL_DATE = new Date('2001-01-15T18:00:00Z');
+// In summer, when the tests' local time is not UTC.
+const PICKED_DATE = new Date('2027-07-28T07:05:00Z');
 const CHANGE_EVENT = { nativeEvent: { timestamp: PICKED_DATE.getTime(), utcOffset: 0 } };
 
 function openAndroidDialog() {
@@ -39,6 +40,7 @@ function renderIosWheels() {
 test('Android opens the system dialog with the time, the clock format and the labels', () => {
   expect(openAndroidDialog().options).toEqual({
     mode: 'time',
+    timeZoneName: 'UTC',
     value: INITIAL_DATE,
     is24Hour: false,
     positiveButton: { label: 'Concluir' },
@@ -77,6 +79,7 @@ test('iOS shows wheels at the time', () => {
   expect(renderIosWheels().props).toEqual({
     mode: 'time',
     display: 'spinner',
+    timeZoneName: 'UTC',
     value: INITIAL_DATE,
     onValueChange: expect.any(Function),
   });

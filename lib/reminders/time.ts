@@ -20,10 +20,6 @@ export function convertTimeToDate(time: TimeOfDay, day: Date = REFERENCE_DATE): 
   return set(day, { hours: hour, minutes: minute, seconds: 0, milliseconds: 0 });
 }
 
-export function convertDateToTime(date: Date): TimeOfDay {
-  return formatTime(date, true);
-}
-
 export function formatTimeOfDay(time: TimeOfDay, uses24HourClock: boolean): string {
   return formatTime(convertTimeToDate(time), uses24HourClock);
 }
