@@ -126,3 +126,13 @@ test('a failed publication is retried on foreground', async () => {
 
   expect(getRecord().session.status).toBe('Hoje');
 });
+
+test('undoing a change whose publication failed publishes the earlier timeline again', async () => {
+  const { widgetStore, write } = await startWidget({ seed: createSeed() });
+  jest.spyOn(widgetStore, 'publish').mockRejectedValueOnce(new Error('drawing failed'));
+  await write((transaction) => savePreferences(transaction, { locale: 'pt-PT' }));
+
+  await write((transaction) => savePreferences(transaction, { locale: 'en' }));
+
+  expect(widgetStore.publishCount).toBe(2);
+});

@@ -20,6 +20,8 @@ export function startWidgetRefresh(services: Dependencies): Unsubscribe {
     // iOS stores each midnight as an instant, which a change of time zone moves.
     const state = JSON.stringify([timeline, deviceLocale.getTimeZone()]);
     if (state === publishedState) return;
+    // A failed publication may have stored the timeline without drawing it.
+    publishedState = '';
     await widgetStore.publish(timeline);
     publishedState = state;
   });
