@@ -34,6 +34,8 @@ function Label({ text, fontSize, color, maxLines = 1 }: LabelProps): ReactElemen
       text={text}
       maxLines={maxLines}
       truncate="END"
+      // The widget cannot grow or scroll: scaled text would push the minutes out of it.
+      allowFontScaling={false}
       style={{ fontSize, fontFamily, color }}
     />
   );

@@ -44,8 +44,9 @@ async function runHeadlessTask(widgetInfo) {
   return { light: buildWidgetTree(light), dark: buildWidgetTree(dark) };
 }
 
-const listTexts = ({ props, children = [] }) =>
-  props.text ? [props.text] : children.flatMap(listTexts);
+const listTextProps = ({ props, children = [] }) =>
+  props.text ? [props] : children.flatMap(listTextProps);
+const listTexts = (tree) => listTextProps(tree).map(({ text }) => text);
 
 test('publishing redraws the registered widget', async () => {
   await createStore().store.publish(TIMELINE);
@@ -99,4 +100,12 @@ test('a dark theme in the app applies while the system is light', async () => {
   const { light } = await runHeadlessTask(MEDIUM);
 
   expect(light.props.backgroundColor).toBe('#16233B');
+});
+
+test('the system’s font scale does not apply, since the widget’s size is fixed', async () => {
+  await createStore().store.publish(TIMELINE);
+
+  const { light } = await runHeadlessTask(SMALL);
+
+  expect(listTextProps(light).filter(({ allowFontScaling }) => allowFontScaling)).toEqual([]);
 });
