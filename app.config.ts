@@ -4,13 +4,17 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { COLORS } from './constants/design-tokens';
-import nativeTexts from './constants/locales/en/native.json';
+import englishTexts from './constants/locales/en/native.json';
+import portugueseTexts from './constants/locales/pt-PT/native.json';
+import { UNUSED_PERMISSIONS } from './plugins/unused-permissions';
 import { withPlaybackService } from './plugins/with-playback-service';
+import { withTranslatedWidgetDescription } from './plugins/with-translated-widget-description';
 import { withWidgetMidnightUpdate } from './plugins/with-widget-midnight-update';
 import { withoutPushEntitlement } from './plugins/without-push-entitlement';
 
 const APP_ID = 'app.brando';
 const WIDGET_NAME = 'TodayWidget';
+const WIDGET_DESCRIPTION = englishTexts.android.widget_todaywidget_description;
 
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 const apiUrl = process.env.API_URL;
@@ -87,14 +91,7 @@ const config: ExpoConfig = {
       'WAKE_LOCK',
       'health.WRITE_EXERCISE',
     ].map((name) => `android.permission.${name}`),
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.USE_BIOMETRIC',
-      'android.permission.USE_FINGERPRINT',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
     [
@@ -126,7 +123,7 @@ const config: ExpoConfig = {
         sounds: ['./assets/audio/transition_tone.wav'],
       },
     ],
-    ['@kingstinct/react-native-healthkit', { ...nativeTexts.ios, background: false }],
+    ['@kingstinct/react-native-healthkit', { ...englishTexts.ios, background: false }],
     'react-native-health-connect',
     [
       'expo-widgets',
@@ -137,7 +134,7 @@ const config: ExpoConfig = {
           {
             name: WIDGET_NAME,
             displayName: 'Brando',
-            description: nativeTexts.android.widget_todaywidget_description,
+            description: WIDGET_DESCRIPTION,
             ios: {
               supportedFamilies: ['systemSmall', 'systemMedium'],
               contentMarginsDisabled: true,
@@ -157,7 +154,7 @@ const config: ExpoConfig = {
           {
             name: WIDGET_NAME,
             label: 'Brando',
-            description: nativeTexts.android.widget_todaywidget_description,
+            description: WIDGET_DESCRIPTION,
             previewImage: './assets/widget/figure-medium-light.png',
             minWidth: '110dp',
             minHeight: '110dp',
@@ -173,6 +170,13 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withWidgetMidnightUpdate(withPlaybackService(withoutPushEntitlement(config)), {
-  widgetName: WIDGET_NAME,
-});
+const configWithWidgets = withTranslatedWidgetDescription(
+  withWidgetMidnightUpdate(config, { widgetName: WIDGET_NAME }),
+  {
+    widgetName: WIDGET_NAME,
+    english: WIDGET_DESCRIPTION,
+    portuguese: portugueseTexts.android.widget_todaywidget_description,
+  },
+);
+
+export default withPlaybackService(withoutPushEntitlement(configWithWidgets));

@@ -1,10 +1,12 @@
 /** @jest-environment node */
 import { execFileSync, spawnSync } from 'node:child_process';
-import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
+
+import { FONT_FAMILIES } from '@/constants/design-tokens';
 
 // A copy, so that a developer's own android/ and ios/ directories stay as they are.
 const PROJECT = path.resolve('build/prebuild');
@@ -27,14 +29,24 @@ const runPackageBinary = (name, args, cwd) =>
     stdio: 'pipe',
   });
 const readOutput = (file) => readFileSync(path.join(PROJECT, file), 'utf8');
-const listLinkedPackages = (platform) =>
+const runAutolinking = (command, platform) =>
   JSON.parse(
-    runPackageBinary(
-      'expo-modules-autolinking',
-      ['resolve', '--platform', platform, '--json'],
-      '.',
-    ),
-  ).modules.map(({ packageName }) => packageName);
+    runPackageBinary('expo-modules-autolinking', [command, '--platform', platform, '--json'], '.'),
+  );
+const listLinkedPackages = (platform) =>
+  runAutolinking('resolve', platform).modules.map(({ packageName }) => packageName);
+
+/** The manifests that Gradle merges from npm packages. Their Maven dependencies can add more. */
+function readLibraryManifests() {
+  const packageNames = [
+    ...listLinkedPackages('android'),
+    ...Object.keys(runAutolinking('react-native-config', 'android').dependencies),
+  ];
+  const manifestPaths = packageNames
+    .map((name) => path.resolve('node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync);
+  return Promise.all(manifestPaths.map(AndroidConfig.Manifest.readAndroidManifestAsync));
+}
 
 let manifest, application, infoPlist, entitlements;
 
@@ -51,17 +63,22 @@ beforeAll(async () => {
 }, 300_000);
 
 describe('Android', () => {
-  test('requests only the permissions in use', () => {
-    const permissions = manifest['uses-permission']
-      .filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  test('requests only the permissions in use, its libraries’ included', async () => {
+    const entries = [{ manifest }, ...(await readLibraryManifests())].flatMap(
+      (document) => document.manifest['uses-permission'] ?? [],
+    );
+    const getName = ({ $ }) => $['android:name'].replace('android.permission.', '');
+    const blockedNames = entries.filter(({ $ }) => $['tools:node'] === 'remove').map(getName);
+    const permissions = entries.map(getName).filter((name) => !blockedNames.includes(name));
 
-    expect(permissions).toEqual([
+    expect([...new Set(permissions)].sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
       'WAKE_LOCK',
       'health.WRITE_EXERCISE',
@@ -103,6 +120,23 @@ describe('Android', () => {
 
   test('has the minimum SDK that Health Connect needs', () => {
     expect(readOutput('android/gradle.properties')).toContain('android.minSdkVersion=26');
+  });
+
+  test('links the activity listener that registers Health Connect’s permission prompt', () => {
+    expect(listLinkedPackages('android')).toContain('react-native-health-connect');
+  });
+
+  test('bundles the widget’s fonts under their family names', () => {
+    expect(readdirSync(path.join(PROJECT, 'android/app/src/main/assets/fonts')).sort()).toEqual([
+      `${FONT_FAMILIES.semiBold}.ttf`,
+      `${FONT_FAMILIES.bold}.ttf`,
+    ]);
+  });
+
+  test('translates the widget’s description', () => {
+    expect(readOutput('android/app/src/main/res/values-b+pt+PT/strings.xml')).toMatch(
+      /widget_todaywidget_description.*O treino de hoje/,
+    );
   });
 
   test('bundles the transition sound', () => {
@@ -179,6 +213,12 @@ describe('iOS', () => {
     );
   });
 
+  test('translates the widget’s description', () => {
+    expect(readOutput('ios/ExpoWidgetsTarget/TodayWidget.swift')).toMatch(
+      /\.description\(.*"pt".* \? Text\("O treino de hoje.*"\) : Text\("Today’s session.*"\)\)/,
+    );
+  });
+
   test('declares no tracking in its privacy manifest', () => {
     expect(plist.parse(readOutput('ios/Brando/PrivacyInfo.xcprivacy')).NSPrivacyTracking).toBe(
       false,
@@ -198,4 +238,8 @@ test('a release build refuses a plain HTTP server address', () => {
 
   expect(status).not.toBe(0);
   expect(stderr).toContain('A release build needs API_URL=https://');
+});
+
+test('the installed packages have the versions that the Expo SDK expects', () => {
+  expect(runPackageBinary('expo', ['install', '--check'], '.')).toContain('up to date');
 });
