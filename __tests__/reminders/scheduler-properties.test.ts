@@ -102,9 +102,9 @@ async function createSimulation() {
         return database.write(snoozeReminder);
       case 'session':
         model.snoozedUntilMs = 0;
-        scheduler.setSessionRunning(true);
+        scheduler.setSessionActivity('running');
         await clock.advance(0);
-        return scheduler.setSessionRunning(false);
+        return scheduler.setSessionActivity('none');
       case 'restart':
         stopScheduler();
         await clock.advance(0);

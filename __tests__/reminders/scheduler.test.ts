@@ -169,6 +169,40 @@ test('turning reminders off leaves a session’s notifications pending', async (
   expect(notifier.listPending()).toEqual([TRANSITION]);
 });
 
+describe('a session that runs from 17:50 on Thursday', () => {
+  async function startSession() {
+    const device = await startScheduler();
+    device.services.clock.setNow(new Date('2027-01-28T17:50:00Z'));
+    device.scheduler.setSessionActivity('running');
+    await device.services.clock.advance(0);
+    return device;
+  }
+
+  test('cancels only the reminder that is due during it', async () => {
+    const { services } = await startSession();
+
+    expect(listReminderTimes(services)).toEqual(['1 18:00']);
+  });
+
+  test.each(['stopped', 'none'] as const)('restores it with activity %s', async (activity) => {
+    const { services, scheduler } = await startSession();
+
+    scheduler.setSessionActivity(activity);
+    await services.clock.advance(0);
+
+    expect(listReminderTimes(services)).toEqual(WEEKLY_TIMES);
+  });
+
+  test('restores it at the first commit after its time', async () => {
+    const { services, write } = await startSession();
+    services.clock.suspend(11 * 60_000);
+
+    await write((transaction) => savePreferences(transaction, { theme: 'dark' }));
+
+    expect(listReminderTimes(services)).toEqual(WEEKLY_TIMES);
+  });
+});
+
 test('a second snooze replaces the first', async () => {
   const { services, write } = await startScheduler();
   await write(snoozeReminder);

@@ -23,13 +23,16 @@ export type ReminderStatus = {
   hasFailed: boolean;
 };
 
+/** `stopped` is an open player whose timer does not run, as in a pause. */
+export type SessionActivity = 'none' | 'stopped' | 'running';
+
 export type ReminderScheduler = {
   /** Reconciles now, after each commit, and when the app enters or leaves the foreground. */
   start(): Unsubscribe;
   /** Makes the pending reminders equal the expected ones. A failure is logged, never thrown. */
   reconcile(): Promise<ReminderStatus>;
-  /** A running session cancels the snoozed reminder, and suppresses reminders in the foreground. */
-  setSessionRunning(isRunning: boolean): void;
+  /** Any session cancels the snoozed reminder, and suppresses reminders in the foreground. */
+  setSessionActivity(activity: SessionActivity): void;
   getStatus(): ReminderStatus;
   subscribe(listener: () => void): Unsubscribe;
 };
@@ -42,7 +45,7 @@ export function createReminderScheduler(services: SchedulerServices): ReminderSc
   const signaturesById = new Map<string, string>();
   let status: ReminderStatus = { permission: null, hasFailed: false };
   let configuredLocale: Locale | null = null;
-  let isSessionRunning = false;
+  let sessionActivity: SessionActivity = 'none';
 
   function updateStatus(changes: Partial<ReminderStatus>): void {
     const { permission, hasFailed } = { ...status, ...changes };
@@ -81,12 +84,14 @@ export function createReminderScheduler(services: SchedulerServices): ReminderSc
     updateStatus({ permission });
 
     let records = await database.read(loadReminderRecords);
-    if (isSessionRunning && records && records.snoozedUntilMs !== null) {
+    if (sessionActivity !== 'none' && records && records.snoozedUntilMs !== null) {
       await database.write(clearSnooze);
       records = { ...records, snoozedUntilMs: null };
     }
-    const now = clock.getNow();
-    await replacePendingReminders(listExpectedReminders({ records, permission, locale, now }));
+    const isSessionRunning = sessionActivity === 'running';
+    await replacePendingReminders(
+      listExpectedReminders({ records, permission, locale, isSessionRunning, now: clock.getNow() }),
+    );
   }
 
   function reconcile(): Promise<ReminderStatus> {
@@ -119,10 +124,10 @@ export function createReminderScheduler(services: SchedulerServices): ReminderSc
       };
     },
     reconcile,
-    setSessionRunning(isRunning) {
-      isSessionRunning = isRunning;
-      notifier.setRemindersSuppressed(isRunning);
-      if (isRunning) void reconcile();
+    setSessionActivity(activity) {
+      sessionActivity = activity;
+      notifier.setRemindersSuppressed(activity !== 'none');
+      void reconcile();
     },
     getStatus: () => status,
     subscribe: statusChanges.subscribe,
