@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { readCheckpoint } from '@/lib/player/checkpoint';
 import { chooseLowEnergy, pausePlan } from '@/lib/plan/plan-actions';
@@ -138,11 +139,48 @@ describe('Remind me in an hour', () => {
   test('is cancelled by starting a session', async () => {
     const app = await startApp();
     await respond(app, 'snooze');
-    await app.press('OK');
 
     await app.press('Start session');
 
     expect(listReminderTimes(app.services)).toEqual(WEEKLY_TIMES);
+    expect(screen.queryByText('No rush')).toBeNull();
+  });
+
+  test('OK closes the confirmation', async () => {
+    const app = await startApp();
+    await respond(app, 'snooze');
+
+    await app.press('OK');
+
+    expect(screen.queryByText('No rush')).toBeNull();
+  });
+
+  test('leaving the app closes the confirmation, whose time would be outdated', async () => {
+    const app = await startApp();
+    await respond(app, 'snooze');
+
+    act(() => app.services.appLifecycle.setForeground(false));
+
+    expect(screen.queryByText('No rush')).toBeNull();
+  });
+
+  test('presents no second modal, which iOS refuses, while a sheet is open', async () => {
+    const app = await startApp();
+    await app.press('Sore today?');
+
+    await respond(app, 'snooze');
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('promises nothing once notifications are denied', async () => {
+    const app = await startApp();
+    app.services.notifier.state.permission = 'denied';
+
+    await respond(app, 'snooze');
+
+    expect(screen.queryByText('No rush')).toBeNull();
+    expect(screen.getByText('Notifications are turned off')).toBeOnTheScreen();
   });
 
   test('promises nothing while the plan is paused', async () => {
@@ -183,6 +221,18 @@ describe('during a session', () => {
       expect(listReminderTimes(app.services)).toEqual(WEEKLY_TIMES);
     },
   );
+
+  test('a reminder that is about to fire is pending only during a pause', async () => {
+    const services = await createDevice();
+    services.clock.setNow(new Date('2027-01-28T17:55:00Z'));
+    const app = await renderApp(services);
+
+    await app.press('Start session');
+    expect(listReminderTimes(services)).toEqual(['1 18:00']);
+
+    await app.press('Pause');
+    expect(listReminderTimes(services)).toEqual(WEEKLY_TIMES);
+  });
 
   test('reminders are suppressed until the player closes', async () => {
     const app = await startSession();
