@@ -21,7 +21,7 @@ export const account: typeof english = {
     enterCode: 'Já tenho um código',
     forgotPassword: 'Esqueci-me da palavra-passe',
     offline: 'Precisa de ligação para iniciar sessão.',
-    unreachable: 'Verifique a sua ligação e tente novamente.',
+    unreachable: 'Verifique a sua ligação e tente de novo.',
   },
   signUp: {
     title: 'Crie a sua conta',
@@ -67,18 +67,18 @@ export const account: typeof english = {
     resend: 'Enviar novo código',
     resent: 'Enviámos um novo código. Use o e-mail mais recente e veja também a pasta de spam.',
     changeEmail: 'Alterar e-mail',
-    linkHint: 'Também pode abrir a ligação no e-mail. Ambos são válidos por 15 minutos.',
+    linkHint: 'Também pode abrir o link do e-mail. Ambos são válidos durante 15 minutos.',
   },
   link: {
     title: 'A iniciar sessão',
-    expiredTitle: 'Essa ligação já não funciona',
-    expired: 'Cada ligação funciona uma vez, durante 15 minutos. Pode pedir uma nova.',
+    expiredTitle: 'Este link já não funciona',
+    expired: 'Cada link funciona uma vez, durante 15 minutos. Pode pedir um novo.',
   },
   confirmation: {
     title: 'Iniciar sessão nesta conta?',
     accept: 'Sim, iniciar sessão',
     passwordDiscarded:
-      'A nova palavra-passe não foi guardada, porque esta ligação foi pedida noutro dispositivo ou não é a mais recente. Pode definir uma mais tarde em «Esqueci-me da palavra-passe».',
+      'A nova palavra-passe não foi guardada, porque este link foi pedido noutro dispositivo ou não é o mais recente. Pode definir uma mais tarde em «Esqueci-me da palavra-passe».',
     loss: 'Este dispositivo tem alterações de {{email}} por sincronizar: {{changes}}. Iniciar sessão elimina-as.',
     otherRecords:
       'Este dispositivo tem o plano e o histórico de {{email}}, que podem ser a única cópia. Iniciar sessão elimina-os deste dispositivo.',
@@ -89,16 +89,16 @@ export const account: typeof english = {
   },
   failure: {
     offlineTitle: 'Está sem ligação',
-    unreachableTitle: 'Não foi possível ligar',
+    unreachableTitle: 'Não foi possível estabelecer ligação',
     waitTitle: 'Aguarde um pouco',
-    wait_one: 'Pode tentar novamente dentro de um minuto.',
-    wait_other: 'Pode tentar novamente dentro de {{count}} minutos.',
+    wait_one: 'Pode tentar de novo dentro de um minuto.',
+    wait_other: 'Pode tentar de novo dentro de {{count}} minutos.',
   },
   firstSync: {
     title: 'A preparar tudo',
     message: 'Demora só um momento.',
     failedTitle: 'Não foi possível carregar a sua conta',
-    failed: 'Os seus dados estão seguros. Verifique a sua ligação e tente novamente.',
+    failed: 'Os seus dados estão seguros. Verifique a sua ligação e tente de novo.',
   },
   sync: {
     now: 'Sincronizar agora',
@@ -111,9 +111,9 @@ export const account: typeof english = {
     daysAgo_one: 'Sincronizado há {{count}} dia',
     daysAgo_other: 'Sincronizado há {{count}} dias',
     offline: 'Sem ligação · {{lastSync}}',
-    unreachable: 'Não foi possível ligar. O Brando continua a tentar.',
+    unreachable: 'Não foi possível estabelecer ligação. O Brando continua a tentar.',
     waiting: 'Por sincronizar: {{changes}}',
-    rejected: 'Só neste dispositivo: {{changes}}. Toque para tentar novamente.',
+    rejected: 'Só neste dispositivo: {{changes}}. Toque para tentar de novo.',
   },
   changes: {
     sessions_one: '{{count}} treino',
@@ -153,6 +153,6 @@ export const account: typeof english = {
     fieldLabel: 'Escreva {{word}} para confirmar',
     cancel: 'Manter a minha conta',
     offline: 'Precisa de ligação para eliminar a conta.',
-    unreachable: 'Os seus dados continuam aqui. Verifique a sua ligação e tente novamente.',
+    unreachable: 'Os seus dados continuam aqui. Verifique a sua ligação e tente de novo.',
   },
 };
