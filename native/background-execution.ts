@@ -1,8 +1,9 @@
 import { createAudioPlayer } from 'expo-audio';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
 import { COLORS } from '@/constants/design-tokens';
+import type { Clock } from '@/lib/device';
 import type { BackgroundExecution } from '@/lib/player/background-execution';
 
 import { SILENCE_CLIP } from './audio-clips';
@@ -10,10 +11,10 @@ import { disposePlayer, setCueAudioMode } from './audio-session';
 import { createClock } from './clock';
 
 const SERVICE_START_TIMEOUT_MS = 5000;
+const LOOP_CHECK_INTERVAL_MS = 1000;
 
 /** Android runs JavaScript timers in the background only while a headless task runs. */
-function createForegroundService(): BackgroundExecution {
-  const clock = createClock();
+function createForegroundService(clock: Clock): BackgroundExecution {
   return {
     // Resolves when the task runs: Android ends an app that stops a service before that point.
     start: ({ title, body }) =>
@@ -43,7 +44,7 @@ function createForegroundService(): BackgroundExecution {
 }
 
 /** iOS keeps an app running while it plays audio, and suspends it during a call. */
-function createSilentLoop(): BackgroundExecution {
+function createSilentLoop(clock: Clock): BackgroundExecution {
   let stopLoop: (() => void) | undefined;
   return {
     async start() {
@@ -51,21 +52,25 @@ function createSilentLoop(): BackgroundExecution {
       const player = createAudioPlayer(SILENCE_CLIP);
       player.loop = true;
 
+      let cancelTimer: (() => void) | undefined;
+
       function restartLoop(): void {
+        // The end of a call wakes the process but emits no status, so a timer also checks the loop.
+        cancelTimer?.();
+        cancelTimer = clock.setTimeout(restartLoop, LOOP_CHECK_INTERVAL_MS);
         try {
-          if (!player.playing) player.play();
+          // `playing` is also false while the player loads.
+          if (player.paused) player.play();
         } catch {
-          // The audio session cannot be activated during a call. The next event tries again.
+          // The audio session cannot be activated during a call. The next check tries again.
         }
       }
 
       // A call or the removal of headphones pauses every player.
-      const subscriptions = [
-        player.addListener('playbackStatusUpdate', restartLoop),
-        AppState.addEventListener('change', restartLoop),
-      ];
+      const subscription = player.addListener('playbackStatusUpdate', restartLoop);
       stopLoop = () => {
-        subscriptions.forEach((subscription) => subscription.remove());
+        cancelTimer?.();
+        subscription.remove();
         disposePlayer(player);
       };
       restartLoop();
@@ -79,5 +84,6 @@ function createSilentLoop(): BackgroundExecution {
 }
 
 export function createBackgroundExecution(): BackgroundExecution {
-  return Platform.OS === 'android' ? createForegroundService() : createSilentLoop();
+  const clock = createClock();
+  return Platform.OS === 'android' ? createForegroundService(clock) : createSilentLoop(clock);
 }

@@ -1,12 +1,14 @@
 import { type AudioPlayer, type AudioSource, createAudioPlayer } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
+import { createSerialQueue } from '@/db/serial-queue';
 import type { CuePlayer } from '@/lib/player/cue-player';
 import type { Locale } from '@/lib/records';
 
 import { PHRASE_CLIPS, SILENCE_CLIP, TONE_CLIPS } from './audio-clips';
-import { disposePlayer, setCueAudioMode } from './audio-session';
+import { abandonAudioFocus, disposePlayer, setCueAudioMode } from './audio-session';
 
 /** Null when the device has no voice of the right language. */
 async function findSpeechOptions(locale: Locale): Promise<Speech.SpeechOptions | null> {
@@ -31,6 +33,15 @@ export function createCuePlayer(): CuePlayer {
   /** A cue that was still waiting for the system when `stop` was called must not start. */
   let stopCount = 0;
   let hasSpoken = false;
+  let isAudioModeSet = false;
+  const audioSessionQueue = createSerialQueue();
+
+  /** On Android, setting the mode also turns the speakerphone on, which must not happen in a call. */
+  async function setAudioModeOnce(): Promise<void> {
+    if (isAudioModeSet) return;
+    await setCueAudioMode();
+    isAudioModeSet = true;
+  }
 
   function discardPlayer(player: AudioPlayer): void {
     const subscription = subscriptionsByPlayer.get(player);
@@ -42,10 +53,11 @@ export function createCuePlayer(): CuePlayer {
 
   async function playClip(source: AudioSource): Promise<void> {
     const initialStopCount = stopCount;
-    await setCueAudioMode();
+    await audioSessionQueue(setAudioModeOnce);
     if (stopCount !== initialStopCount) return;
 
-    const player = createAudioPlayer(source);
+    // On iOS, the silent loop owns the audio session, and deactivates it when it stops.
+    const player = createAudioPlayer(source, { keepAudioSessionActive: true });
     let hasStarted = false;
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
       // Android would resume an interrupted clip after a call, long after its time.
@@ -79,8 +91,11 @@ export function createCuePlayer(): CuePlayer {
     async stop() {
       stopCount += 1;
       [...subscriptionsByPlayer.keys()].forEach(discardPlayer);
-      // On Android, any call starts the speech engine.
-      if (hasSpoken) await Speech.stop();
+      await Promise.all([
+        Platform.OS === 'android' && isAudioModeSet && audioSessionQueue(abandonAudioFocus),
+        // On Android, any call starts the speech engine.
+        hasSpoken && Speech.stop(),
+      ]);
     },
   };
 }

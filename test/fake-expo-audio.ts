@@ -1,12 +1,14 @@
-import type { AudioMode, AudioStatus } from 'expo-audio';
+import type { AudioMode, AudioPlayerOptions, AudioStatus } from 'expo-audio';
 
 import { createEmitter } from '@/lib/emitter';
 
 type FakeAudioPlayer = {
   source: unknown;
+  options?: AudioPlayerOptions;
   /** The audio mode at the time of each `play`. */
   modesAtPlay: (Partial<AudioMode> | undefined)[];
   playing: boolean;
+  readonly paused: boolean;
   isReleased: boolean;
   loop: boolean;
   emitStatus(status: Partial<AudioStatus>): void;
@@ -23,22 +25,40 @@ export const audioState = {
   players: [] as FakeAudioPlayer[],
   /** As on iOS during a call, `play` throws. */
   isActivationFailing: false,
+  /** As on Android, `play` does nothing while audio is inactive, and otherwise takes the focus. */
+  isAudioActive: true,
+  hasAudioFocus: false,
 };
 
 export function resetAudioState(): void {
-  Object.assign(audioState, { modes: [], players: [], isActivationFailing: false });
+  Object.assign(audioState, {
+    modes: [],
+    players: [],
+    isActivationFailing: false,
+    isAudioActive: true,
+    hasAudioFocus: false,
+  });
 }
 
 export async function setAudioModeAsync(mode: Partial<AudioMode>): Promise<void> {
   audioState.modes.push(mode);
 }
 
-export function createAudioPlayer(source: unknown): FakeAudioPlayer {
+export async function setIsAudioActiveAsync(isActive: boolean): Promise<void> {
+  audioState.isAudioActive = isActive;
+  audioState.hasAudioFocus &&= isActive;
+}
+
+export function createAudioPlayer(source: unknown, options?: AudioPlayerOptions): FakeAudioPlayer {
   const statuses = createEmitter<Partial<AudioStatus>>();
   const player: FakeAudioPlayer = {
     source,
+    options,
     modesAtPlay: [],
     playing: false,
+    get paused() {
+      return !player.playing;
+    },
     isReleased: false,
     loop: false,
     emitStatus(status) {
@@ -48,6 +68,8 @@ export function createAudioPlayer(source: unknown): FakeAudioPlayer {
     addListener: (_, listener) => ({ remove: statuses.subscribe(listener) }),
     play() {
       if (audioState.isActivationFailing) throw new Error('Session activation failed');
+      if (!audioState.isAudioActive) return;
+      audioState.hasAudioFocus = true;
       player.modesAtPlay.push(audioState.modes.at(-1));
       player.playing = true;
     },

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { createCuePlayer } from '@/native/cue-player';
 import { audioState, resetAudioState } from '@/test/fake-expo-audio';
@@ -64,6 +65,42 @@ describe('clips', () => {
     const cuePlayer = createCuePlayer();
     await Promise.all([cuePlayer.playTone('start'), cuePlayer.stop()]);
     expect(audioState.players).toEqual([]);
+  });
+});
+
+describe('audio session', () => {
+  afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  test('the mode is set once, so a cue during a call cannot turn the speakerphone on', async () => {
+    const cuePlayer = createCuePlayer();
+    await Promise.all([cuePlayer.playTone('start'), cuePlayer.playPhrase('rest', 'en')]);
+    await cuePlayer.stop();
+    await cuePlayer.playTone('finish');
+    expect(audioState.modes).toHaveLength(1);
+  });
+
+  test('on iOS, the end of a clip leaves it active for the silent loop', async () => {
+    await createCuePlayer().playTone('start');
+    expect(audioState.players[0].options).toEqual({ keepAudioSessionActive: true });
+  });
+
+  test('on Android, stop abandons the focus of a clip that is still loading', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const cuePlayer = createCuePlayer();
+    await cuePlayer.playTone('start');
+    await cuePlayer.stop();
+    expect(audioState.hasAudioFocus).toBe(false);
+  });
+
+  test('on Android, a clip requested immediately after stop plays', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const cuePlayer = createCuePlayer();
+    await cuePlayer.playTone('start');
+    await Promise.all([cuePlayer.stop(), cuePlayer.playTone('transition')]);
+    expect(audioState).toMatchObject({
+      hasAudioFocus: true,
+      players: [{ playing: false }, { playing: true }],
+    });
   });
 });
 

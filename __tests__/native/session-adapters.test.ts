@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo';
 import * as KeepAwake from 'expo-keep-awake';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
 import { createBackgroundExecution } from '@/native/background-execution';
@@ -108,6 +108,7 @@ describe('background execution on iOS', () => {
     await execution.stop();
     await execution.stop();
     expect(audioState.players).toMatchObject([{ playing: false, isReleased: true }]);
+    expect(jest.getTimerCount()).toBe(0);
   });
 
   test('restarts the loop after headphones are removed', async () => {
@@ -116,12 +117,12 @@ describe('background execution on iOS', () => {
     expect(audioState.players[0].playing).toBe(true);
   });
 
-  test('restarts the loop on return from a call', async () => {
+  test('restarts the loop when a call ends, without a return to the foreground', async () => {
     await createBackgroundExecution().start(NOTICE);
     audioState.isActivationFailing = true;
     audioState.players[0].emitStatus({ playing: false });
     audioState.isActivationFailing = false;
-    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+    jest.advanceTimersByTime(1000);
     expect(audioState.players[0].playing).toBe(true);
   });
 });
