@@ -123,6 +123,11 @@ describe('switch to low energy', () => {
     expect(getCurrentStep(session)).toMatchObject({ transfer: 'toChair', durationSec: 28 });
   });
 
+  test('gives time to get up when the user has only just got down', () => {
+    const session = switchToLowEnergy(createTestSession(FLOOR_WORK_SEC - 5, FLOOR_STRUCTURE));
+    expect(getCurrentStep(session)).toMatchObject({ transfer: 'toChair', durationSec: 28 });
+  });
+
   test('substitutes nothing that the answers exclude', () => {
     const questionnaire = createQuestionnaire({ excludedExerciseIds: ['seated-heel-toe-rocks'] });
     const { content } = switchToLowEnergy({ ...createTestSession(), questionnaire });

@@ -34,6 +34,34 @@ describe('time', () => {
     ]);
   });
 
+  test('a session resumed after a pause of two days is a 7-minute workout on that day', async () => {
+    const { services, controller } = await startSession();
+    await services.clock.advance(120_000);
+    controller.pause();
+    await services.clock.advance(48 * 3_600_000);
+    controller.resume();
+    await services.clock.advance(300_000);
+    expect(await listNewWorkouts(services)).toMatchObject([
+      {
+        localDate: '2027-01-30',
+        startedAt: '2027-01-30T09:41:00.000Z',
+        endedAt: '2027-01-30T09:48:00.000Z',
+      },
+    ]);
+  });
+
+  test('a session that crosses midnight counts for the day of its start', async () => {
+    const { services, controller } = await startSession(({ clock }) =>
+      clock.setNow(new Date(2027, 0, 28, 23, 57)),
+    );
+    await services.clock.advance(120_000);
+    controller.pause();
+    await services.clock.advance(120_000);
+    controller.resume();
+    await services.clock.advance(300_000);
+    expect(await listNewWorkouts(services)).toMatchObject([{ localDate: '2027-01-28' }]);
+  });
+
   test('a change of the wall clock changes nothing', async () => {
     const { services, getSession } = await startSession();
     services.clock.setNow(new Date('2027-03-01T00:00:00Z'));

@@ -123,7 +123,7 @@ describe('after the process is terminated', () => {
 
   test('a session that had just started can be left', async () => {
     const app = await renderApp({ seed: createInterruptedSeed(20) });
-    await app.press('Leave it');
+    await app.press('Don’t save it');
     expect(await screen.findByRole('button', { name: 'Start session' })).toBeOnTheScreen();
     expect(await listNewWorkouts(app.services)).toEqual([]);
   });

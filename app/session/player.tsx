@@ -44,6 +44,7 @@ function OpenPlayer({ navigation, route: { params: request } }: Props): ReactEle
       );
     case 'saveFailed':
       return <PlayerNotice kind={status} onLeave={leavePlayer} onRetry={controller.end} />;
+    case 'outdated':
     case 'tooShort':
     case 'unavailable':
       return <PlayerNotice kind={status} onLeave={leavePlayer} />;

@@ -12,6 +12,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 const ICONS = {
   openFailed: CircleAlert,
   saveFailed: CircleAlert,
+  outdated: CalendarCheck,
   tooShort: Timer,
   unavailable: CalendarCheck,
 };

@@ -1,16 +1,19 @@
 import { type DeviceValue, readDeviceValue, writeDeviceValue } from '@/db/device-values';
 import { saveRecord } from '@/db/records';
+import { getExercise } from '@/lib/catalog/exercises';
 import type { Reader, Transaction } from '@/lib/database';
 import { queueHealthExport } from '@/lib/health/export';
 import type { SessionRequest } from '@/lib/navigation';
+import { isEligible } from '@/lib/plan/eligibility';
 import { prepareSession } from '@/lib/plan/prepare-session';
 import { unlockAchievements } from '@/lib/progress/achievements';
 
+import { replaceContent } from './controls';
 import {
   convertSessionToWorkout,
   createSession,
+  isFinished,
   isLongEnoughToSave,
-  restoreSession,
   type Session,
 } from './session';
 
@@ -52,22 +55,52 @@ function shouldRestore(checkpoint: Session, request: SessionRequest): boolean {
   return checkpoint.plannedSessionId !== undefined && isLongEnoughToSave(checkpoint);
 }
 
-/** The session for `request`, or null. An interrupted session is restored or stored, never lost. */
+/**
+ * `checkpoint` under the current answers, without any exercise that they now exclude. Null when its
+ * session is no longer the one to do: another device has done it, or the plan has changed.
+ */
+async function restoreSession(
+  reader: Reader,
+  checkpoint: Session,
+  now: Date,
+): Promise<Session | null> {
+  if (isFinished(checkpoint)) return checkpoint;
+  const { plannedSessionId, lowEnergy } = checkpoint;
+  const kind = plannedSessionId ? 'planned' : 'routine';
+  const current = await prepareSession(reader, { kind, lowEnergy }, now);
+  if (!current || current.plannedSessionId !== plannedSessionId) return null;
+
+  const { content, questionnaire } = current;
+  const session = { ...checkpoint, questionnaire };
+  const isAllowed = checkpoint.content.items.every(({ exerciseId }) =>
+    isEligible(getExercise(exerciseId), questionnaire),
+  );
+  return isAllowed ? session : replaceContent(session, content);
+}
+
+export type OpenResult =
+  | { kind: 'new' | 'restored'; session: Session }
+  /** `outdated`: the interrupted session could not be resumed, and has been stored. */
+  | { kind: 'outdated' | 'unavailable' };
+
+/** An interrupted session is restored or stored, never lost. */
 export async function openSession(
   transaction: Transaction,
   request: SessionRequest,
-): Promise<{ session: Session; isRestored: boolean } | null> {
+): Promise<OpenResult> {
   const now = transaction.getNow();
   const checkpoint = await readCheckpoint(transaction);
-  if (checkpoint && shouldRestore(checkpoint, request)) {
-    return { session: restoreSession(checkpoint, now), isRestored: true };
+  if (checkpoint) {
+    const restored =
+      shouldRestore(checkpoint, request) && (await restoreSession(transaction, checkpoint, now));
+    if (restored) return { kind: 'restored', session: restored };
+    await storeSession(transaction, checkpoint);
   }
-  if (request.kind === 'resume') return null;
+  if (request.kind === 'resume') return { kind: checkpoint ? 'outdated' : 'unavailable' };
 
-  if (checkpoint) await storeSession(transaction, checkpoint);
   const prepared = await prepareSession(transaction, request, now);
-  if (!prepared) return null;
+  if (!prepared) return { kind: 'unavailable' };
   const session = createSession(prepared, transaction.createUuid(), now);
   await writeDeviceValue(transaction, CHECKPOINT, session);
-  return { session, isRestored: false };
+  return { kind: 'new', session };
 }

@@ -1,4 +1,4 @@
-import { listSessionSteps } from '@/lib/plan/duration';
+import { FLOOR_TRANSFER_SEC, listSessionSteps, type SessionContent } from '@/lib/plan/duration';
 import { applyLowEnergyMode } from '@/lib/plan/low-energy';
 
 import { getCurrentStep, type Session } from './session';
@@ -15,11 +15,20 @@ export const EXTRA_REST_SEC = 15;
 
 export type Control = (session: Session) => Session;
 
+/** A transfer is complete once its time has passed, although its get-ready step goes on. */
+function isUserOnFloor(session: Session): boolean {
+  const step = getCurrentStep(session);
+  const isTransferOver = session.stepElapsedMs >= FLOOR_TRANSFER_SEC * 1000;
+  if (step.kind === 'getReady' && step.transfer && isTransferOver) {
+    return step.transfer === 'toFloor';
+  }
+  return isOnFloor(session.steps, session.stepIndex);
+}
+
 function jumpToStep(session: Session, stepIndex: number, steps = session.steps): Session {
-  const startsOnFloor = isOnFloor(session.steps, session.stepIndex);
   return {
     ...session,
-    steps: assignTransfers(steps, stepIndex, startsOnFloor),
+    steps: assignTransfers(steps, stepIndex, isUserOnFloor(session)),
     stepIndex,
     stepElapsedMs: 0,
   };
@@ -63,13 +72,11 @@ export function toggleEasierVersion(session: Session): Session {
   return { ...session, easierExerciseIds: [...exerciseIds] };
 }
 
-/** Restarts the current block in low-energy mode. A round that has been reached is never removed. */
-export function switchToLowEnergy(session: Session): Session {
-  if (session.lowEnergy) return session;
+/** Restarts the current block with `newContent`. A round that has been reached is never removed. */
+export function replaceContent(session: Session, newContent: SessionContent): Session {
   const current = getCurrentStep(session);
-  const lowEnergyContent = applyLowEnergyMode(session.content, session.questionnaire);
   const reachedRound = current.kind === 'rest' ? current.round + 1 : current.round;
-  const content = { ...lowEnergyContent, rounds: Math.max(lowEnergyContent.rounds, reachedRound) };
+  const content = { ...newContent, rounds: Math.max(newContent.rounds, reachedRound) };
   const steps = listSessionSteps(content);
   const stepIndex = steps.findLastIndex(
     (step) =>
@@ -78,5 +85,11 @@ export function switchToLowEnergy(session: Session): Session {
         ? step.kind === 'rest'
         : step.kind === 'getReady' && step.set <= current.set),
   );
-  return { ...jumpToStep(session, stepIndex, steps), content, lowEnergy: true };
+  return { ...jumpToStep(session, stepIndex, steps), content };
+}
+
+export function switchToLowEnergy(session: Session): Session {
+  if (session.lowEnergy) return session;
+  const content = applyLowEnergyMode(session.content, session.questionnaire);
+  return { ...replaceContent(session, content), lowEnergy: true };
 }

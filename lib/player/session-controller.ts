@@ -1,12 +1,14 @@
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+
 import type { Unsubscribe } from '@/lib/device';
 import { createEmitter } from '@/lib/emitter';
 import type { SessionRequest } from '@/lib/navigation';
 import type { Services } from '@/lib/services';
 
-import { openSession, storeSession, updateCheckpoint } from './checkpoint';
+import { type OpenResult, openSession, storeSession, updateCheckpoint } from './checkpoint';
 import type { Control } from './controls';
 import type { CueOptions } from './cue-scheduler';
-import { isFinished, type Session } from './session';
+import { endPause, getLastActiveAt, isFinished, type Session } from './session';
 import { createSessionRunner } from './session-runner';
 import { DEFAULT_SOUND_SETTINGS } from './sound-settings';
 
@@ -15,7 +17,7 @@ export type SessionStatus =
   'running' | 'paused' | 'saving' | 'saveFailed' | 'saved' | 'tooShort' | 'discarded';
 
 export type PlayerState =
-  | { status: 'idle' | 'opening' | 'openFailed' | 'unavailable'; session?: undefined }
+  | { status: 'idle' | 'opening' | 'openFailed' | 'outdated' | 'unavailable'; session?: undefined }
   | { status: SessionStatus; session: Session };
 
 export type SessionController = {
@@ -87,9 +89,21 @@ export function createSessionController(services: Services): SessionController {
     );
   }
 
-  function setPaused(session: Session): void {
-    pausedAtMs = clock.getMonotonicMs();
+  function setPaused(session: Session, elapsedPauseMs = 0): void {
+    pausedAtMs = clock.getMonotonicMs() - elapsedPauseMs;
     setState({ status: 'paused', session });
+  }
+
+  function handleOpenResult(result: OpenResult): void {
+    if (!('session' in result)) return setState({ status: result.kind });
+    const { kind, session } = result;
+    if (kind === 'new') return runner.start(session);
+    if (isFinished(session)) return saveWorkout(session);
+    // Only the wall clock can measure the time since another process ran.
+    setPaused(
+      session,
+      Math.max(0, differenceInMilliseconds(clock.getNow(), getLastActiveAt(session))),
+    );
   }
 
   function pause(): void {
@@ -109,20 +123,15 @@ export function createSessionController(services: Services): SessionController {
       awaitOutcome(
         { status: 'opening' },
         database.write((transaction) => openSession(transaction, request)),
-        (opened) => {
-          if (!opened) setState({ status: 'unavailable' });
-          else if (isFinished(opened.session)) saveWorkout(opened.session);
-          else if (opened.isRestored) setPaused(opened.session);
-          else runner.start(opened.session);
-        },
+        handleOpenResult,
         { status: 'openFailed' },
       );
     },
     pause,
     resume() {
       if (state.status !== 'paused') return;
-      const pausedMs = state.session.pausedMs + Math.round(clock.getMonotonicMs() - pausedAtMs);
-      runner.resume({ ...state.session, pausedMs });
+      const pauseMs = Math.round(clock.getMonotonicMs() - pausedAtMs);
+      runner.resume(endPause(state.session, pauseMs, clock.getNow()));
     },
     applyControl: runner.applyControl,
     end() {

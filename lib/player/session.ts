@@ -8,6 +8,9 @@ import type { Workout } from '@/lib/records';
 import { getStep, getStepMs, getStepStartMs } from './timeline';
 
 const MIN_WORKOUT_MS = 60_000;
+const MAX_PAUSE_MS = 30 * 60_000;
+/** Leaves room to skip one exercise in every round. */
+const MIN_COMPLETED_FRACTION = 2 / 3;
 
 /** A session in progress. It is stored as the checkpoint, so it holds no monotonic timestamp. */
 export type Session = PreparedSession & {
@@ -44,12 +47,19 @@ export function createSession(prepared: PreparedSession, workoutId: string, now:
   };
 }
 
-/** A session that continues on another day counts for that day. */
-export function restoreSession(checkpoint: Session, now: Date): Session {
-  const localDate = toLocalDate(now);
-  if (localDate === checkpoint.localDate) return checkpoint;
-  const startedAt = addMilliseconds(now, -checkpoint.activeMs).toISOString();
-  return { ...checkpoint, startedAt, localDate, pausedMs: 0 };
+/**
+ * Accounts for a pause of `pauseMs` that ends at `now`. After one over `MAX_PAUSE_MS`, the start moves
+ * to just before `now`, so that no workout spans hours or counts for an earlier day.
+ */
+export function endPause(session: Session, pauseMs: number, now: Date): Session {
+  if (pauseMs <= MAX_PAUSE_MS) return { ...session, pausedMs: session.pausedMs + pauseMs };
+  const startedAt = addMilliseconds(now, -session.activeMs).toISOString();
+  return { ...session, startedAt, localDate: toLocalDate(now), pausedMs: 0 };
+}
+
+/** Derives from monotonic durations, so a change of the wall clock cannot move it. */
+export function getLastActiveAt({ startedAt, activeMs, pausedMs }: Session): Date {
+  return addMilliseconds(startedAt, activeMs + pausedMs);
 }
 
 export function getCurrentStep({ steps, stepIndex }: Session): SessionStep {
@@ -103,7 +113,11 @@ export function advanceSession(session: Session, elapsedMs: number): Session {
   return advanceSession({ ...advanced, stepIndex, stepElapsedMs: 0 }, elapsedMs - spentMs);
 }
 
-/** `endedAt` derives from monotonic durations, so a change of the wall clock cannot move it. */
+/** Skipping to the end is ending early: the plan must not adapt as if the session had been done. */
+function isCompletedFully(session: Session): boolean {
+  return isFinished(session) && session.activeMs >= getPositionMs(session) * MIN_COMPLETED_FRACTION;
+}
+
 export function convertSessionToWorkout(session: Session): Workout {
   const { workoutId, plannedSessionId, startedAt, localDate, activeMs, lowEnergy } = session;
   return {
@@ -111,12 +125,12 @@ export function convertSessionToWorkout(session: Session): Workout {
     plannedSessionId,
     titleKey: session.content.titleKey,
     startedAt,
-    endedAt: addMilliseconds(startedAt, activeMs + session.pausedMs).toISOString(),
+    endedAt: getLastActiveAt(session).toISOString(),
     localDate,
     activeSec: Math.round(activeMs / 1000),
     rounds: session.workedRound,
     lowEnergy,
-    completedFully: isFinished(session),
+    completedFully: isCompletedFully(session),
     exerciseIds: session.workedExerciseIds,
   };
 }

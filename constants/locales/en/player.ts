@@ -37,8 +37,7 @@ export const player = {
   breath: { in: 'Breathe in', out: 'Breathe out', steady: 'Breathe easily' },
   paused: {
     title: 'Paused',
-    message_one:
-      'Take all the time you need. If you stop here, your {{count}} minute still counts.',
+    message_one: 'Take all the time you need. If you stop here, your minute still counts.',
     message_other:
       'Take all the time you need. If you stop here, your {{count}} minutes still count.',
     shortMessage: 'Take all the time you need. A session under a minute is not saved.',
@@ -71,6 +70,11 @@ export const player = {
     title: 'That was a short one',
     message: 'A session under a minute is not saved. You can start it again whenever you like.',
   },
+  outdated: {
+    title: 'Your plan has moved on',
+    message:
+      'That session can no longer be resumed. If you had done a minute or more, it is saved.',
+  },
   unavailable: {
     title: 'No session to start',
     message: 'Today shows what comes next in your plan.',
@@ -84,7 +88,7 @@ export const player = {
     resume: 'Resume session',
     save_one: 'Save {{count}} minute',
     save_other: 'Save {{count}} minutes',
-    discard: 'Leave it',
+    discard: 'Don’t save it',
   },
   firstSession: {
     title: 'Before you start',

@@ -61,17 +61,21 @@ export const player: typeof english = {
   },
   openFailed: {
     title: 'Não foi possível começar',
-    message: 'Confirme que o telemóvel tem espaço livre e tente novamente.',
+    message: 'Verifique se o telemóvel tem espaço livre e tente de novo.',
   },
   saveFailed: {
     title: 'Ainda não foi guardado',
     message:
-      'O seu treino continua aqui. Confirme que o telemóvel tem espaço livre e tente novamente.',
+      'O seu treino continua aqui. Verifique se o telemóvel tem espaço livre e tente de novo.',
     later: 'Guardar mais tarde, em Hoje',
   },
   tooShort: {
     title: 'Foi um treino curto',
     message: 'Um treino com menos de um minuto não é guardado. Pode recomeçar quando quiser.',
+  },
+  outdated: {
+    title: 'O seu plano já avançou',
+    message: 'Já não é possível retomar esse treino. Se fez um minuto ou mais, ficou guardado.',
   },
   unavailable: {
     title: 'Não há treino para começar',
@@ -86,7 +90,7 @@ export const player: typeof english = {
     resume: 'Retomar treino',
     save_one: 'Guardar {{count}} minuto',
     save_other: 'Guardar {{count}} minutos',
-    discard: 'Não continuar',
+    discard: 'Não guardar',
   },
   firstSession: {
     title: 'Antes de começar',
@@ -96,7 +100,7 @@ export const player: typeof english = {
   warningSigns: {
     title: 'Sinais de alerta',
     introduction: 'Siga ao seu ritmo e pare sempre que precisar.',
-    emergencyTitle: 'Pare e ligue para a emergência (112 em Portugal)',
+    emergencyTitle: 'Pare e ligue para o número de emergência (112 em Portugal)',
     emergency:
       'Dor ou aperto no peito, falta de ar intensa, desmaio, fraqueza súbita, dificuldade em falar ou ver, ou dor de cabeça súbita e forte.',
     stopTitle: 'Pare e sente-se ou deite-se',
