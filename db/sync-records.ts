@@ -83,10 +83,15 @@ async function mergeRows(
     });
 }
 
-/** Stores each record that equals or supersedes the local one. Skips unknown record types. */
+/**
+ * Stores each record that equals or supersedes the local one. Skips what only a newer release
+ * writes: other record types, and tombstones of anything but a workout.
+ */
 export async function mergeRecords(transaction: Transaction, records: SyncRecord[]): Promise<void> {
   for (const type of RECORD_TYPES) {
-    const rows = records.filter((record) => record.type === type).map(convertRecordToRow);
+    const rows = records
+      .filter((record) => record.type === type && (type === 'workout' || !record.deleted))
+      .map(convertRecordToRow);
     if (rows.length > 0) await mergeRows(transaction, RECORD_TABLES[type], rows);
   }
 }

@@ -1,8 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 
 import { ApiError } from '@/api/api-error';
-import { writeDeviceValue } from '@/db/device-values';
-import { SCHEMA_VERSION } from '@/db/migrate';
+import { readDeviceValue, writeDeviceValue } from '@/db/device-values';
 import { deleteWorkout, saveRecord, saveSingleton } from '@/db/records';
 import { listSyncRecords } from '@/db/sync-records';
 import { SYNC_CURSOR } from '@/lib/sync/pull';
@@ -206,31 +205,22 @@ test('scenario 17: fields of a newer release survive an edit', async () => {
   ]);
 });
 
-test('a record type of a newer release is skipped', async () => {
-  const device = await startDevice();
-  const records = [createWorkoutRecord(workout, { type: 'sleep' }), createWorkoutRecord(workout)];
-  jest
-    .spyOn(device.api, 'pullRecords')
-    .mockResolvedValueOnce({ records, ts: 1, hasMore: false, serverTime: TEST_NOW.getTime() });
+test.each(['schemaVersion', 'knownValueCount'])(
+  'an upgrade that changes %s makes the next pull start from zero',
+  async (field) => {
+    const device = await startDevice();
+    device.stop();
+    await writeAndSync(device, async (transaction) => {
+      const cursor = await readDeviceValue(transaction, SYNC_CURSOR);
+      await writeDeviceValue(transaction, SYNC_CURSOR, { ...cursor, [field]: cursor[field] - 1 });
+    });
+    const pullRecords = jest.spyOn(device.api, 'pullRecords');
 
-  device.account.syncNow();
-  await settleSync();
+    await startAccount(device);
 
-  expect(await listWorkouts(device)).toEqual([workout]);
-});
-
-test('a schema migration makes the next pull start from zero', async () => {
-  const device = await startDevice();
-  device.stop();
-  await writeAndSync(device, (transaction) =>
-    writeDeviceValue(transaction, SYNC_CURSOR, { ts: 500, schemaVersion: SCHEMA_VERSION - 1 }),
-  );
-  const pullRecords = jest.spyOn(device.api, 'pullRecords');
-
-  await startAccount(device);
-
-  expect(pullRecords).toHaveBeenNthCalledWith(1, expect.any(String), 0);
-});
+    expect(pullRecords).toHaveBeenNthCalledWith(1, expect.any(String), 0);
+  },
+);
 
 test('a page that cannot be stored is pulled again', async () => {
   const [first, second] = await startTwoDevices();

@@ -1,6 +1,7 @@
 import type { Reader } from '@/db/database';
 import type { RecordType } from '@/db/record-tables';
 import { listSyncRecords } from '@/db/sync-records';
+import { restoreNewerValues } from '@/lib/sync/newer-values';
 
 import { readOwner } from './owner';
 
@@ -15,6 +16,6 @@ export async function readUserData(reader: Reader): Promise<UserData> {
   const records = await listSyncRecords(reader, 'existing');
   return {
     email: owner?.email,
-    records: records.map(({ type, id, data }) => ({ type, id, data })),
+    records: records.map(restoreNewerValues).map(({ type, id, data }) => ({ type, id, data })),
   };
 }

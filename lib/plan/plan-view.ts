@@ -1,3 +1,4 @@
+import { isExerciseId } from '@/lib/catalog/exercises';
 import type { LocalDate } from '@/lib/dates';
 import type { Plan, PlannedSession, Questionnaire, Workout } from '@/lib/records';
 
@@ -56,6 +57,8 @@ export function derivePlanView(
       const workout = history.find(({ sessionIndex }) => sessionIndex === index);
       return {
         ...session,
+        // A newer release can have planned an exercise that this release lacks.
+        items: session.items.filter(({ exerciseId }) => isExerciseId(exerciseId)),
         estMinutes: getMinutes(index),
         status: workout ? 'done' : 'skipped',
         scheduledDate: workout?.localDate ?? null,

@@ -6,16 +6,18 @@ import { SERVER_OFFSET_MS } from '@/db/records';
 import { mergeRecords } from '@/db/sync-records';
 
 import type { CycleContext } from './cycle-context';
+import { KNOWN_VALUE_COUNT, replaceNewerValues } from './newer-values';
 
-export const SYNC_CURSOR: DeviceValue<{ ts: number; schemaVersion: number } | null> = {
-  key: 'syncCursor',
-  defaultValue: null,
-};
+type Cursor = { ts: number; schemaVersion: number; knownValueCount: number };
 
-/** A migration resets the cursor, to fetch the types and fields that the older schema skipped. */
+export const SYNC_CURSOR: DeviceValue<Cursor | null> = { key: 'syncCursor', defaultValue: null };
+
+/** An upgrade resets the cursor, to fetch the types, fields and values that were unknown before. */
 async function readCursor(reader: Reader): Promise<number> {
   const cursor = await readDeviceValue(reader, SYNC_CURSOR);
-  return cursor?.schemaVersion === SCHEMA_VERSION ? cursor.ts : 0;
+  const isCurrent =
+    cursor?.schemaVersion === SCHEMA_VERSION && cursor.knownValueCount === KNOWN_VALUE_COUNT;
+  return isCurrent ? cursor.ts : 0;
 }
 
 async function updateServerOffset(
@@ -42,8 +44,12 @@ export async function pullChanges(context: CycleContext): Promise<void> {
     await updateServerOffset(context, serverTime, clock.getMonotonicMs() - requestedAtMs);
     if (records.length > 0) {
       await database.write(async (transaction) => {
-        await mergeRecords(transaction, records);
-        await writeDeviceValue(transaction, SYNC_CURSOR, { ts, schemaVersion: SCHEMA_VERSION });
+        await mergeRecords(transaction, records.map(replaceNewerValues));
+        await writeDeviceValue(transaction, SYNC_CURSOR, {
+          ts,
+          schemaVersion: SCHEMA_VERSION,
+          knownValueCount: KNOWN_VALUE_COUNT,
+        });
       });
     }
     if (!hasMore) return;

@@ -3,6 +3,7 @@ import { hasErrorCode } from '@/api/api-error';
 import { listSyncRecords, markAcknowledged } from '@/db/sync-records';
 
 import type { CycleContext } from './cycle-context';
+import { restoreNewerValues } from './newer-values';
 
 const MAX_BATCH_SIZE = 100;
 
@@ -29,7 +30,9 @@ export async function pushChanges(
 ): Promise<string[]> {
   const { database } = context;
   const dirtyRecords = await database.read((reader) => listSyncRecords(reader, 'dirty'));
-  const records = dirtyRecords.filter(({ writeId }) => !skippedWriteIds.includes(writeId));
+  const records = dirtyRecords
+    .filter(({ writeId }) => !skippedWriteIds.includes(writeId))
+    .map(restoreNewerValues);
 
   const rejectedRecords: SyncRecord[] = [];
   for (let index = 0; index < records.length; index += MAX_BATCH_SIZE) {
