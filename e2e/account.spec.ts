@@ -6,7 +6,7 @@ import { createSeed, TEST_NOW } from '@/test/fixtures';
 import { findControl, skipTime, tap } from './device';
 import { expect, test } from './fixtures';
 import { pushSeed } from './server-records';
-import { acceptDisclaimer, fillField, logIn, signUp } from './sign-in';
+import { acceptDisclaimer, fillField, logIn, signUp, submitCredentials } from './sign-in';
 
 const now = TEST_NOW.toISOString();
 
@@ -23,11 +23,15 @@ async function finishSession(page: Page) {
   await expect(findControl(page, 'Today', 'tab')).toBeVisible();
 }
 
-async function deleteAccount(page: Page) {
+async function requestDeletion(page: Page) {
   await tap(page, 'Settings', 'tab');
   await tap(page, 'Delete account');
   await fillField(page, 'Type DELETE to confirm', 'delete');
   await tap(page, 'Delete account');
+}
+
+async function deleteAccount(page: Page) {
+  await requestDeletion(page);
   await expect(page.getByText('Your account and its data have been deleted.')).toBeVisible();
 }
 
@@ -90,6 +94,50 @@ test('the mailed link’s page leads to a sign-in on the requesting device', asy
   await page.evaluate((url) => window.services.linkSource.openUrl(url!), appUrl);
 
   await expect(page.getByText('What are you living with?')).toBeVisible();
+});
+
+test('an address in any case, with stray spaces, and a pasted code reach one account', async ({
+  backend,
+  newLogin,
+  openDevice,
+}) => {
+  const first = await openDevice();
+  await acceptDisclaimer(first);
+  await submitCredentials(first, 'signUp', {
+    ...newLogin,
+    email: ` ${newLogin.email.toUpperCase()} `,
+  });
+  await expect(first.getByText(newLogin.email, { exact: true })).toBeVisible();
+  const { code } = await takeChallengeMail(backend.inboxUrl, newLogin.email);
+  await fillField(first, '6-digit code', code === '000000' ? '111111' : '000000');
+  await expect(first.getByText(/That code does not match/)).toBeVisible();
+
+  await first.keyboard.insertText(` ${code.slice(0, 3)} ${code.slice(3)} `);
+  await expect(first.getByText('What are you living with?')).toBeVisible();
+
+  const second = await openDevice();
+  await logIn(second, {
+    ...newLogin,
+    email: newLogin.email.replace('example.com', 'Example. com '),
+  });
+  await expect(second.getByText('What are you living with?')).toBeVisible();
+});
+
+test('a captive portal’s page does not count as a deletion', async ({
+  account,
+  backend,
+  openDevice,
+}) => {
+  await pushSeed(backend, account, createSeed({ doneCount: 1 }));
+  const page = await openDevice({ now });
+  await logIn(page, account);
+  await page.route(`${backend.apiUrl}/account`, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Guest Wi-Fi</h1>' }),
+  );
+
+  await requestDeletion(page);
+
+  await expect(page.getByText(/Your data is still here/)).toBeVisible();
 });
 
 test('the app contacts only its own server', async ({ backend, newLogin, openDevice }) => {

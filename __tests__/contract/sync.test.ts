@@ -41,6 +41,19 @@ describe.each(SERVERS)('%s', (_name, startServer) => {
     expect(await pullAll(token)).toEqual(records);
   });
 
+  test.each([
+    ['280 emoji', '🙂'.repeat(280)],
+    ['280 control characters', '\u0001'.repeat(280)],
+    ['a NUL', 'before\u0000after'],
+    ['a lone surrogate', `${'a'.repeat(279)}\ud83d`],
+  ])('a note with %s is returned unchanged', async (_description, note) => {
+    const record = createWorkoutRecord({ note });
+
+    await api.pushRecords(token, [record]);
+
+    expect(await pullAll(token)).toEqual([record]);
+  });
+
   test('another user receives none of the records', async () => {
     await api.pushRecords(token, [createWorkoutRecord()]);
 
