@@ -37,7 +37,7 @@ export const progress = {
     },
     'four-sessions-in-week': {
       title: '4 in a week',
-      unlocked: 'Four sessions found room in one week.',
+      unlocked: 'Four sessions fitted into one week.',
       locked: 'It appears if a week happens to hold four sessions. Rest matters just as much.',
     },
     '100-minutes': {

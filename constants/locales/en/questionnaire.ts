@@ -2,7 +2,7 @@ export const questionnaire = {
   progress: '{{number}} of {{total}}',
   progressLabel: 'Question {{number}} of {{total}}',
   seePlan: 'See my plan',
-  privacy: 'Only you can see your answers.',
+  privacy: 'Your answers are private.',
   yes: 'Yes',
   no: 'No',
   unsure: 'Not sure',

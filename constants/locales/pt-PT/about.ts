@@ -1,13 +1,13 @@
 import type { about as english } from '../en/about';
 
 export const about: typeof english = {
-  title: 'Sobre a aplicação',
+  title: 'Sobre o Brando',
   tagline: 'Exercício suave em casa, ao seu ritmo.',
   version: 'Versão {{version}}',
   disclaimer: {
     title: 'Não é um dispositivo médico',
     paragraphs: [
-      'A aplicação Brando é um guia geral de exercício. Não dá conselhos médicos nem substitui a sua equipa de saúde.',
+      'O Brando é um guia geral de exercício. Não dá conselhos médicos nem substitui a sua equipa de saúde.',
       'Fale com um profissional de saúde antes de começar e sempre que a sua saúde mudar.',
     ],
   },
@@ -22,7 +22,7 @@ export const about: typeof english = {
       {
         title: 'O que é guardado',
         paragraphs: [
-          'A sua conta: o endereço de e-mail, um resumo irreversível da palavra-passe, se a definir, e quando cada dispositivo iniciou sessão.',
+          'A sua conta: o endereço de e-mail, uma forma codificada e irreversível da palavra-passe, se a definir, e quando cada dispositivo iniciou sessão.',
           'As suas respostas de saúde: condições, articulações com dor, energia e o resto do questionário.',
           'A sua atividade: planos, treinos, esforço, notas, como se sentiu, conquistas, lembretes e definições.',
         ],
@@ -31,13 +31,13 @@ export const about: typeof english = {
         title: 'Para que serve',
         paragraphs: [
           'Para criar e ajustar o seu plano, mostrar o seu progresso e manter os seus dispositivos sincronizados. O plano é calculado no seu dispositivo.',
-          'O seu endereço serve apenas para códigos e ligações de início de sessão, e para um aviso quando a palavra-passe muda.',
+          'O seu endereço serve apenas para códigos e links de início de sessão, e para um aviso quando a palavra-passe muda.',
         ],
       },
       {
         title: 'Onde fica guardado',
         paragraphs: [
-          'No seu dispositivo, fora das cópias de segurança, e no servidor Brando, ao qual a aplicação acede por uma ligação cifrada. A aplicação não contacta outros servidores.',
+          'No seu dispositivo, fora das cópias de segurança, e no servidor do Brando, ao qual a aplicação acede por uma ligação cifrada. A aplicação não contacta outros servidores.',
           'O servidor só entrega os seus registos a dispositivos com sessão iniciada na sua conta. Não são cifrados de ponta a ponta, pelo que quem gere o servidor tem acesso técnico a eles. O serviço que entrega os e-mails vê o seu endereço e essas mensagens.',
           'Os registos técnicos do servidor não contêm endereços nem os seus dados. Para limitar as tentativas de início de sessão, o servidor guarda uma forma codificada dos seus endereços de e-mail e de rede durante cerca de um dia.',
         ],
@@ -45,7 +45,7 @@ export const about: typeof english = {
       {
         title: 'O que sai da aplicação',
         paragraphs: [
-          'Se ativar a opção de guardar na aplicação de saúde, o tipo, o início e o fim de cada treino são adicionados à Saúde da Apple ou ao Health Connect. Nada é lido de lá.',
+          'Se ativar a opção de guardar na aplicação de saúde, o tipo, o início e o fim de cada treino são adicionados à Saúde da Apple ou à Saúde Connect. Nada é lido de lá.',
           'O widget e os lembretes podem mostrar o nome e a duração de um treino a quem vir o seu ecrã. Não mostram respostas de saúde.',
           'Os resumos e as exportações são criados no seu dispositivo e só vão para onde os enviar.',
         ],
@@ -53,7 +53,7 @@ export const about: typeof english = {
       {
         title: 'Durante quanto tempo',
         paragraphs: [
-          'Até os eliminar. Eliminar a conta remove-a de imediato do servidor, com todos os registos, e de cada dispositivo quando este voltar a ter ligação. Fica apenas um código sem o seu nome, para que esses dispositivos saibam que devem apagar os dados.',
+          'Os dados ficam guardados até os eliminar. Eliminar a conta remove-a de imediato do servidor, com todos os registos, e de cada dispositivo quando este voltar a ter ligação. Fica apenas um código sem o seu nome, para que esses dispositivos saibam que devem apagar os dados.',
           'As cópias de segurança do servidor mantêm os dados até expirarem. Os treinos já guardados na aplicação de saúde continuam lá até os eliminar nessa aplicação.',
           'Um pedido de criação de conta que não seja confirmado é removido ao fim de 30 dias.',
         ],

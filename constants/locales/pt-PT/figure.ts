@@ -2,8 +2,7 @@ import type { figure as english } from '../en/figure';
 
 export const figure: typeof english = {
   'belly-breathing': {
-    standard:
-      'Uma pessoa encostada numa cadeira. A barriga sobe ao inspirar e desce ao expirar.',
+    standard: 'Uma pessoa encostada numa cadeira. A barriga sobe ao inspirar e desce ao expirar.',
     easier:
       'Uma pessoa encostada numa cadeira respira de forma leve. A barriga sobe e desce um pouco.',
   },

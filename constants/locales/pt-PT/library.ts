@@ -5,7 +5,7 @@ export const library: typeof english = {
   matches: '{{count}} de {{total}}',
   matchesAnnouncement_one: '{{count}} exercício encontrado',
   matchesAnnouncement_other: '{{count}} exercícios encontrados',
-  search: 'Procurar exercícios',
+  search: 'Pesquisar exercícios',
   clearSearch: 'Limpar a pesquisa',
   filters: {
     all: 'Todos',
@@ -52,7 +52,7 @@ export const library: typeof english = {
   leaveOut: {
     title: 'Deixar fora do meu plano',
     hint: 'É trocado por outro exercício. Pode repô-lo quando quiser.',
-    activeHint: 'Não entra nos treinos que faltam. Desligue esta opção para o repor.',
+    activeHint: 'Não entra nos treinos que faltam. Desative esta opção para o repor.',
     tag: 'De fora',
     refusedTitle: 'O seu plano precisa deste',
     refusedBody:

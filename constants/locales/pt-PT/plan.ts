@@ -17,7 +17,7 @@ export const plan: typeof english = {
   },
   conditionTips: {
     'me-cfs': 'Pare enquanto ainda é fácil. Os sintomas podem surgir dois dias depois.',
-    'long-covid': 'Avalie a sessão pelos dois dias seguintes. Nunca force.',
+    'long-covid': 'Avalie o treino pelos dois dias seguintes. Nunca force.',
     pots: 'Levante-se por etapas. Se sentir que vai desmaiar, deite-se.',
     fibromyalgia: 'Nos dias bons, mantenha o ritmo suave do costume.',
     arthritis: 'Poupe as articulações que hoje estejam quentes ou inchadas.',

@@ -46,7 +46,7 @@ export const preview: typeof english = {
     upright: 'exercícios de pé',
     overhead: 'braços acima da cabeça',
     spinalFlexion: 'flexões do tronco',
-    spinalRotation: 'rotações do tronco',
+    spinalRotation: 'torções',
     abdominalPressure: 'esforço abdominal',
     singleLeg: 'apoio numa só perna',
     endRangeStretch: 'alongamentos mantidos',

@@ -115,7 +115,7 @@ export const progress: typeof english = {
       description: 'As mais recentes que couberem na página',
     },
     includesConditions: {
-      label: 'As minhas condições',
+      label: 'As minhas condições de saúde',
       description: 'Como as indicou no questionário',
     },
     privacy: 'A página é criada neste dispositivo e só a recebe quem escolher.',
@@ -136,7 +136,7 @@ export const progress: typeof english = {
     paused: 'pausa',
     legend:
       'Minutos em modo de pouca energia: na cadeira, mais devagar e com mais descanso. O esforço é autoavaliado, de 1 (muito leve) a 5 (muito intenso). «Como se sentiu» é a resposta dada um a três dias depois do treino. Os minutos incluem as rotinas de dois minutos.',
-    conditions: 'Condições indicadas',
+    conditions: 'Condições de saúde indicadas',
     noConditions: 'Nenhuma indicada',
     notes: 'Notas mais recentes',
     noteCount_one: '{{count}} escrita neste período',
@@ -144,6 +144,6 @@ export const progress: typeof english = {
     allTime_one: 'Desde o início: {{sessions}} treino, {{minutes}} min.',
     allTime_other: 'Desde o início: {{sessions}} treinos, {{minutes}} min.',
     disclaimer:
-      'Registado em casa com a aplicação Brando, um guia geral de exercício e não um dispositivo médico.',
+      'Registado em casa com o Brando, um guia geral de exercício e não um dispositivo médico.',
   },
 };

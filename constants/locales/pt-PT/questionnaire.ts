@@ -4,14 +4,14 @@ export const questionnaire: typeof english = {
   progress: '{{number}} de {{total}}',
   progressLabel: 'Pergunta {{number}} de {{total}}',
   seePlan: 'Ver o meu plano',
-  privacy: 'Mais ninguém vê as suas respostas.',
+  privacy: 'As suas respostas são privadas.',
   yes: 'Sim',
   no: 'Não',
   unsure: 'Não sei bem',
   chooseOne: 'Escolha uma resposta para continuar.',
   conditions: {
     name: 'Condições de saúde',
-    title: 'Com que condições vive?',
+    title: 'Que condições de saúde tem?',
     body: 'Escolha as que se aplicam, ou nenhuma.',
     other: 'Outra',
     otherTooLong: 'Encurte o texto para {{count}} caracteres ou menos.',
@@ -58,7 +58,7 @@ export const questionnaire: typeof english = {
   weekdays: {
     name: 'Dias',
     title: 'Que quatro dias prefere?',
-    body: 'Se um dia não der, o treino passa para o seu dia seguinte.',
+    body: 'Se um dia não der, o treino passa para o próximo dia escolhido.',
     restDay: 'Descanso',
     chosen: '{{count}} de {{total}} dias escolhidos',
     tooFew_one: 'Escolha mais {{count}} dia.',
@@ -69,7 +69,7 @@ export const questionnaire: typeof english = {
   energy: {
     name: 'Energia habitual',
     title: 'Como é a sua energia num dia normal?',
-    body: 'Define o ritmo a que o seu plano cresce.',
+    body: 'Define o ritmo a que os treinos aumentam.',
     options: {
       level1: 'Muito baixa',
       level2: 'Baixa',
@@ -80,15 +80,15 @@ export const questionnaire: typeof english = {
   },
   delayedSymptoms: {
     name: 'Piora após pequenos esforços',
-    title: 'Piora um ou dois dias depois de pequenos esforços?',
+    title: 'Fica pior um ou dois dias depois de pequenos esforços?',
     body: 'Por exemplo, um passeio curto ou um duche.',
     sessionLength: 'Duração dos treinos',
     fixedDuration: 'Manter a duração dos meus treinos',
     fixedHint: 'Ficam em {{count}} minutos até escolher mais.',
-    growingHint: 'Caso contrário, crescem um pouco por semana.',
+    growingHint: 'Caso contrário, aumentam um pouco por semana.',
     summary: {
       fixed: '{{answer}}. Os treinos mantêm a duração.',
-      growing: '{{answer}}. Os treinos crescem aos poucos.',
+      growing: '{{answer}}. Os treinos aumentam aos poucos.',
     },
   },
   overview: {

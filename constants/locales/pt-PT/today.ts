@@ -22,8 +22,8 @@ export const today: typeof english = {
     title: 'Dia de pouca energia',
     description: 'Mais leve e na cadeira',
     suggestions: {
-      worse: 'Sugerido por se sentir pior',
-      veryHard: 'Sugerido após um treino muito difícil',
+      worse: 'Sugerido porque se sentiu pior',
+      veryHard: 'Sugerido após um treino muito intenso',
       longPause: 'Sugerido após a sua pausa',
       consecutiveDay: 'Sugerido no segundo dia seguido',
     },
@@ -45,12 +45,12 @@ export const today: typeof english = {
     moved: 'O treino {{index}} passou para {{day}}.',
   },
   done: {
-    title: 'Por hoje está feito',
+    title: 'Feito por hoje',
     body: 'O descanso também faz parte do plano. O próximo treino é {{onDay}}.',
   },
   paused: {
     title: 'Plano em pausa',
-    body: 'Leve o tempo de que precisar. Os lembretes param e as suas semanas seguidas mantêm-se. O treino {{index}} fica à sua espera.',
+    body: 'Demore o tempo que precisar. Os lembretes param e as suas semanas seguidas mantêm-se. O treino {{index}} fica à sua espera.',
     resume: 'Retomar plano',
   },
   finished: {
@@ -78,7 +78,7 @@ export const today: typeof english = {
     title: 'Vamos com calma',
     body: 'Descansar é uma boa escolha e o seu plano espera por si. Se continuar a sentir-se pior, fale com um profissional de saúde.',
     rest: 'Descansar hoje',
-    lowEnergy: 'Usar pouca energia',
+    lowEnergy: 'Treinar com pouca energia',
     keep: 'Manter o meu treino',
   },
   pauseSuggestion: {
@@ -87,7 +87,7 @@ export const today: typeof english = {
     body: 'Sentiu-se pior duas vezes seguidas. O plano pode esperar enquanto fala com um profissional de saúde.',
   },
   change: {
-    accept: 'Está bem',
+    accept: 'OK',
     undo: 'Anular',
     undoLabel: 'Anular e mudar para {{minutes}} minutos',
     titles: {
@@ -101,7 +101,7 @@ export const today: typeof english = {
     reasons: {
       worse: 'Como se sentiu pior, o treino completo passa a durar {{minutes}} minutos.',
       veryHard:
-        'O último treino foi muito difícil, por isso o treino completo passa a durar {{minutes}} minutos.',
+        'O último treino foi muito intenso, por isso o treino completo passa a durar {{minutes}} minutos.',
       longPause: 'Depois da pausa, o treino completo passa a durar {{minutes}} minutos.',
       heldAfterReduction:
         'Esta semana os treinos ficam nos {{minutes}} minutos, para lhe dar tempo após uns dias mais difíceis.',

@@ -25,7 +25,7 @@ export const breathingExercises: typeof english = {
     name: 'Respiração costal',
     setup: 'Sente-se com os braços em repouso.',
     steps: [
-      'Sente-se com conforto, com os braços em repouso e os ombros baixos.',
+      'Sente-se confortavelmente, com os braços em repouso e os ombros baixos.',
       'Inspire e deixe as costelas de baixo abrir para os lados.',
       'Expire e sinta-as voltar ao lugar.',
     ],
@@ -38,7 +38,7 @@ export const breathingExercises: typeof english = {
       'Levantar os ombros ao inspirar.',
       'Forçar a respiração para abrir mais as costelas.',
     ],
-    easier: 'Deixe as costelas abrir só metade.',
+    easier: 'Deixe as costelas abrir só até meio.',
   },
   'pursed-lip-breathing': {
     name: 'Expiração lenta',

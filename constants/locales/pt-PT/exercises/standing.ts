@@ -5,7 +5,7 @@ export const standingExercises: typeof english = {
     name: 'Levantar e sentar',
     setup: 'Encoste a cadeira à parede e sente-se.',
     steps: [
-      'Encoste a cadeira a uma parede. Sente-se à frente, com os pés por baixo dos joelhos.',
+      'Encoste a cadeira a uma parede. Sente-se na parte da frente, com os pés por baixo dos joelhos.',
       'Incline-se para a frente a partir das ancas, com as costas direitas.',
       'Faça força nos pés e levante-se.',
       'Leve as ancas para trás e sente-se devagar.',
@@ -26,7 +26,7 @@ export const standingExercises: typeof english = {
     setup: 'De pé, apoie as mãos nas costas da cadeira.',
     steps: [
       'Ponha-se atrás da cadeira, com as mãos pousadas no encosto.',
-      'Suba devagar para os bicos dos pés.',
+      'Ponha-se devagar em bicos de pés.',
       'Baixe os calcanhares com suavidade.',
     ],
     breathing: 'Expire ao subir e inspire ao baixar os calcanhares.',
@@ -53,7 +53,10 @@ export const standingExercises: typeof english = {
     inhale: 'enquanto volta.',
     exhale: 'enquanto vai para o lado.',
     steady: 'enquanto vai de um lado ao outro.',
-    mistakes: ['Cruzar ou arrastar os pés.', 'Dar um passo tão largo que larga a cadeira.'],
+    mistakes: [
+      'Cruzar ou arrastar os pés.',
+      'Dar um passo tão grande que deixe de alcançar a cadeira.',
+    ],
     easier: 'Mantenha os pés no chão e passe o peso de um lado para o outro.',
   },
   'side-leg-raises': {

@@ -10,7 +10,7 @@ export const upperBodyExercises: typeof english = {
       'Faça um sorriso largo, de lábios fechados, e descanse o rosto.',
     ],
     breathing: 'Respire com calma pelo nariz, do princípio ao fim.',
-    inhale: 'enquanto o rosto se abre.',
+    inhale: 'enquanto o rosto se anima.',
     exhale: 'enquanto o rosto relaxa.',
     steady: 'e mantenha o maxilar solto.',
     mistakes: [
@@ -150,6 +150,6 @@ export const upperBodyExercises: typeof english = {
     exhale: 'enquanto baixa as mãos.',
     steady: 'enquanto as mãos sobem e descem.',
     mistakes: ['Dobrar os pulsos até ao limite.', 'Tirar os antebraços das coxas.'],
-    easier: 'Mova as mãos só metade, para cima e para baixo.',
+    easier: 'Faça só metade do movimento, para cima e para baixo.',
   },
 };
