@@ -16,16 +16,20 @@ function normalizeText(text: string): string {
 /** Without punctuation, so that both "pushups" and "push ups" match "push-ups". */
 function getSearchableText(exercise: Exercise, locale: Locale): string {
   const t = getTranslator(locale, 'common');
+  const translateExercise = getTranslator(locale, 'exercises');
+  const translateLibrary = getTranslator(locale, 'library');
   const labels = [
-    getTranslator(locale, 'exercises')(`${exercise.id}.name`),
-    getTranslator(locale, 'library')(`categories.${exercise.category}`),
+    translateExercise(`${exercise.id}.name`),
+    translateExercise(`${exercise.id}.keywords`),
+    translateLibrary(`categories.${exercise.category}`),
+    translateLibrary(`positionKeywords.${exercise.position}`),
     t(`positions.${exercise.position}`),
     ...exercise.jointsLoaded.map((joint) => t(`joints.${joint}`)),
   ];
   return normalizeText(labels.join(' ')).replace(PUNCTUATION, '');
 }
 
-/** Each word of `query` must occur in the exercise's name, category, position or joints. */
+/** Each word of `query` must occur in the exercise's name, keywords, category, position or joints. */
 export function searchExercises(
   { query, position, joint }: ExerciseFilters,
   locale: Locale,

@@ -6,6 +6,11 @@ export const library: typeof english = {
   matchesAnnouncement_one: '{{count}} exercício encontrado',
   matchesAnnouncement_other: '{{count}} exercícios encontrados',
   search: 'Pesquisar exercícios',
+  positionKeywords: {
+    seated: 'sentado sentada',
+    standing: 'em pé',
+    floor: 'deitado deitada tapete',
+  },
   clearSearch: 'Limpar a pesquisa',
   filters: {
     all: 'Todos',

@@ -1,6 +1,7 @@
 export const breathingExercises = {
   'belly-breathing': {
     name: 'Belly breathing',
+    keywords: 'diaphragm abdominal stomach relax',
     setup: 'Sit back, with your hands in your lap.',
     steps: [
       'Sit with your back supported and your hands in your lap.',
@@ -20,6 +21,7 @@ export const breathingExercises = {
   },
   'rib-breathing': {
     name: 'Side-rib breathing',
+    keywords: 'ribs chest relax',
     setup: 'Sit comfortably, with your arms resting.',
     steps: [
       'Sit comfortably, with your arms resting and your shoulders down.',
@@ -39,6 +41,7 @@ export const breathingExercises = {
   },
   'pursed-lip-breathing': {
     name: 'Slow breath out',
+    keywords: 'pursed lips relax',
     setup: 'Sit back and let your jaw relax.',
     steps: [
       'Sit back and relax your neck, shoulders and jaw.',

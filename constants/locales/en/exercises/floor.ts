@@ -1,6 +1,7 @@
 export const floorExercises = {
   'lying-pelvic-tilts': {
     name: 'Pelvic tilts',
+    keywords: 'pelvis lower spine',
     setup: 'Lie on your back, with your knees bent.',
     steps: [
       'Lie on your back, with your knees bent and your feet flat.',
@@ -19,6 +20,7 @@ export const floorExercises = {
   },
   'lying-heel-slides': {
     name: 'Heel slides',
+    keywords: 'legs',
     setup: 'Lie on your back, with your knees bent.',
     steps: [
       'Lie on your back, with your knees bent and your feet flat.',
@@ -38,6 +40,7 @@ export const floorExercises = {
   },
   bridge: {
     name: 'Bridge',
+    keywords: 'glutes buttocks',
     setup: 'Lie on your back, with your knees bent.',
     steps: [
       'Lie on your back, with your knees bent and your feet hip-width apart.',
@@ -58,6 +61,7 @@ export const floorExercises = {
   },
   clamshell: {
     name: 'Clamshell',
+    keywords: 'clams glutes',
     setup: 'Lie on your side, with your knees bent.',
     steps: [
       'Lie on your side, with your head on your lower arm and your knees bent.',
@@ -74,6 +78,7 @@ export const floorExercises = {
   },
   'bird-dog': {
     name: 'Opposite arm and leg reach',
+    keywords: 'bird dog all fours core',
     setup: 'Come onto your hands and knees.',
     steps: [
       'Kneel on the mat, with your hands under your shoulders and your knees under your hips.',

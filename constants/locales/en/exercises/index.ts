@@ -6,6 +6,7 @@ import { trunkExercises } from './trunk';
 import { upperBodyExercises } from './upper-body';
 
 /**
+ * `keywords` are only searched, never shown.
  * `setup` is the player's get-ready line. `inhale`, `exhale` and `steady` continue the player's
  * "Breathe in", "Breathe out" and "Breathe easily", and also apply to the easier variant.
  */

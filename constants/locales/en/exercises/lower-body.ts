@@ -1,6 +1,7 @@
 export const lowerBodyExercises = {
   'toe-lifts': {
     name: 'Toe lifts',
+    keywords: 'toes foot feet',
     setup: 'Sit with both feet flat on the floor.',
     steps: [
       'Sit with both feet flat on the floor, barefoot or in socks if you can.',
@@ -19,6 +20,7 @@ export const lowerBodyExercises = {
   },
   'seated-march': {
     name: 'Seated march',
+    keywords: 'marching legs walking',
     setup: 'Sit back, with both feet on the floor.',
     steps: [
       'Sit with your back supported and both feet on the floor.',
@@ -35,6 +37,7 @@ export const lowerBodyExercises = {
   },
   'seated-knee-openers': {
     name: 'Knee openers',
+    keywords: 'legs thighs',
     setup: 'Sit back, with your feet hip-width apart.',
     steps: [
       'Sit with your back supported and your feet flat, hip-width apart.',
@@ -53,6 +56,7 @@ export const lowerBodyExercises = {
   },
   'seated-knee-extensions': {
     name: 'Knee straighteners',
+    keywords: 'extensions legs thighs quadriceps',
     setup: 'Sit tall, with both feet on the floor.',
     steps: [
       'Sit tall, with your thighs resting on the seat.',
@@ -72,6 +76,7 @@ export const lowerBodyExercises = {
   },
   'seated-heel-toe-rocks': {
     name: 'Heel and toe rocks',
+    keywords: 'foot feet calf calves pumps',
     setup: 'Sit with both feet flat on the floor.',
     steps: [
       'Sit with your feet flat, under your knees.',
@@ -91,6 +96,7 @@ export const lowerBodyExercises = {
   },
   'seated-hamstring-stretch': {
     name: 'Back-of-thigh stretch',
+    keywords: 'hamstrings legs',
     setup: 'Sit forward, with one leg out on its heel.',
     steps: [
       'Sit near the front of the chair. Rest one leg forward on its heel.',

@@ -1,6 +1,7 @@
 export const standingExercises = {
   'sit-to-stand': {
     name: 'Sit to stand',
+    keywords: 'squats legs thighs',
     setup: 'Put the chair against a wall and sit forward.',
     steps: [
       'Put the chair against a wall. Sit near the front, with your feet under your knees.',
@@ -21,6 +22,7 @@ export const standingExercises = {
   },
   'standing-heel-raises': {
     name: 'Heel raises',
+    keywords: 'calf calves tiptoes legs',
     setup: 'Stand behind the chair and hold its back.',
     steps: [
       'Stand behind the chair, with both hands resting on its back.',
@@ -40,6 +42,7 @@ export const standingExercises = {
   },
   'side-steps': {
     name: 'Side steps',
+    keywords: 'legs walking',
     setup: 'Stand behind the chair and hold its back.',
     steps: [
       'Stand behind the chair, with both hands resting on its back and the floor clear.',
@@ -59,6 +62,7 @@ export const standingExercises = {
   },
   'side-leg-raises': {
     name: 'Side leg raises',
+    keywords: 'abduction legs',
     setup: 'Stand behind the chair and hold its back.',
     steps: [
       'Stand tall behind the chair, with both hands resting on its back.',
@@ -75,6 +79,7 @@ export const standingExercises = {
   },
   'tandem-stand': {
     name: 'Heel-to-toe balance',
+    keywords: 'tandem foot feet',
     setup: 'Stand beside the chair, with one hand on it.',
     steps: [
       'Stand side-on to the chair, with one hand on its back.',
@@ -91,6 +96,7 @@ export const standingExercises = {
   },
   'wall-push-ups': {
     name: 'Wall push-ups',
+    keywords: 'press-ups arms chest',
     setup: 'Face a wall, with your palms flat on it.',
     steps: [
       'Face a wall, an arm’s length away, with your palms on it at chest height.',

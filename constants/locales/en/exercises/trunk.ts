@@ -1,6 +1,7 @@
 export const trunkExercises = {
   'sit-tall': {
     name: 'Sit tall',
+    keywords: 'posture spine',
     setup: 'Sit upright, with both feet on the floor.',
     steps: [
       'Sit upright but relaxed, with both feet on the floor.',
@@ -17,6 +18,7 @@ export const trunkExercises = {
   },
   'seated-cat-cow': {
     name: 'Round and arch',
+    keywords: 'cat cow spine',
     setup: 'Sit forward, with your hands on your thighs.',
     steps: [
       'Sit away from the backrest, with your hands on your thighs.',
@@ -33,6 +35,7 @@ export const trunkExercises = {
   },
   'seated-twist': {
     name: 'Gentle twist',
+    keywords: 'rotation spine trunk',
     setup: 'Sit tall, with your hands in your lap.',
     steps: [
       'Sit tall, with your feet flat and your hands in your lap.',
@@ -52,6 +55,7 @@ export const trunkExercises = {
   },
   'seated-weight-shifts': {
     name: 'Side-to-side sway',
+    keywords: 'weight shifts trunk',
     setup: 'Sit tall, with your feet wide apart.',
     steps: [
       'Sit tall in the middle of the seat, with your feet wide and flat.',

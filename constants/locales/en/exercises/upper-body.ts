@@ -1,6 +1,7 @@
 export const upperBodyExercises = {
   'smile-and-brow-lifts': {
     name: 'Smile and brow lifts',
+    keywords: 'face eyebrows',
     setup: 'Sit back, with your head still.',
     steps: [
       'Sit back, with your head still and your jaw loose.',
@@ -19,6 +20,7 @@ export const upperBodyExercises = {
   },
   'finger-fans': {
     name: 'Finger fans',
+    keywords: 'fingers hands',
     setup: 'Rest your forearms on your thighs.',
     steps: [
       'Rest your forearms on your thighs, palms up and wrists straight.',
@@ -37,6 +39,7 @@ export const upperBodyExercises = {
   },
   'neck-turns': {
     name: 'Slow head turns',
+    keywords: 'rotation',
     setup: 'Sit tall and look straight ahead.',
     steps: [
       'Sit tall, with your shoulders loose and your chin level.',
@@ -57,6 +60,7 @@ export const upperBodyExercises = {
   },
   'shoulder-rolls': {
     name: 'Shoulder rolls',
+    keywords: 'circles',
     setup: 'Sit tall and let your arms hang loose.',
     steps: [
       'Sit tall and let your arms hang loose.',
@@ -73,6 +77,7 @@ export const upperBodyExercises = {
   },
   'chest-opener': {
     name: 'Chest opener',
+    keywords: 'arms posture',
     setup: 'Sit tall, away from the backrest.',
     steps: [
       'Sit tall, a little away from the backrest, with your arms low.',
@@ -94,6 +99,7 @@ export const upperBodyExercises = {
   },
   'seated-row': {
     name: 'Seated row',
+    keywords: 'arms shoulder blades posture',
     setup: 'Sit tall, with both feet on the floor.',
     steps: [
       'Sit tall, with both feet on the floor.',
@@ -110,6 +116,7 @@ export const upperBodyExercises = {
   },
   'overhead-reach': {
     name: 'Reach up',
+    keywords: 'overhead arms',
     setup: 'Sit tall, with both feet on the floor.',
     steps: [
       'Sit tall and bring one hand to your shoulder.',
@@ -129,6 +136,7 @@ export const upperBodyExercises = {
   },
   'elbow-bends': {
     name: 'Elbow bends',
+    keywords: 'arms biceps curls',
     setup: 'Sit tall, with your hands on your thighs.',
     steps: [
       'Sit with your upper arms by your sides and your hands on your thighs.',
@@ -145,6 +153,7 @@ export const upperBodyExercises = {
   },
   'wrist-bends': {
     name: 'Wrist bends',
+    keywords: 'forearms',
     setup: 'Rest your forearms on your thighs.',
     steps: [
       'Rest your forearms on your thighs, with your hands just past your knees.',

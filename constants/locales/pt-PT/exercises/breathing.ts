@@ -3,6 +3,7 @@ import type { breathingExercises as english } from '../../en/exercises/breathing
 export const breathingExercises: typeof english = {
   'belly-breathing': {
     name: 'Respiração abdominal',
+    keywords: 'diafragma barriga relaxar',
     setup: 'Encoste-se, com as mãos no colo.',
     steps: [
       'Sente-se com as costas apoiadas e as mãos no colo.',
@@ -23,6 +24,7 @@ export const breathingExercises: typeof english = {
   },
   'rib-breathing': {
     name: 'Respiração costal',
+    keywords: 'costelas peito relaxar',
     setup: 'Sente-se com os braços em repouso.',
     steps: [
       'Sente-se confortavelmente, com os braços em repouso e os ombros baixos.',
@@ -42,6 +44,7 @@ export const breathingExercises: typeof english = {
   },
   'pursed-lip-breathing': {
     name: 'Expiração lenta',
+    keywords: 'lábios franzidos relaxar',
     setup: 'Encoste-se e relaxe o maxilar.',
     steps: [
       'Encoste-se e relaxe o pescoço, os ombros e o maxilar.',

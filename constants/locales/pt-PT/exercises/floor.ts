@@ -3,6 +3,7 @@ import type { floorExercises as english } from '../../en/exercises/floor';
 export const floorExercises: typeof english = {
   'lying-pelvic-tilts': {
     name: 'Báscula da bacia',
+    keywords: 'pélvis lombar coluna',
     setup: 'Deite-se de costas, com os joelhos dobrados.',
     steps: [
       'Deite-se de costas, com os joelhos dobrados e os pés no chão.',
@@ -18,6 +19,7 @@ export const floorExercises: typeof english = {
   },
   'lying-heel-slides': {
     name: 'Deslizar o calcanhar',
+    keywords: 'pernas',
     setup: 'Deite-se de costas, com os joelhos dobrados.',
     steps: [
       'Deite-se de costas, com os joelhos dobrados e os pés no chão.',
@@ -34,6 +36,7 @@ export const floorExercises: typeof english = {
   },
   bridge: {
     name: 'Ponte',
+    keywords: 'glúteos',
     setup: 'Deite-se de costas, com os joelhos dobrados.',
     steps: [
       'Deite-se de costas, com os joelhos dobrados e os pés à largura das ancas.',
@@ -54,6 +57,7 @@ export const floorExercises: typeof english = {
   },
   clamshell: {
     name: 'Concha',
+    keywords: 'glúteos',
     setup: 'Deite-se de lado, com os joelhos dobrados.',
     steps: [
       'Deite-se de lado, com a cabeça sobre o braço de baixo e os joelhos dobrados.',
@@ -70,6 +74,7 @@ export const floorExercises: typeof english = {
   },
   'bird-dog': {
     name: 'Esticar braço e perna opostos',
+    keywords: 'gatas quatro apoios',
     setup: 'Apoie as mãos e os joelhos no tapete.',
     steps: [
       'Apoie as mãos por baixo dos ombros e os joelhos por baixo das ancas.',

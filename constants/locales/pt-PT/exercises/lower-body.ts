@@ -3,6 +3,7 @@ import type { lowerBodyExercises as english } from '../../en/exercises/lower-bod
 export const lowerBodyExercises: typeof english = {
   'toe-lifts': {
     name: 'Levantar os dedos dos pés',
+    keywords: 'pé',
     setup: 'Sente-se com os pés assentes no chão.',
     steps: [
       'Sente-se com os pés assentes no chão, sem sapatos se puder.',
@@ -21,6 +22,7 @@ export const lowerBodyExercises: typeof english = {
   },
   'seated-march': {
     name: 'Marcha na cadeira',
+    keywords: 'marchar pernas andar',
     setup: 'Encoste-se, com os pés no chão.',
     steps: [
       'Sente-se com as costas apoiadas e os pés no chão.',
@@ -37,6 +39,7 @@ export const lowerBodyExercises: typeof english = {
   },
   'seated-knee-openers': {
     name: 'Afastar os joelhos',
+    keywords: 'pernas coxas',
     setup: 'Encoste-se, com os pés à largura das ancas.',
     steps: [
       'Sente-se com as costas apoiadas e os pés no chão, à largura das ancas.',
@@ -52,6 +55,7 @@ export const lowerBodyExercises: typeof english = {
   },
   'seated-knee-extensions': {
     name: 'Esticar o joelho',
+    keywords: 'extensão pernas coxas quadricípites',
     setup: 'Endireite as costas, com os pés no chão.',
     steps: [
       'Sente-se com as costas direitas e as coxas apoiadas no assento.',
@@ -71,6 +75,7 @@ export const lowerBodyExercises: typeof english = {
   },
   'seated-heel-toe-rocks': {
     name: 'Pontas e calcanhares',
+    keywords: 'pés gémeos',
     setup: 'Sente-se com os pés assentes no chão.',
     steps: [
       'Sente-se com os pés no chão, por baixo dos joelhos.',
@@ -87,6 +92,7 @@ export const lowerBodyExercises: typeof english = {
   },
   'seated-hamstring-stretch': {
     name: 'Alongar a parte de trás da coxa',
+    keywords: 'isquiotibiais pernas',
     setup: 'Estique uma perna, apoiada no calcanhar.',
     steps: [
       'Sente-se na parte da frente da cadeira. Estique uma perna, apoiada no calcanhar.',

@@ -3,6 +3,7 @@ import type { standingExercises as english } from '../../en/exercises/standing';
 export const standingExercises: typeof english = {
   'sit-to-stand': {
     name: 'Levantar e sentar',
+    keywords: 'agachamento pernas coxas',
     setup: 'Encoste a cadeira à parede e sente-se.',
     steps: [
       'Encoste a cadeira a uma parede. Sente-se na parte da frente, com os pés por baixo dos joelhos.',
@@ -23,6 +24,7 @@ export const standingExercises: typeof english = {
   },
   'standing-heel-raises': {
     name: 'Subir em bicos de pés',
+    keywords: 'gémeos calcanhares pernas',
     setup: 'De pé, apoie as mãos nas costas da cadeira.',
     steps: [
       'Ponha-se atrás da cadeira, com as mãos pousadas no encosto.',
@@ -42,6 +44,7 @@ export const standingExercises: typeof english = {
   },
   'side-steps': {
     name: 'Passos para o lado',
+    keywords: 'pernas andar',
     setup: 'De pé, apoie as mãos nas costas da cadeira.',
     steps: [
       'Ponha-se atrás da cadeira, com as mãos no encosto e o chão desimpedido.',
@@ -61,6 +64,7 @@ export const standingExercises: typeof english = {
   },
   'side-leg-raises': {
     name: 'Elevação lateral da perna',
+    keywords: 'abdução pernas',
     setup: 'De pé, apoie as mãos nas costas da cadeira.',
     steps: [
       'Ponha-se atrás da cadeira, com o corpo direito e as mãos no encosto.',
@@ -80,6 +84,7 @@ export const standingExercises: typeof english = {
   },
   'tandem-stand': {
     name: 'Um pé à frente do outro',
+    keywords: 'tandem pés',
     setup: 'De pé, ao lado da cadeira, apoie uma mão.',
     steps: [
       'Ponha-se de lado para a cadeira, com uma mão no encosto.',
@@ -96,6 +101,7 @@ export const standingExercises: typeof english = {
   },
   'wall-push-ups': {
     name: 'Flexões na parede',
+    keywords: 'braços peito',
     setup: 'De pé, apoie as palmas das mãos na parede.',
     steps: [
       'Vire-se para uma parede, à distância de um braço, e apoie as mãos à altura do peito.',

@@ -3,6 +3,7 @@ import type { trunkExercises as english } from '../../en/exercises/trunk';
 export const trunkExercises: typeof english = {
   'sit-tall': {
     name: 'Endireitar as costas',
+    keywords: 'postura coluna',
     setup: 'Sente-se com os pés assentes no chão.',
     steps: [
       'Sente-se com as costas direitas, sem tensão, e os pés no chão.',
@@ -19,6 +20,7 @@ export const trunkExercises: typeof english = {
   },
   'seated-cat-cow': {
     name: 'Arredondar e arquear as costas',
+    keywords: 'gato vaca coluna',
     setup: 'Afaste-se do encosto, com as mãos nas coxas.',
     steps: [
       'Sente-se sem se encostar, com as mãos nas coxas.',
@@ -35,6 +37,7 @@ export const trunkExercises: typeof english = {
   },
   'seated-twist': {
     name: 'Rotação suave do tronco',
+    keywords: 'torção coluna',
     setup: 'Endireite as costas, com as mãos no colo.',
     steps: [
       'Sente-se com as costas direitas, os pés no chão e as mãos no colo.',
@@ -51,6 +54,7 @@ export const trunkExercises: typeof english = {
   },
   'seated-weight-shifts': {
     name: 'Balanço lateral na cadeira',
+    keywords: 'peso tronco',
     setup: 'Endireite as costas e afaste os pés.',
     steps: [
       'Sente-se a meio do assento, com os pés afastados e assentes no chão.',

@@ -3,6 +3,7 @@ import type { upperBodyExercises as english } from '../../en/exercises/upper-bod
 export const upperBodyExercises: typeof english = {
   'smile-and-brow-lifts': {
     name: 'Sorrir e erguer as sobrancelhas',
+    keywords: 'rosto cara sorriso',
     setup: 'Encoste-se, com a cabeça quieta.',
     steps: [
       'Encoste-se, com a cabeça quieta e o maxilar solto.',
@@ -21,6 +22,7 @@ export const upperBodyExercises: typeof english = {
   },
   'finger-fans': {
     name: 'Abrir e fechar as mãos',
+    keywords: 'dedos',
     setup: 'Pouse os antebraços nas coxas.',
     steps: [
       'Pouse os antebraços nas coxas, com as palmas para cima e os pulsos direitos.',
@@ -36,6 +38,7 @@ export const upperBodyExercises: typeof english = {
   },
   'neck-turns': {
     name: 'Rodar a cabeça devagar',
+    keywords: 'rotação cervical',
     setup: 'Endireite as costas e olhe em frente.',
     steps: [
       'Sente-se com as costas direitas, os ombros soltos e o queixo nivelado.',
@@ -56,6 +59,7 @@ export const upperBodyExercises: typeof english = {
   },
   'shoulder-rolls': {
     name: 'Rodar os ombros',
+    keywords: 'círculos',
     setup: 'Endireite as costas e solte os braços.',
     steps: [
       'Sente-se com as costas direitas e os braços soltos.',
@@ -72,6 +76,7 @@ export const upperBodyExercises: typeof english = {
   },
   'chest-opener': {
     name: 'Abrir o peito',
+    keywords: 'braços postura',
     setup: 'Endireite as costas, longe do encosto.',
     steps: [
       'Sente-se com as costas direitas, sem se encostar, e os braços em baixo.',
@@ -88,6 +93,7 @@ export const upperBodyExercises: typeof english = {
   },
   'seated-row': {
     name: 'Remada na cadeira',
+    keywords: 'braços omoplatas postura',
     setup: 'Endireite as costas, com os pés no chão.',
     steps: [
       'Sente-se com as costas direitas e os pés no chão.',
@@ -104,6 +110,7 @@ export const upperBodyExercises: typeof english = {
   },
   'overhead-reach': {
     name: 'Esticar o braço para cima',
+    keywords: 'braços alongar',
     setup: 'Endireite as costas, com os pés no chão.',
     steps: [
       'Sente-se com as costas direitas e leve uma mão ao ombro.',
@@ -123,6 +130,7 @@ export const upperBodyExercises: typeof english = {
   },
   'elbow-bends': {
     name: 'Dobrar os cotovelos',
+    keywords: 'braços bíceps',
     setup: 'Sente-se com as mãos nas coxas.',
     steps: [
       'Sente-se com os braços junto ao corpo e as mãos nas coxas.',
@@ -139,6 +147,7 @@ export const upperBodyExercises: typeof english = {
   },
   'wrist-bends': {
     name: 'Dobrar os pulsos',
+    keywords: 'antebraços punhos',
     setup: 'Pouse os antebraços nas coxas.',
     steps: [
       'Pouse os antebraços nas coxas, com as mãos um pouco à frente dos joelhos.',
