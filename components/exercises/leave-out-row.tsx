@@ -45,7 +45,7 @@ export function LeaveOutRow({ exerciseId, isLeftOut }: Props): ReactElement {
           message={t('leaveOut.refusedBody', { count: MIN_SEATED_EXERCISE_COUNT })}
           onClose={closeSheet}
         >
-          <Button label={t('common:close')} onPress={closeSheet} />
+          <Button variant="neutral" label={t('common:close')} onPress={closeSheet} />
         </Sheet>
       )}
     </>

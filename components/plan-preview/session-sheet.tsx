@@ -34,7 +34,7 @@ export function SessionSheet({ session, onSelectExercise, onClose }: Props): Rea
       onClose={onClose}
     >
       <SessionExerciseList items={items} onSelect={onSelectExercise} />
-      <Button variant="subtle" label={t('close')} onPress={onClose} />
+      <Button variant="neutral" label={t('close')} onPress={onClose} />
     </Sheet>
   );
 }
