@@ -72,11 +72,11 @@ test('"Keep editing" keeps a change', async () => {
   expect(screen.getByRole('button', { name: 'Joints to leave out: Knees' })).toBeOnTheScreen();
 });
 
-test('"Discard changes" leaves the stored answers unchanged', async () => {
+test('"Leave without saving" leaves the stored answers unchanged', async () => {
   const app = await openEditor();
   await toggleJoint(app, 'Knees');
   await app.press('Back');
-  await app.press('Discard changes');
+  await app.press('Leave without saving');
   expect(screen.getByRole('button', { name: 'Edit questionnaire' })).toBeOnTheScreen();
   expect((await readPlanView(app)).questionnaire).toEqual(createQuestionnaire());
 });

@@ -171,6 +171,18 @@ test.each([
   expect(screen.queryAllByText(/we suggest “Short spells”/)).toHaveLength(count);
 });
 
+test.each([
+  [{ conditions: ['ME/CFS'] }, 1],
+  [{ painfulJoints: ['Knees'] }, 1],
+  [{ painfulJoints: ['Neck'] }, 0],
+])(
+  'after %j, the standing step says %i times that standing is left out',
+  async (choices, count) => {
+    await answerSteps(await renderNewAccount(), choices, 'standing');
+    expect(screen.queryAllByText(/already leave out standing exercises/)).toHaveLength(count);
+  },
+);
+
 test('long COVID preselects a fixed length, which the user can turn off', async () => {
   const app = await renderNewAccount();
   await answerSteps(app, { conditions: ['Long COVID'] }, 'delayedSymptoms');

@@ -20,6 +20,12 @@ test.each<[Partial<Questionnaire>, string, string]>([
   [
     { painfulJoints: ['knees', 'neck'] },
     'Painful joints: neck, knees',
+    'No exercises that load them\nThat includes every standing exercise',
+  ],
+  [{ painfulJoints: ['neck'] }, 'Painful joints: neck', 'No exercises that load them'],
+  [
+    { painfulJoints: ['knees'], standing: 'seated' },
+    'Painful joints: knees',
     'No exercises that load them',
   ],
   [{ canUseFloor: false }, 'Getting to the floor is hard', 'No floor exercises'],

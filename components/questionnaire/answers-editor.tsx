@@ -66,10 +66,10 @@ export function AnswersEditor({ answers, mode }: Props): ReactElement {
       )}
       {blockedAction && (
         <Sheet title={t('discard.title')} message={t('discard.body')} onClose={keepEditing}>
-          <Button label={t('discard.keep')} onPress={keepEditing} />
+          <Button label={t('common:unsaved.keepEditing')} onPress={keepEditing} />
           <Button
             variant="neutral"
-            label={t('discard.confirm')}
+            label={t('common:unsaved.discard')}
             onPress={() => {
               setBlockedAction(null);
               navigation.dispatch(blockedAction);

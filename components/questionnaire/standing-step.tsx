@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
 import { useAnswers } from '@/hooks/use-questionnaire-form';
+import { hasStandingExercises } from '@/lib/questionnaire/advice';
 import { STANDING_LEVELS } from '@/lib/questionnaire/schema';
 
 import { SingleChoice } from './single-choice';
@@ -16,9 +17,11 @@ const EXERCISE_BY_LEVEL = {
 
 export function StandingStep(): ReactElement {
   const { t } = useTranslation('questionnaire');
-  const { conditions, canUseFloor, hasMat } = useAnswers();
+  const answers = useAnswers();
+  const { conditions, canUseFloor, hasMat } = answers;
   // The suggestion exists to keep the lying exercises, which need the floor and a mat.
   const suggestsShortStanding = conditions.includes('pots') && canUseFloor && hasMat;
+  const isStandingExcluded = !hasStandingExercises({ ...answers, standing: 'ok' });
   return (
     <>
       {suggestsShortStanding && <Banner tone="info" icon={Info} message={t('standing.potsNote')} />}
@@ -31,6 +34,9 @@ export function StandingStep(): ReactElement {
           exerciseId: EXERCISE_BY_LEVEL[level],
         }))}
       />
+      {isStandingExcluded && !suggestsShortStanding && (
+        <Banner tone="info" icon={Info} message={t('standing.noStandingNote')} />
+      )}
     </>
   );
 }

@@ -90,7 +90,7 @@ defineScenario('edited questionnaire', async ({ page, texts, open, capture }) =>
 
   await tap(page, common.back);
   await capture('questionnaire-discard');
-  await tap(page, questionnaire.discard.keep);
+  await tap(page, common.unsaved.keepEditing);
 
   await tap(page, questionnaire.seePlan);
   await page.getByText(preview.caution.title).waitFor();

@@ -36,6 +36,10 @@ export function listRemainingExercises({
   });
 }
 
+export function hasStandingExercises(answers: KnownAnswers): boolean {
+  return listRemainingExercises(answers).some(({ position }) => position === 'standing');
+}
+
 /** True when only breathing, face, finger and toe exercises remain. */
 export function isRelaxationRoutine(answers: KnownAnswers): boolean {
   return listRemainingExercises(answers).every((exercise) => exercise.jointsLoaded.length === 0);

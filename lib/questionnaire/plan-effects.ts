@@ -12,6 +12,7 @@ import {
 import { getRampMinutes, hasHalvedRamp, SESSION_COUNT } from '@/lib/plan/ramp';
 import type { Locale, Questionnaire } from '@/lib/records';
 
+import { hasStandingExercises } from './advice';
 import { formatEnergy } from './answer-summary';
 import type { Step } from './steps';
 
@@ -73,11 +74,15 @@ function listConditionEffects(answers: Questionnaire, locale: Locale): PlanEffec
 function listMovementEffects(answers: Questionnaire, locale: Locale): PlanEffect[] {
   const t = getTranslator(locale, 'preview');
   const effects: PlanEffect[] = [];
+  const hasStanding = hasStandingExercises(answers);
   if (answers.painfulJoints.length > 0) {
+    const excludesStanding =
+      !hasStanding && hasStandingExercises({ ...answers, painfulJoints: [] });
     effects.push({
       source: 'painfulJoints',
       cause: t('effects.joints.cause', { joints: formatJoints(answers.painfulJoints, locale) }),
       effect: t('effects.joints.effect'),
+      details: excludesStanding ? [t('effects.joints.noStanding')] : [],
     });
   }
   if (!answers.canUseFloor || !answers.hasMat) {
@@ -87,7 +92,6 @@ function listMovementEffects(answers: Questionnaire, locale: Locale): PlanEffect
       effect: t('effects.noFloorEffect'),
     });
   }
-  const hasStanding = getEligibleExercises(answers).some(({ position }) => position === 'standing');
   if (answers.standing === 'seated' || (answers.standing === 'short' && hasStanding)) {
     effects.push({
       source: 'standing',

@@ -15,7 +15,11 @@ export const preview = {
   },
   madeForYou: 'Made for you',
   effects: {
-    joints: { cause: 'Painful joints: {{joints}}', effect: 'No exercises that load them' },
+    joints: {
+      cause: 'Painful joints: {{joints}}',
+      effect: 'No exercises that load them',
+      noStanding: 'That includes every standing exercise',
+    },
     noFloor: 'Getting to the floor is hard',
     noMat: 'You have no mat',
     noFloorEffect: 'No floor exercises',

@@ -50,6 +50,8 @@ export const questionnaire = {
       short: { label: 'Short spells', hint: 'Up to 2 standing exercises' },
       seated: { label: 'Seated only', hint: 'Every exercise on a chair' },
     },
+    noStandingNote:
+      'Your other answers already leave out standing exercises, whichever you choose here.',
     potsNote:
       'With POTS, we suggest “Short spells”. You still get no standing exercises, and you keep the lying ones.',
   },
@@ -95,9 +97,7 @@ export const questionnaire = {
     create: 'Your new plan starts from these answers. Tap any that have changed.',
   },
   discard: {
-    title: 'Discard your changes?',
+    title: 'Leave without saving?',
     body: 'Your plan will stay as it is.',
-    keep: 'Keep editing',
-    confirm: 'Discard changes',
   },
 };

@@ -17,7 +17,11 @@ export const preview: typeof english = {
   },
   madeForYou: 'Feito para si',
   effects: {
-    joints: { cause: 'Articulações com dor: {{joints}}', effect: 'Sem exercícios que as esforcem' },
+    joints: {
+      cause: 'Articulações com dor: {{joints}}',
+      effect: 'Sem exercícios que as esforcem',
+      noStanding: 'Isso inclui todos os exercícios de pé',
+    },
     noFloor: 'Descer ao chão é difícil',
     noMat: 'Não tem tapete',
     noFloorEffect: 'Sem exercícios no chão',

@@ -52,6 +52,8 @@ export const questionnaire: typeof english = {
       short: { label: 'Por pouco tempo', hint: 'Até 2 exercícios de pé' },
       seated: { label: 'Só na cadeira', hint: 'Todos os exercícios na cadeira' },
     },
+    noStandingNote:
+      'As suas outras respostas já deixam de fora os exercícios de pé, seja qual for a escolha.',
     potsNote:
       'Com POTS, sugerimos «Por pouco tempo». Continua sem exercícios de pé e mantém os do chão.',
   },
@@ -97,9 +99,7 @@ export const questionnaire: typeof english = {
     create: 'O novo plano parte destas respostas. Toque nas que mudaram.',
   },
   discard: {
-    title: 'Descartar as alterações?',
+    title: 'Sair sem guardar?',
     body: 'O seu plano fica como está.',
-    keep: 'Continuar a editar',
-    confirm: 'Descartar alterações',
   },
 };
