@@ -13,6 +13,8 @@ import { Banner } from '@/components/ui/banner';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryFallback } from '@/components/ui/query-fallback';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { usePlanView } from '@/hooks/use-plan-view';
 import { usePreferences } from '@/hooks/use-preferences';
@@ -29,7 +31,13 @@ export function ExerciseScreen({ navigation, route }: RootScreenProps<'Exercise'
   const [isEasier, setIsEasier] = useState(false);
 
   const answers = draft ?? view?.questionnaire;
-  if (!answers) return <QueryFallback query={query} />;
+  if (!answers) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
 
   const exercise = getExercise(exerciseId);
   const reason = getExclusionReason(exercise, answers);

@@ -27,7 +27,14 @@ export function PlanPreviewScreen({
   const isFocused = useIsFocused();
   const { view, query } = usePlanPreview(params);
   const [openSession, setOpenSession] = useState<ScheduledSession | null>(null);
-  if (!view) return <QueryFallback query={query} />;
+  const header = <ScreenHeader title={t('title')} />;
+  if (!view) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
 
   const answers = view.questionnaire;
   const hasTwoColumns = isWide && !isLargeText;
@@ -44,7 +51,7 @@ export function PlanPreviewScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title={t('title')} />}
+      header={header}
       footer={params && <SubmitPlanButton {...params} />}
       maxWidth={hasTwoColumns ? SIZES.contentWidth : SIZES.formWidth}
     >
