@@ -93,3 +93,15 @@ test('a deletion with a revoked token shows Sign in and clears nothing', async (
   expect(screen.getByText('Please sign in again')).toBeOnTheScreen();
   expect(await listWorkouts(app.services)).toHaveLength(3);
 });
+
+test('a deletion that ends after clearing the database is completed by the next launch', async () => {
+  const app = await renderDeletion();
+  const { notifier, tokenStore } = app.services;
+  jest.spyOn(tokenStore, 'deleteToken').mockReturnValueOnce(new Promise(() => undefined));
+  await app.press('Delete account');
+
+  await app.restart();
+
+  expect(await tokenStore.readToken()).toBeNull();
+  expect(notifier.listPending()).toEqual([]);
+});

@@ -168,3 +168,15 @@ describe('Forgot password', () => {
     expect(screen.getByLabelText('New password')).toHaveDisplayValue('');
   });
 });
+
+test('a token that cannot be stored does not cost the code', async () => {
+  const app = await renderCodeScreen();
+  app.services.tokenStore.isLocked = true;
+  await enterMailedCode(app, NEW_USER.email);
+  await app.advance(1000);
+  app.services.tokenStore.isLocked = false;
+
+  await app.press('Yes, sign in');
+
+  expect(await getOwner(app)).toMatchObject({ email: NEW_USER.email });
+});

@@ -27,8 +27,14 @@ export function SignInProvider({ state, children }: Props): ReactElement {
     const required = await services.database.read((reader) =>
       getSignInConfirmation(reader, result),
     );
-    if (required) setConfirmation(required);
-    else await account.adoptSession(result.session);
+    if (required) return setConfirmation(required);
+    try {
+      await account.adoptSession(result.session);
+    } catch (error) {
+      // A code or link works once, so the sheet keeps the session for another attempt.
+      setConfirmation({ session: result.session, previousOwner: null });
+      throw error;
+    }
   }
 
   const link = useRequest(async () => {
