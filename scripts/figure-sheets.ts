@@ -36,7 +36,12 @@ const cellSize = z.coerce.number().int().positive().parse(values.size);
 /** One frame, laid out as in the app's viewport. */
 function renderCell(scene: Scene, phase: number, scheme: ColorScheme): string {
   const colors = COLORS[scheme];
-  const { figure, circle, floorY } = layOutViewport(scene, {
+  const {
+    figure,
+    circle,
+    floorY,
+    rimRadius = 0,
+  } = layOutViewport(scene, {
     width: cellSize,
     height: cellSize,
     insetTop: 0,
@@ -52,6 +57,7 @@ function renderCell(scene: Scene, phase: number, scheme: ColorScheme): string {
     <svg width="${cellSize}" height="${cellSize}">
       <circle cx="${circle.x}" cy="${circle.y}" r="${circle.radius}" fill="${colors.figureCircle}"/>
       <rect y="${floorY}" width="100%" height="100%" fill="${colors.figureFloor}"/>
+      <circle cx="${circle.x}" cy="${circle.y}" r="${rimRadius}" fill="${colors.figureBackground}"/>
       <g transform="${formatFitTransform(scene.bounds, figure)}">${renderLayers(scene.backdrop)}</g>
     </svg>
     <svg width="${figure.width}" height="${figure.height}" viewBox="${formatViewBox(scene.bounds)}"

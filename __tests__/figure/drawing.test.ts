@@ -1,4 +1,5 @@
 import { computeFrame } from '@/lib/figure/frame';
+import { PALETTES } from '@/lib/figure/palette';
 import { createScene, createStill, createThumbnail, type Scene } from '@/lib/figure/scene';
 import { renderFigureSvg } from '@/lib/figure/svg';
 import type { Box, FigureOptions } from '@/lib/figure/types';
@@ -75,6 +76,15 @@ describe.each(GUIDED_CASES)('$name', ({ exerciseId, easier }) => {
     expect(escapingPaths).toEqual([]);
   });
 
+  if (exerciseId !== 'lying-breathing') {
+    test('has an arrow and a highlight', () => {
+      const paints = guidedScenes[0].layers.map(({ paint }) => paint);
+
+      expect(paints).toContainEqual(expect.objectContaining({ stroke: GUIDE_COLOR }));
+      expect(paints).toContainEqual(expect.objectContaining({ fill: GUIDE_COLOR }));
+    });
+  }
+
   test('has only finite coordinates', () => {
     const paths = guidedScenes.flatMap(({ model }) =>
       PHASES.flatMap((phase) => computeFrame(model, phase)),
@@ -133,6 +143,19 @@ describe('thumbnails', () => {
     expect(
       optionsList.map(createThumbnail).filter(({ bounds }) => bounds.width !== bounds.height),
     ).toEqual([]);
+  });
+
+  test('keep their arrows inside the crop', () => {
+    const arrows = optionsList
+      .map(createThumbnail)
+      .flatMap(({ layers, bounds }) =>
+        layers
+          .filter(({ paint }) => paint.stroke === PALETTES.dark.thumbnailArrow)
+          .map(({ path }) => ({ path, bounds })),
+      );
+
+    expect(arrows).not.toEqual([]);
+    expect(arrows.filter(({ path, bounds }) => !isInside(path, bounds))).toEqual([]);
   });
 
   test('differ between all exercises', () => {

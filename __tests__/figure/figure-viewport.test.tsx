@@ -4,7 +4,7 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFrameCallback, useReducedMotion } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { Path } from 'react-native-svg';
 
 import { FigureThumbnail } from '@/components/figure/figure-thumbnail';
 import { FigureViewport } from '@/components/figure/figure-viewport';
+import { usePlaybackClock } from '@/components/figure/use-playback-clock';
 import { StartupGate } from '@/components/shell/startup-gate';
 import { COLORS } from '@/constants/design-tokens';
 import { figure as texts } from '@/constants/locales/en/figure';
@@ -92,6 +93,31 @@ test('a pause stops the frames', async () => {
 
   expect(isAnimating()).toBe(false);
 });
+
+test.each([
+  { frameMs: 1000 / 60, expectedSteps: 4 },
+  { frameMs: 1000 / 120, expectedSteps: 2 },
+])(
+  'four display frames of $frameMs ms advance the clock $expectedSteps times',
+  ({ frameMs, expectedSteps }) => {
+    const { result } = renderHook(() =>
+      usePlaybackClock({ running: true, isOnScreen: true, initialMs: 0 }),
+    );
+    const [handleFrame] = jest.mocked(useFrameCallback).mock.lastCall!;
+
+    const times = [1, 2, 3, 4].map((index) => {
+      handleFrame({
+        timestamp: index * frameMs,
+        timeSincePreviousFrame: frameMs,
+        timeSinceFirstFrame: index * frameMs,
+      });
+      return result.current.get().elapsedMs;
+    });
+
+    expect(new Set(times.filter((time) => time > 0)).size).toBe(expectedSteps);
+    expect(times[3]).toBeCloseTo(4 * frameMs);
+  },
+);
 
 test('a new session time renders no path again', async () => {
   await renderFigure(<FigureViewport exerciseId="bridge" motion={MOTION} />);

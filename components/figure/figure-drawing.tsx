@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { formatViewBox } from '@/lib/figure/svg';
 import type { Box, Layer, Picture } from '@/lib/figure/types';
@@ -10,9 +10,7 @@ type FigureCanvasProps = { bounds: Box; children: ReactNode };
 export function FigureCanvas({ bounds, children }: FigureCanvasProps): ReactElement {
   return (
     <Svg width="100%" height="100%" viewBox={formatViewBox(bounds)}>
-      <G strokeLinecap="round" strokeLinejoin="round">
-        {children}
-      </G>
+      {children}
     </Svg>
   );
 }

@@ -23,9 +23,6 @@ type FigureStageProps = {
   playback?: Playback;
 };
 
-/** A rim in the background colour separates a close-up from the floor. */
-const CLOSE_UP_RIM_SCALE = 1.04;
-
 export function FigureStage({
   figure,
   viewport,
@@ -38,7 +35,7 @@ export function FigureStage({
     const animatedScene = isAnimated ? createScene(figure) : undefined;
     return { scene: animatedScene, drawing: animatedScene ?? createStill(figure) };
   }, [figure, isAnimated]);
-  const { figure: box, circle, floorY, plant } = layOutViewport(drawing, viewport);
+  const { figure: box, circle, floorY, rimRadius, plant } = layOutViewport(drawing, viewport);
   const { width, height } = viewport;
 
   return (
@@ -47,13 +44,8 @@ export function FigureStage({
         <Rect width={width} height={height} fill={colors.background} />
         <Circle cx={circle.x} cy={circle.y} r={circle.radius} fill={colors.circle} />
         <Rect y={floorY} width={width} height={height} fill={colors.floor} />
-        {drawing.closeUp && (
-          <Circle
-            cx={circle.x}
-            cy={circle.y}
-            r={circle.radius * CLOSE_UP_RIM_SCALE}
-            fill={colors.background}
-          />
+        {rimRadius !== undefined && (
+          <Circle cx={circle.x} cy={circle.y} r={rimRadius} fill={colors.background} />
         )}
         <G transform={formatFitTransform(drawing.bounds, box)}>
           <StaticLayers layers={drawing.backdrop} />

@@ -17,6 +17,12 @@ type PlaybackOptions = {
   sessionElapsedMs?: number;
 };
 
+/**
+ * Shorter display frames are merged, so that a 120 Hz display draws the figure at 60 Hz. Android
+ * redraws the whole SVG in software for every change.
+ */
+const MIN_STEP_MS = 10;
+
 /** A clock that display frames advance on the UI thread, while it is running and on screen. */
 export function usePlaybackClock({
   running,
@@ -25,13 +31,17 @@ export function usePlaybackClock({
   sessionElapsedMs,
 }: PlaybackOptions): SharedValue<PlaybackClock> {
   const clock = useSharedValue({ elapsedMs: initialMs, driftMs: 0 });
+  const pendingMs = useSharedValue(0);
 
   const handleFrame = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
-      clock.set(advanceClock(clock.get(), timeSincePreviousFrame ?? 0));
+      const stepMs = pendingMs.get() + (timeSincePreviousFrame ?? 0);
+      const isStepDue = stepMs >= MIN_STEP_MS;
+      pendingMs.set(isStepDue ? 0 : stepMs);
+      if (isStepDue) clock.set(advanceClock(clock.get(), stepMs));
     },
-    [clock],
+    [clock, pendingMs],
   );
   const frameCallback = useFrameCallback(handleFrame, false);
 

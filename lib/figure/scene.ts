@@ -1,8 +1,10 @@
 import type { Shot } from './animations/types';
 import { createCycle, type Cycle } from './cycle';
+import { createThumbnailArrowLayers } from './drawing/arrows';
 import type { PartLayer } from './drawing/body-layers';
 import { composeDrawing, type Composition } from './drawing/composition';
 import { getPhaseOpacity, tracePart, type FigureModel, type Part } from './frame';
+import { PALETTES } from './palette';
 import type { Box, Drawing, FigureOptions, Layer, Picture } from './types';
 
 /** A drawing at its key pose, with the data that animates it. */
@@ -12,7 +14,7 @@ export type Scene = Drawing & { model: FigureModel; cycleMs: number; keyPhase: n
 const THUMBNAIL_MARGIN = 0.025;
 
 /** Too fine to see in a thumbnail. */
-const FINE_PATH_NAMES = new Set(['shadow', 'earFolds', 'strands', 'glints', 'ankleBone']);
+const FINE_PATH_NAMES = ['shadow', 'earFolds', 'strands', 'glints', 'ankleBone'];
 
 function getCycle({ exerciseId, easier, guideColor }: FigureOptions): Cycle {
   return createCycle(exerciseId, easier, guideColor !== undefined);
@@ -20,10 +22,6 @@ function getCycle({ exerciseId, easier, guideColor }: FigureOptions): Cycle {
 
 function getShot({ animation }: Cycle, { guideColor }: FigureOptions): Shot {
   return (guideColor && animation.closeUp) || animation.shot;
-}
-
-function getThumbnailShot({ animation }: Cycle): Shot {
-  return animation.thumbnail ?? animation.closeUp ?? animation.shot;
 }
 
 /** Returns a function that gives a layer's path at each of `phases`, tracing each part once. */
@@ -41,19 +39,18 @@ function createPathSampler(
   };
 }
 
-function drawKeyPose(options: FigureOptions, isThumbnail: boolean): Drawing {
-  const cycle = getCycle(options);
+function drawKeyPose(
+  cycle: Cycle,
+  shot: Shot,
+  options: FigureOptions,
+  omittedPathNames: string[] = [],
+): Drawing {
   const phases = [cycle.keyPhase];
-  const composition = composeDrawing(
-    cycle,
-    isThumbnail ? getThumbnailShot(cycle) : getShot(cycle, options),
-    phases,
-    options,
-  );
+  const composition = composeDrawing(cycle, shot, phases, options);
   const samplePaths = createPathSampler(composition, phases);
   const layers = composition.layers
     .filter(({ phaseRange }) => !phaseRange || getPhaseOpacity(phaseRange, cycle.keyPhase) > 0)
-    .filter((layer) => !(isThumbnail && 'part' in layer && FINE_PATH_NAMES.has(layer.pathName)))
+    .filter((layer) => !('part' in layer && omittedPathNames.includes(layer.pathName)))
     .map((layer) => ({
       paint: layer.paint,
       path: 'part' in layer ? samplePaths(layer)[0]! : layer.path,
@@ -63,7 +60,8 @@ function drawKeyPose(options: FigureOptions, isThumbnail: boolean): Drawing {
 }
 
 export function createStill(options: FigureOptions): Drawing {
-  return drawKeyPose(options, false);
+  const cycle = getCycle(options);
+  return drawKeyPose(cycle, getShot(cycle, options), options);
 }
 
 function expandToSquare({ x, y, width, height }: Box): Box {
@@ -71,10 +69,15 @@ function expandToSquare({ x, y, width, height }: Box): Box {
   return { x: x + (width - size) / 2, y: y + (height - size) / 2, width: size, height: size };
 }
 
-/** The key pose in square bounds, in close-up where the exercise has one. */
+/** The key pose in square bounds, cropped where the exercise has a thumbnail or a close-up. */
 export function createThumbnail(options: FigureOptions): Picture {
-  const { backdrop, layers, bounds, closeUp } = drawKeyPose(options, true);
-  return { layers: [...backdrop, ...layers], bounds: closeUp ? bounds : expandToSquare(bounds) };
+  const cycle = getCycle(options);
+  const { thumbnail, closeUp, shot } = cycle.animation;
+  const crop = thumbnail ?? closeUp;
+  const { backdrop, layers, bounds } = drawKeyPose(cycle, crop ?? shot, options, FINE_PATH_NAMES);
+  if (!crop) return { layers: [...backdrop, ...layers], bounds: expandToSquare(bounds) };
+  const arrows = createThumbnailArrowLayers(crop, PALETTES[options.scheme].thumbnailArrow);
+  return { layers: [...backdrop, ...layers, ...arrows], bounds };
 }
 
 /** The key phase, then the start and the middle of every segment between keyframes. */

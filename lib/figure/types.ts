@@ -12,7 +12,14 @@ export type PhaseRange = [start: number, end: number];
 /** A rectangle with y pointing down. */
 export type Box = { x: number; y: number; width: number; height: number };
 
-export type Paint = { fill: string; stroke?: string; strokeWidth?: number; opacity?: number };
+export type Paint = {
+  fill: string;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeLinecap?: 'round';
+  strokeLinejoin?: 'round';
+  opacity?: number;
+};
 
 /** One SVG path. */
 export type Layer = {

@@ -15,11 +15,14 @@ type ViewportLayout = {
   figure: Box;
   circle: { x: number; y: number; radius: number };
   floorY: number;
+  /** A rim in the background colour separates a close-up from the floor. */
+  rimRadius?: number;
   plant?: Box;
 };
 
 /** Fraction of the width that `align: 'right'` leaves free for text. */
 const TEXT_WIDTH_FRACTION = 0.44;
+const RIM_SCALE = 1.04;
 const PLANT_ASPECT_RATIO = 0.66;
 const CENTER_FRACTION_BY_PLANT_SIDE = { left: 0.54, right: 0.46 };
 
@@ -51,7 +54,7 @@ function layOutCloseUp(area: Box): ViewportLayout {
   const y = area.y + area.height - radius - (area.height - 2 * radius) * 0.25;
   const figure = { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
   const floorY = y + radius * 0.72;
-  return { figure, circle: { x, y, radius }, floorY };
+  return { figure, circle: { x, y, radius }, floorY, rimRadius: radius * RIM_SCALE };
 }
 
 /** Fits `drawing` into a viewport of any aspect ratio. A close-up fills the circle. */

@@ -1,6 +1,6 @@
 import { RADIANS_PER_DEGREE } from '../geometry/vector';
 import { applyPatch, type PosePatch } from '../rig/pose';
-import { createRig, LEFT_ARM, RIGHT_ARM, shootFloorSide, STANDING } from './staging';
+import { createRig, LEFT_ARM, RIGHT_ARM, shootFloorSide, STANDING, zoomIn } from './staging';
 import {
   BREATHE_OUT_FIRST,
   KEY_PHASE,
@@ -8,22 +8,28 @@ import {
   moveOutAndBack,
   pointOutAndBack,
 } from './timing';
-import type { AnimationDefinition } from './types';
+import type { AnimationDefinition, Shot } from './types';
+
+/** From the front, a lifted knee points at the camera and the leg looks straight. */
+const FROM_THE_FEET: Shot = {
+  camera: { yaw: 26, pitch: 13, target: [0, 18, 10] },
+  drawOrder: ['pelvis', 'leftLeg', 'rightLeg', ...LEFT_ARM, 'torso', ...RIGHT_ARM],
+};
 
 // In the side-lying space, the figure's left is down and the hip centre is the origin.
 const clamshell: AnimationDefinition = {
   base: applyPatch(STANDING, {
-    body: { root: [0, 0, 0], lumbar: [0, 0, -3], thoracic: [4, 0, 0], head: [2, -6, 26] },
+    body: { root: [0, 0, 0], lumbar: [0, 0, -3], thoracic: [4, 0, 0], head: [13, -14, 26] },
     both: { footPitch: 52, footYaw: 0, fingerCurl: 0.08 },
     left: {
-      ankle: [12.6, -56, 0],
+      ankle: [12.6, -52, 0],
       kneePole: [0.04, 0, 1],
       wrist: [13.5, 65, -5],
       elbowPole: [-0.04, 0.5, 1],
       palmNormal: [-1, 0, 0],
     },
     right: {
-      ankle: [-3.4, -56, 0],
+      ankle: [-3.4, -52, 0],
       kneePole: [-0.1, 0, 1],
       wrist: [-14.8, 30, 29],
       fingerDirection: [0, 0.85, 0.5],
@@ -32,19 +38,26 @@ const clamshell: AnimationDefinition = {
     },
   }),
   rig: createRig('world', { sideLyingHeight: 17.5 }),
-  props: { mat: { x: [-82, 86], z: [-30, 44] } },
-  shot: {
-    camera: { yaw: 8, pitch: 27, target: [0, 18, 10] },
-    drawOrder: ['leftLeg', 'pelvis', 'rightLeg', ...LEFT_ARM, 'torso', ...RIGHT_ARM],
+  props: { mat: { x: [-78, 80], z: [-24, 42] } },
+  shot: FROM_THE_FEET,
+  thumbnail: {
+    ...zoomIn(FROM_THE_FEET, [-2, 28, 10], 142),
+    arrows: [
+      [
+        [11, 46],
+        [14, 29],
+        [29, 21],
+      ],
+    ],
   },
   keyframes: moveOutAndBack({ right: { kneePole: [0.72, 0, 0.7], footRoll: -14 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [-57, 46, 22],
-      [-55, 57, 20],
-      [-47, 66, 16],
+      [-58, 44, 30],
+      [-55, 57, 28],
+      [-45, 66, 26],
     ]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 22 }],
@@ -52,7 +65,13 @@ const clamshell: AnimationDefinition = {
 };
 
 const ALL_FOURS = applyPatch(STANDING, {
-  body: { root: [0, 46.4, 0], pelvis: [81, 0, 0], head: [8, 0, 0] },
+  body: {
+    root: [0, 46.4, 0],
+    pelvis: [73.2, 0, 0],
+    lumbar: [14, 0, 0],
+    thoracic: [-7, 0, 0],
+    head: [6, 0, 0],
+  },
   both: {
     ankle: [9, 6.4, -38.9],
     kneePole: [0, -1, 1],
@@ -87,7 +106,7 @@ function reachOpposite(progress: number): PosePatch {
 const birdDog: AnimationDefinition = {
   base: ALL_FOURS,
   rig: createRig('world', { headYaw: -12 }),
-  props: { mat: { x: [-32, 32], z: [-92, 84] } },
+  props: { mat: { x: [-32, 32], z: [-98, 84] } },
   shot: shootFloorSide(9, [0, 34, 8]),
   keyframes: moveAlongArc(reachOpposite),
   keyPhase: KEY_PHASE,
@@ -104,7 +123,7 @@ const birdDog: AnimationDefinition = {
   ],
   highlights: [{ bone: 'waist', center: [0, 0, 0], radius: 25 }],
   easier: {
-    keyframes: moveOutAndBack({ right: { ankle: [9, 12, -66], footPitch: 128 } }),
+    keyframes: moveOutAndBack({ right: { ankle: [9, 13.5, -70.5], footPitch: 128 } }),
     arrows: [
       pointOutAndBack([
         [0, 34, -52],

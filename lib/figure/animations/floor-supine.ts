@@ -58,7 +58,17 @@ const lyingPelvicTilts: AnimationDefinition = {
   rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
   props: placeMat(72),
   shot: shootFloorSide(0, [0, 6, -10]),
-  thumbnail: { ...shootFloorSide(8, [0, 20, -19]), size: 126 },
+  thumbnail: {
+    ...shootFloorSide(8, [0, 24, -24]),
+    size: 112,
+    arrows: [
+      [
+        [68, 34],
+        [54, 22],
+        [44, 42],
+      ],
+    ],
+  },
   keyframes: moveOutAndBack(tiltPelvis(-17)),
   keyPhase: 0.08,
   breathing: BREATHE_OUT_FIRST,
@@ -102,7 +112,17 @@ const lyingHeelSlides: AnimationDefinition = {
   rig: SUPINE_RIG,
   props: placeMat(98),
   shot: shootFloorSide(13),
-  keyframes: moveOutAndBack({ right: { ankle: [10, 7.5, 82], forefootLift: 52 } }),
+  thumbnail: {
+    ...shootFloorSide(13, [0, 26, 44]),
+    size: 116,
+    arrows: [
+      [
+        [56, 34],
+        [88, 34],
+      ],
+    ],
+  },
+  keyframes: moveOutAndBack({ right: { ankle: [10, 7.5, 84.4], forefootLift: 52 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
@@ -111,7 +131,7 @@ const lyingHeelSlides: AnimationDefinition = {
       [0, 36, 86],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, 0, 26], radius: 22 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 3, 30], radius: 18 }],
   easier: { rangeScale: 0.55 },
 };
 
@@ -120,20 +140,30 @@ const bridge: AnimationDefinition = {
   rig: SUPINE_RIG,
   props: placeMat(72),
   shot: shootFloorSide(11),
+  thumbnail: {
+    ...shootFloorSide(11, [0, 30, -7]),
+    size: 152,
+    arrows: [
+      [
+        [48, 40],
+        [48, 16],
+      ],
+    ],
+  },
   keyframes: moveOutAndBack({
-    body: { root: [0, 8.6, -50], pelvis: [-114, 0, 0], thoracic: [8, 0, 0], head: [26, 0, 0] },
+    body: { root: [0, 8.8, -50], pelvis: [-109, 0, 0], thoracic: [6, 0, 0], head: [22, 0, 0] },
   }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([
-      [0, 48, -6],
-      [0, 68, -6],
+      [0, 45, -6],
+      [0, 65, -6],
     ]),
   ],
-  highlights: [{ side: 'right', bone: 'thigh', center: [0, -2.4, 5], radius: 24 }],
+  highlights: [{ side: 'right', bone: 'thigh', center: [0, 2, 4], radius: 20 }],
   easier: {
-    rangeScale: 0.22,
+    rangeScale: 0.26,
     arrows: [
       pointOutAndBack([
         [0, 34, -8],

@@ -32,6 +32,7 @@ const seatedRow: AnimationDefinition = {
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-12),
   shot: shootSeatedSide(68, 'hanging'),
+  thumbnail: zoomIn(shootSeatedSide(68, 'hanging'), [0, 88, 26], 104),
   keyframes: moveOutAndBack({
     body: { thoracic: [5, 0, 0], head: [-3, 0, 0] },
     both: { wrist: [0, -9, 49], shoulder: [0, 0, 2.4] },
@@ -92,7 +93,7 @@ function reachUp(range: number): Animation['keyframes'] {
 
 /** For the 'shoulder' anchor, which lets a hand leave the thigh. */
 const HANDS_IN_LAP = applyPatch(SEATED, {
-  both: { wrist: [-2, -33, 21], fingerDirection: [0, 0, 0], elbowPole: [0.35, -0.4, -1] },
+  both: { wrist: [0.5, -33.4, 24], fingerDirection: [0, 0, 0], elbowPole: [0.35, -0.4, -1] },
 });
 
 const overheadReach: AnimationDefinition = {
@@ -100,6 +101,7 @@ const overheadReach: AnimationDefinition = {
   rig: createRig('shoulder'),
   props: placeChair(-4),
   shot: shootSeatedFront(10),
+  thumbnail: zoomIn(shootSeatedFront(10), [-5, 118, 0], 116),
   keyframes: reachUp(1),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_IN_FIRST,
@@ -125,10 +127,19 @@ const elbowBends: AnimationDefinition = {
   base: applyPatch(HANDS_IN_LAP, { both: { wrist: [-1, -33.5, 25], palmNormal: [-0.55, 1, 0] } }),
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-3),
-  shot: shootSeatedSide(62),
-  thumbnail: zoomIn(shootSeatedSide(70), [0, 90, 12], 92),
-  keyframes: moveOutAndBack({ right: { elbowFlexion: 64 } }),
-  keyPhase: 0.28,
+  shot: shootSeatedSide(72),
+  thumbnail: {
+    ...zoomIn(shootSeatedSide(76), [0, 92, 15], 88),
+    arrows: [
+      [
+        [84, 68],
+        [86, 42],
+        [68, 28],
+      ],
+    ],
+  },
+  keyframes: moveOutAndBack({ right: { elbowFlexion: 66 } }),
+  keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     pointOutAndBack([

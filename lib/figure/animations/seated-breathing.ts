@@ -24,7 +24,7 @@ const bellyBreathing: AnimationDefinition = {
   props: placeChair(0),
   shot: shootSeatedSide(58),
   closeUp: zoomIn(shootSeatedSide(72), [0, 85, 8], 102),
-  thumbnail: zoomIn(shootSeatedSide(48), [0, 91, 0], 88),
+  thumbnail: zoomIn(shootSeatedSide(48), [0, 92, 0], 88),
   keyframes: moveOutAndBack(
     { body: { bellyBreath: 1, chestBreath: 0.25, thoracic: [5.5, 0, 0] } },
     BREATH_TIMING,
@@ -59,32 +59,45 @@ const bellyBreathing: AnimationDefinition = {
 const ribBreathing: AnimationDefinition = {
   base: applyPatch(SEATED, {
     body: { eyesClosed: 1 },
-    both: { wrist: [4, 2.6, 19], elbowPole: [0.9, 0, -1] },
+    both: { wrist: [4.5, 2.2, 24], fingerDirection: [0, -0.19, 1], elbowPole: [0.9, 0, -1] },
   }),
   rig: createRig('thigh'),
   props: placeChair(-2),
   shot: shootSeatedFront(18),
-  closeUp: zoomIn(shootSeatedFront(0, 7), [0, 88, 0], 98),
+  closeUp: zoomIn(shootSeatedFront(0, 7), [0, 86, 0], 104),
+  thumbnail: {
+    ...zoomIn(shootSeatedFront(0, 7), [0, 87, 0], 98),
+    arrows: [
+      [
+        [20, 56],
+        [5, 56],
+      ],
+      [
+        [80, 56],
+        [95, 56],
+      ],
+    ],
+  },
   keyframes: moveOutAndBack({ body: { ribBreath: 1, chestBreath: 0.3 } }, BREATH_TIMING),
   keyPhase: 0.43,
   breathing: SLOW_BREATH,
   arrows: [1, -1].map((sign) =>
     pointOutAndBack(
       [
-        [32 * sign, 80, 0],
-        [44 * sign, 80, 0],
+        [33 * sign, 76, 0],
+        [44 * sign, 76, 0],
       ],
       BREATH_TIMING,
     ),
   ),
-  highlights: [{ bone: 'ribs', center: [0, -3, 0], radius: 31 }],
+  highlights: [{ bone: 'ribs', center: [0, -6, 0], radius: 30 }],
   overlay: 'ribs',
   easier: { rangeScale: 0.5 },
 };
 
 function timePursedBreath(
   exhaleStart: number,
-): Pick<Animation, 'keyframes' | 'keyPhase' | 'breathing'> {
+): Pick<Animation, 'keyframes' | 'keyPhase' | 'breathing' | 'arrows'> {
   const keyframes: Keyframe[] = [
     { phase: 0 },
     { phase: 0.07, body: { airflow: -1, chestBreath: 0.15 } },
@@ -100,6 +113,26 @@ function timePursedBreath(
       ['in', exhaleStart],
       ['out', 1],
     ],
+    arrows: [
+      {
+        curve: {
+          points: [
+            [0, 118, 29],
+            [0, 114.5, 18.5],
+          ],
+        },
+        during: [0.01, exhaleStart - 0.01],
+      },
+      {
+        curve: {
+          points: [
+            [0, 103, 17],
+            [0, 100.5, 27],
+          ],
+        },
+        during: [exhaleStart + 0.02, 0.98],
+      },
+    ],
   };
 }
 
@@ -110,7 +143,6 @@ const pursedLipBreathing: AnimationDefinition = {
   shot: shootSeatedSide(64),
   closeUp: shootPortrait({ yaw: 66, pitch: 3, target: [0, 112, 4] }, 54),
   ...timePursedBreath(1 / 3),
-  arrows: [],
   highlights: [{ bone: 'head', center: [0, -5, 13], radius: 9 }],
   overlay: 'air',
   easier: timePursedBreath(1 / 2),

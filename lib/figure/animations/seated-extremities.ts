@@ -2,8 +2,8 @@ import { applyPatch } from '../rig/pose';
 import {
   createRig,
   LEFT_ARM,
+  NEAR_BODY,
   placeChair,
-  RIGHT_ARM,
   SEATED,
   SEATED_SUPPORTED,
   shootPortrait,
@@ -24,8 +24,8 @@ function pointAtBrows(timing?: Timing): Arrow[] {
   return [1, -1].map((sign) =>
     pointOutAndBack(
       [
-        [16.5 * sign, 113, 6],
-        [16.5 * sign, 119.5, 6],
+        [15.2 * sign, 113, 6],
+        [15.2 * sign, 119.5, 6],
       ],
       timing,
     ),
@@ -59,7 +59,7 @@ const smileAndBrowLifts: AnimationDefinition = {
       during: [0.54, 0.84],
     })),
   ],
-  highlights: [],
+  highlights: [{ bone: 'head', center: [0, -0.5, 4], radius: 18.5 }],
   easier: {
     keyframes: moveOutAndBack({ body: { browLift: 1 } }),
     keyPhase: KEY_PHASE,
@@ -132,10 +132,23 @@ const wristBends: AnimationDefinition = {
   props: placeChair(-4),
   shot: shootSeatedSide(66),
   closeUp: {
-    camera: { yaw: 85, pitch: 8, target: [0, 55, 50] },
-    drawOrder: ['leftLeg', ...LEFT_ARM, 'rightLeg', ...RIGHT_ARM],
-    size: 56,
+    camera: { yaw: 78, pitch: 17, target: [0, 55, 44] },
+    drawOrder: ['chairSeat', 'leftLeg', ...LEFT_ARM, ...NEAR_BODY],
+    size: 68,
     detail: 'hands',
+  },
+  thumbnail: {
+    camera: { yaw: 84, pitch: 22, target: [-10, 57, 51] },
+    drawOrder: ['rightLeg', 'rightForearm'],
+    size: 42,
+    detail: 'hands',
+    arrows: [
+      [
+        [80, 80],
+        [94, 55],
+        [86, 20],
+      ],
+    ],
   },
   keyframes: [
     { phase: 0 },
@@ -151,24 +164,37 @@ const wristBends: AnimationDefinition = {
       reversedDuring: [0.28, 0.78],
     },
   ],
-  highlights: [{ side: 'right', bone: 'hand', center: [0, 0, 0], radius: 8 }],
+  highlights: [{ side: 'left', bone: 'hand', center: [0, 0, 1], radius: 10 }],
   easier: { rangeScale: 0.5 },
 };
 
 const toeLifts: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, {
-    left: { ankle: [10, 7.5, 48] },
-    right: { ankle: [10, 7.5, 39] },
+    both: { ankle: [11, 7.5, 43] },
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(0),
   shot: shootSeatedSide(62),
   closeUp: {
-    camera: { yaw: 82, pitch: 13, target: [0, 10.5, 51] },
+    camera: { yaw: 70, pitch: 19, target: [0, 9, 50] },
     drawOrder: ['leftLeg', 'rightLeg'],
-    size: 52,
+    size: 50,
+    horizon: 4,
   },
-  keyframes: moveOutAndBack({ both: { toeLift: 40 } }),
+  thumbnail: {
+    camera: { yaw: 74, pitch: 10, target: [-11, 11, 53] },
+    drawOrder: ['rightLeg'],
+    size: 36,
+    horizon: -6,
+    arrows: [
+      [
+        [84, 76],
+        [93, 58],
+        [82, 38],
+      ],
+    ],
+  },
+  keyframes: moveOutAndBack({ both: { toeLift: 44 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,
   arrows: [pointOutAndBack({ side: 'left', bone: 'toes', point: [0, 0, 10] })],

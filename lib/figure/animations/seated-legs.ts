@@ -22,7 +22,7 @@ const seatedMarch: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, { both: { wrist: [4, 2.4, 14] } }),
   rig: createRig('thigh', { headYaw: -12 }),
   props: placeChair(0),
-  shot: shootSeatedSide(50),
+  shot: shootSeatedSide(68),
   keyframes: moveOutAndBack({ right: { hipFlexion: 15, footPitch: 17 } }),
   keyPhase: 1 + KEY_PHASE,
   breathing: BREATHE_STEADILY,
@@ -39,11 +39,41 @@ const seatedMarch: AnimationDefinition = {
 
 const seatedKneeOpeners: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, {
-    both: { ankle: [13, 7.5, 41], kneePole: [-0.03, 1, 1], footYaw: 14, elbowPole: [0.6, 0, -1] },
+    both: {
+      ankle: [13, 7.5, 41],
+      kneePole: [-0.03, 1, 1],
+      footYaw: 14,
+      wrist: [3.5, 2.2, 22],
+      fingerDirection: [0, -0.19, 1],
+      elbowPole: [0.4, 0, -1],
+    },
   }),
   rig: createRig('thigh'),
   props: placeChair(0),
   shot: shootSeatedFront(0, 9),
+  thumbnail: {
+    camera: { yaw: 0, pitch: 9, target: [0, 36, 30] },
+    drawOrder: [
+      'chairSeat',
+      'pelvis',
+      'leftLeg',
+      'rightLeg',
+      'torso',
+      'leftForearm',
+      'rightForearm',
+    ],
+    size: 92,
+    arrows: [
+      [
+        [22, 60],
+        [6, 60],
+      ],
+      [
+        [78, 60],
+        [94, 60],
+      ],
+    ],
+  },
   keyframes: moveOutAndBack({ both: { kneePole: [0.72, 1, 1] } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
@@ -93,10 +123,23 @@ const seatedHeelToeRocks: AnimationDefinition = {
   rig: createRig('thigh', { headYaw: -12 }),
   props: placeChair(0),
   shot: shootSeatedSide(76),
-  thumbnail: {
-    camera: { yaw: 68, pitch: 5, target: [0, 22, 46] },
+  closeUp: {
+    camera: { yaw: 66, pitch: 9, target: [0, 27, 42] },
     drawOrder: ['chairSeat', 'leftLeg', 'rightLeg'],
-    size: 60,
+    size: 84,
+    horizon: -14,
+  },
+  thumbnail: {
+    camera: { yaw: 66, pitch: 9, target: [0, 22, 48] },
+    drawOrder: ['chairSeat', 'leftLeg', 'rightLeg'],
+    size: 66,
+    arrows: [
+      [
+        [80, 84],
+        [92, 68],
+        [84, 44],
+      ],
+    ],
   },
   keyframes: [
     { phase: 0 },

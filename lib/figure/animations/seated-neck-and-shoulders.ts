@@ -29,6 +29,16 @@ const neckTurns: AnimationDefinition = {
   props: placeChair(-2),
   shot: shootSeatedFront(12),
   closeUp: shootPortrait({ yaw: 0, pitch: 3.5, target: [0, 108.5, 0] }, 64),
+  thumbnail: {
+    ...shootPortrait({ yaw: 0, pitch: 3.5, target: [-7, 112, 0] }, 56),
+    arrows: [
+      [
+        [36, 52],
+        [23, 58],
+        [9, 48],
+      ],
+    ],
+  },
   keyframes: turnHead(45),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
@@ -60,7 +70,18 @@ const shoulderRolls: AnimationDefinition = {
   rig: createRig('shoulder', { headYaw: -14 }),
   props: placeChair(-7),
   shot: shootSeatedSide(56, 'hanging'),
-  closeUp: zoomIn(shootSeatedSide(56, 'hanging'), [0, 96, -5], 88),
+  closeUp: zoomIn(shootSeatedSide(56, 'hanging'), [0, 99, -5], 76),
+  thumbnail: {
+    ...shootPortrait({ yaw: 56, pitch: 5, target: [0, 106, -10] }, 64),
+    arrows: [
+      [
+        [38, 62],
+        [42, 30],
+        [10, 28],
+        [13, 66],
+      ],
+    ],
+  },
   keyframes: [
     { phase: 0, both: { shoulder: [0, -0.8, 0] } },
     {
@@ -120,6 +141,7 @@ const chestOpener: AnimationDefinition = {
   rig: createRig('shoulder'),
   props: placeChair(-8),
   shot: shootSeatedFront(12),
+  thumbnail: zoomIn(shootSeatedFront(0), [0, 77, 0], 134),
   keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
   keyPhase: 0.34,
   breathing: [

@@ -34,6 +34,15 @@ const sitTall: AnimationDefinition = {
   rig: createRig('thigh', { headYaw: -8 }),
   props: placeChair(-8),
   shot: shootSeatedSide(82),
+  thumbnail: {
+    ...zoomIn(shootSeatedSide(82), [0, 86, 8], 104),
+    arrows: [
+      [
+        [78, 52],
+        [78, 16],
+      ],
+    ],
+  },
   keyframes: moveOutAndBack(
     {
       body: {
@@ -76,6 +85,7 @@ const seatedCatCow: AnimationDefinition = {
   rig: createRig('thigh', { headYaw: -6 }),
   props: placeChair(-12),
   shot: shootSeatedSide(84),
+  thumbnail: zoomIn(shootSeatedSide(84), [0, 80, 10], 100),
   keyframes: [
     {
       phase: 0,
@@ -111,12 +121,22 @@ const seatedCatCow: AnimationDefinition = {
 
 const seatedTwist: AnimationDefinition = {
   base: applyPatch(SEATED, {
-    both: { wrist: [0.5, 3.4, 17], fingerDirection: [-0.5, -0.25, 1], elbowPole: [0.7, 0, -1] },
+    both: { wrist: [3, 2.4, 22], fingerDirection: [-0.1, -0.2, 1], elbowPole: [0.15, -0.3, -1] },
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),
-  shot: shootSeatedFront(9),
-  thumbnail: zoomIn(shootSeatedFront(9), [0, 88, 6], 96),
+  shot: shootSeatedFront(4, 10),
+  thumbnail: {
+    ...zoomIn(shootSeatedFront(4, 10), [-2, 91, 0], 92),
+    arrows: [
+      [
+        [84, 50],
+        [98, 72],
+        [40, 80],
+        [8, 58],
+      ],
+    ],
+  },
   keyframes: moveOutAndBack({
     body: { lumbar: [0, -7, 0], thoracic: [3, -26, 0], head: [-2, -4, 0] },
   }),
@@ -136,15 +156,26 @@ const seatedTwist: AnimationDefinition = {
 const seatedWeightShifts: AnimationDefinition = {
   base: applyPatch(SEATED, {
     both: {
-      ankle: [19, 7.5, 40],
-      kneePole: [0.3, 1, 1],
+      ankle: [25, 7.5, 38],
+      kneePole: [0.42, 1, 1],
       footYaw: 16,
+      wrist: [2.5, 2.2, 24],
       fingerDirection: [-0.4, -0.2, 1],
     },
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),
-  shot: shootSeatedFront(6),
+  shot: shootSeatedFront(0, 9),
+  thumbnail: {
+    ...zoomIn(shootSeatedFront(0, 9), [-8, 82, 0], 108),
+    arrows: [
+      [
+        [32, 14],
+        [17, 19],
+        [11, 36],
+      ],
+    ],
+  },
   keyframes: moveOutAndBack({
     body: {
       root: [-1.5, SEATED_HIP_HEIGHT + 0.9, 0],

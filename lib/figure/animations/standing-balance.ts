@@ -17,7 +17,7 @@ import {
   pointOutAndBack,
   type Timing,
 } from './timing';
-import type { AnimationDefinition, Shot } from './types';
+import type { AnimationDefinition, Shot, Thumbnail } from './types';
 
 const THROUGH_CHAIR: Shot = {
   camera: { yaw: 22, pitch: 3, target: [0, 88, 10] },
@@ -34,6 +34,17 @@ const THROUGH_CHAIR: Shot = {
   ],
 };
 
+/** The legs from the front, without the chair that would hide them in a thumbnail. */
+function shootLegs(centerX: number, arrows: Thumbnail['arrows']): Thumbnail {
+  return {
+    camera: { yaw: 0, pitch: 5, target: [centerX, 41, 0] },
+    drawOrder: ['leftLeg', 'pelvis', 'rightLeg'],
+    size: 98,
+    horizon: -32,
+    arrows,
+  };
+}
+
 const STEP_OUTER_X = 22;
 /** Negative, because the trailing foot has crossed the chair's midline. */
 const STEP_INNER_X = -5;
@@ -45,6 +56,16 @@ const sideSteps: AnimationDefinition = {
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
   shot: THROUGH_CHAIR,
+  thumbnail: shootLegs(0, [
+    [
+      [24, 42],
+      [7, 42],
+    ],
+    [
+      [76, 42],
+      [93, 42],
+    ],
+  ]),
   keyframes: [
     { phase: 0, body: { root: [13.5, 87.2, 2] }, right: { ankle: [STEP_INNER_X, 7.5, 0] } },
     { phase: 0.1, body: { root: [15, 87, 2] }, right: { ankle: [STEP_INNER_X, 7.5, 0] } },
@@ -60,8 +81,8 @@ const sideSteps: AnimationDefinition = {
     {
       curve: {
         points: [
-          [-42, 124, 0],
-          [-66, 124, 0],
+          [-46, 72, 0],
+          [-70, 72, 0],
         ],
       },
       during: [0.06, 0.86],
@@ -73,8 +94,8 @@ const sideSteps: AnimationDefinition = {
     keyframes: moveOutAndBack({ body: { root: [-9, 84.6, 2], pelvis: [0, 0, -1] } }),
     arrows: [
       pointOutAndBack([
-        [-40, 124, 0],
-        [-58, 124, 0],
+        [-42, 86, 0],
+        [-60, 86, 0],
       ]),
     ],
   },
@@ -87,6 +108,13 @@ const sideLegRaises: AnimationDefinition = {
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
   shot: THROUGH_CHAIR,
+  thumbnail: shootLegs(-18, [
+    [
+      [20, 72],
+      [9, 60],
+      [11, 40],
+    ],
+  ]),
   keyframes: moveOutAndBack({ body: OVER_LEFT_FOOT, right: { hipAbduction: 22, footYaw: 0 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
@@ -149,13 +177,14 @@ const tandemStand: AnimationDefinition = {
   rig: createRig('shoulder', { leftHand: 'world', headYaw: -8 }),
   props: { chair: { position: [53, 0, 24], yaw: 90 } },
   shot: {
-    camera: { yaw: 70, pitch: 4, target: [10, 88, 16] },
+    camera: { yaw: 68, pitch: 6, target: [10, 88, 16] },
     drawOrder: ['chairSeat', 'chairBack', ...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
   },
   thumbnail: {
     camera: { yaw: 84, pitch: 8, target: [7, 30, 18] },
     drawOrder: ['leftLeg', 'rightLeg'],
-    size: 78,
+    size: 76,
+    horizon: -20,
   },
   keyframes: stepAhead(-7, 26, 85.75),
   keyPhase: KEY_PHASE,
@@ -170,7 +199,7 @@ const tandemStand: AnimationDefinition = {
     ),
   ],
   highlights: [{ side: 'right', bone: 'foot', center: [0, 7, -3], radius: 17 }],
-  easier: { keyframes: stepAhead(4, 13, 87) },
+  easier: { keyframes: stepAhead(3, 15, 86.9) },
 };
 
 export const STANDING_BALANCE_ANIMATIONS = {

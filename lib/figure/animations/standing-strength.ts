@@ -124,6 +124,18 @@ const standingHeelRaises: AnimationDefinition = {
     camera: { yaw: 76, pitch: 3, target: [0, 88, 24] },
     drawOrder: ['leftLeg', ...CHAIR, ...LEFT_ARM, ...NEAR_BODY],
   },
+  thumbnail: {
+    camera: { yaw: 76, pitch: 5, target: [0, 31, 4] },
+    drawOrder: ['leftLeg', 'rightLeg'],
+    size: 76,
+    horizon: -22,
+    arrows: [
+      [
+        [20, 80],
+        [20, 44],
+      ],
+    ],
+  },
   keyframes: raiseHeels(32),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,

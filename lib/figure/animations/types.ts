@@ -25,7 +25,18 @@ export type Shot = {
 };
 
 /** A square crop, `size` centimetres wide, around the camera's target. */
-export type CloseUp = Shot & { size: number; detail?: 'face' | 'hands' };
+export type CloseUp = Shot & {
+  size: number;
+  detail?: 'face' | 'hands';
+  /** Height above the centre of the crop at which the floor ends. Without it, no floor is drawn. */
+  horizon?: number;
+};
+
+/** A position in a crop: from 0 to 100, left to right and top to bottom. */
+export type CropPoint = [x: number, y: number];
+
+/** `arrows` show a movement that one pose cannot show. */
+export type Thumbnail = CloseUp & { arrows?: CropPoint[][] };
 
 export type Props = {
   chair?: { position: Vector; yaw: number };
@@ -54,10 +65,10 @@ export type Animation = {
   rig: Rig;
   props: Props;
   shot: Shot;
-  /** Replaces `shot` in thumbnails and wherever guides are shown. */
+  /** Replaces `shot` wherever guides are shown, and in thumbnails unless `thumbnail` is set. */
   closeUp?: CloseUp;
   /** A crop for thumbnails only, where the whole body would look like another exercise. */
-  thumbnail?: CloseUp;
+  thumbnail?: Thumbnail;
   keyframes: Keyframe[];
   /** The phase that still pictures show. Above 1, it lies in the mirrored repetition. */
   keyPhase: number;

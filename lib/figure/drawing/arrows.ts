@@ -1,4 +1,4 @@
-import type { Arrow } from '../animations/types';
+import type { Arrow, Thumbnail } from '../animations/types';
 import { tracePolyline, traceSpline } from '../geometry/path';
 import { interpolatePoint, projectPoint, type Point } from '../geometry/projection';
 import type { Frame } from '../geometry/vector';
@@ -15,6 +15,8 @@ const STROKE_WIDTH = 0.0115;
 
 const HEAD_ANGLE_RADIANS = 0.66;
 const SAMPLE_COUNT = 15;
+/** Keeps an arrow's line about 2 points wide in a 56-point thumbnail. */
+const THUMBNAIL_ARROW_SCALE = 2.8;
 
 function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
@@ -59,11 +61,8 @@ export function projectArrows(
   });
 }
 
-export function createArrowLayer(
-  { points, phaseRange }: ProjectedArrow,
-  color: string,
-  pictureSize: number,
-): Layer {
+/** An arrow along `points`, whose line and head are in proportion to `pictureSize`. */
+export function createArrowLayer(points: Point[], color: string, pictureSize: number): Layer {
   const tip = points[points.length - 1]!;
   const previous = points[points.length - 2]!;
   const backAngle = Math.atan2(previous.y - tip.y, previous.x - tip.x);
@@ -76,6 +75,18 @@ export function createArrowLayer(
       traceSpline(points) +
       tracePolyline([getBarb(HEAD_ANGLE_RADIANS), tip, getBarb(-HEAD_ANGLE_RADIANS)]),
     paint: createStroke(color, pictureSize * STROKE_WIDTH),
-    phaseRange,
   };
+}
+
+export function createThumbnailArrowLayers(
+  { size, arrows = [] }: Thumbnail,
+  color: string,
+): Layer[] {
+  return arrows.map((arrow) =>
+    createArrowLayer(
+      arrow.map(([x, y]) => ({ x: (x / 100 - 0.5) * size, y: (0.5 - y / 100) * size })),
+      color,
+      size * THUMBNAIL_ARROW_SCALE,
+    ),
+  );
 }

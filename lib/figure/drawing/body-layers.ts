@@ -84,11 +84,8 @@ export function createLegLayers(side: SideName, style: BodyStyle): PartLayer[] {
   ];
 }
 
-export function createPelvisLayers({ palette, showsLap }: BodyStyle): PartLayer[] {
-  return bindPaints(
-    { kind: 'pelvis' },
-    { trousers: { fill: showsLap ? palette.trousersShade : palette.trousers } },
-  );
+export function createPelvisLayers({ palette }: BodyStyle): PartLayer[] {
+  return bindPaints({ kind: 'pelvis' }, { trousers: { fill: palette.trousers } });
 }
 
 export function createUpperArmLayers(side: SideName, style: BodyStyle): PartLayer[] {

@@ -2,7 +2,6 @@ import type { CloseUp, DrawSlot, Props, Shot } from '../animations/types';
 import { APPEARANCES } from '../appearance';
 import type { Cycle } from '../cycle';
 import type { Subject } from '../frame';
-import { traceEllipse } from '../geometry/path';
 import { createViewFrame, type Camera } from '../geometry/projection';
 import { clamp, type Frame } from '../geometry/vector';
 import { PALETTES } from '../palette';
@@ -84,13 +83,13 @@ function createOverlayLayers({ animation }: Cycle, { palette }: BodyStyle): Part
 function createGroundLayers(
   { mat }: Props,
   view: Frame,
-  { groundShadow }: Framing,
+  { groundPath }: Framing,
   style: BodyStyle,
 ): (Layer | PartLayer)[] {
   const { palette } = style;
   const paint = { fill: palette.shadow, opacity: palette.shadowOpacity };
   const layers: (Layer | PartLayer)[] = mat ? createMatLayers(view, mat, palette) : [];
-  if (groundShadow) layers.push({ path: traceEllipse(groundShadow), paint });
+  if (groundPath) layers.push({ path: groundPath, paint });
   // The face and hand close-ups leave out the feet.
   if (!mat && !style.detail) {
     for (const side of ['left', 'right'] as const)
@@ -138,7 +137,7 @@ export function composeDrawing(
       )
     : NO_GUIDES;
   const framing = closeUp
-    ? frameCloseUp(closeUp.size)
+    ? frameCloseUp(closeUp)
     : frameWholeBody(view, skeletons, props, guides.limits);
 
   const chair = props.chair && getChairFrame(view, props.chair);

@@ -1,12 +1,6 @@
-import type { Props } from '../animations/types';
-import { UNITS_PER_CM } from '../geometry/path';
-import {
-  projectPoint,
-  projectSphere,
-  type Circle,
-  type Ellipse,
-  type Point,
-} from '../geometry/projection';
+import type { CloseUp, Props } from '../animations/types';
+import { traceEllipse, tracePolyline, UNITS_PER_CM } from '../geometry/path';
+import { projectPoint, projectSphere, type Circle, type Point } from '../geometry/projection';
 import { dot, moveFrame, subtract, transformPoint, type Frame } from '../geometry/vector';
 import type { Skeleton } from '../rig/skeleton';
 import type { Box, Drawing } from '../types';
@@ -15,7 +9,10 @@ import { projectChairCorners, projectChairFeet, projectPropBases } from './props
 /** A rectangle in the picture plane, in centimetres with y pointing up. */
 type Extent = { left: number; right: number; bottom: number; top: number };
 
-export type Framing = Pick<Drawing, 'bounds' | 'horizonY' | 'closeUp'> & { groundShadow?: Ellipse };
+export type Framing = Pick<Drawing, 'bounds' | 'horizonY' | 'closeUp'> & {
+  /** The shaded part of the floor. */
+  groundPath?: string;
+};
 
 /** How far the ground shadow extends beyond whatever stands on the floor, in centimetres. */
 const SHADOW_MARGIN = { floor: { x: 12, y: 3.5 }, mat: { x: 6, y: 1 } };
@@ -75,11 +72,19 @@ function projectFootprint({ left, right }: Skeleton, view: Frame, props: Props):
   );
 }
 
-/** A square of `size` centimetres around the camera's target. It shows no horizon. */
-export function frameCloseUp(size: number): Framing {
+/** A square of `size` centimetres around the camera's target. */
+export function frameCloseUp({ size, horizon }: CloseUp): Framing {
   const half = size / 2;
   const bounds = toPathBox({ left: -half, right: half, bottom: -half, top: half });
-  return { bounds, horizonY: bounds.y + bounds.height, closeUp: true };
+  const framing = { bounds, horizonY: bounds.y + bounds.height, closeUp: true };
+  if (horizon === undefined) return framing;
+  const floor = [
+    { x: -half, y: -half },
+    { x: half, y: -half },
+    { x: half, y: horizon },
+    { x: -half, y: horizon },
+  ];
+  return { ...framing, groundPath: `${tracePolyline(floor)}Z` };
 }
 
 /** Bounds that contain the props, `guideLimits` and the body in each of `skeletons`. */
@@ -116,6 +121,6 @@ export function frameWholeBody(
     bounds: toPathBox(extent),
     horizonY: -getExtent(ground).top * UNITS_PER_CM,
     closeUp: false,
-    groundShadow: { ...center, xx: radiusX ** 2, xy: 0, yy: radiusY ** 2 },
+    groundPath: traceEllipse({ ...center, xx: radiusX ** 2, xy: 0, yy: radiusY ** 2 }),
   };
 }

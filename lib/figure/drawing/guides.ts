@@ -43,7 +43,10 @@ export function createGuides(
   );
   return {
     behind: createHaloLayers(cycle, style.color),
-    inFront: arrows.map((arrow) => createArrowLayer(arrow, style.color, style.pictureSize)),
+    inFront: arrows.map(({ points, phaseRange }) => ({
+      ...createArrowLayer(points, style.color, style.pictureSize),
+      phaseRange,
+    })),
     limits: [...halos.map((halo) => ({ ...halo, radius: halo.radius + 1 })), ...arrowheads],
   };
 }

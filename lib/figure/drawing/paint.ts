@@ -1,8 +1,15 @@
 import { UNITS_PER_CM } from '../geometry/path';
 import type { Paint } from '../types';
 
+/** Each path sets its own caps: Android copies a group's props by reflection on every draw. */
 export function createStroke(stroke: string, widthCm: number, fill = 'none'): Paint {
-  return { fill, stroke, strokeWidth: Math.round(widthCm * UNITS_PER_CM) };
+  return {
+    fill,
+    stroke,
+    strokeWidth: Math.round(widthCm * UNITS_PER_CM),
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  };
 }
 
 /** `from` and `to` are #RRGGBB; `amount` 0 gives `from`. */

@@ -47,7 +47,7 @@ export function traceRibs({ ribs, pose }: Skeleton, build: Build): Record<'lines
   for (let index = 0; index < 6; index++) {
     const sign = index % 2 ? 1 : -1;
     const row = index >> 1;
-    const y = 1 - row * 3.4;
+    const y = -4.5 - row * 3.2;
     const outerX = build.waistWidth - 1.2 - row * 0.4 + spread;
     const innerX = 2 + row * 1.3 + spread * 0.6;
     lines += traceSpline([
