@@ -20,8 +20,9 @@ synthesize_speech() {
     en) flite -voice slt --setf duration_stretch=1.1 -t "$2" -o "$raw" ;;
     pt-PT) espeak-ng -v pt+f2 -s 150 -p 45 -w "$raw" "$2" ;;
   esac
+  # The leading threshold is the lower one: the "th" of "three" is quieter than a word's decay.
   sox -D "$raw" "${format[@]}" "$filtered" gain -6 highpass 100 treble -4 4000 \
-    silence 1 0.01 0.3% reverse silence 1 0.01 0.3% fade h 0.04 reverse fade h 0.01
+    silence 1 0.001 0.1% reverse silence 1 0.01 0.3% fade h 0.04 reverse fade h 0.01
   local rms_db
   rms_db="$(sox "$filtered" -n stats 2>&1 | awk '/RMS lev dB/ { print $4 }')"
   sox -D "$filtered" "$3" gain "$(awk "BEGIN { print $voice_rms_db - ($rms_db) }")"
