@@ -103,6 +103,18 @@ describe('controls', () => {
     expect(isTouchCaptured()).toBe(true);
   });
 
+  test('a repeated tap that closes the warning signs does not also resume', async () => {
+    const app = await openPlayer();
+    await app.press('Pause');
+    await app.press('Warning signs');
+    await app.pressNow('Back');
+    fireEvent(screen.getByText('Paused'), 'requestClose');
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+    await app.advance(500);
+    fireEvent(screen.getByText('Paused'), 'requestClose');
+    expect(screen.queryByText('Paused')).toBeNull();
+  });
+
   test('Easier version explains itself, and can be undone', async () => {
     const app = await openPlayer(createPlayerSeed(createStructure(['seated-knee-extensions'])));
     await app.press('Easier version');

@@ -42,6 +42,27 @@ describe('summary', () => {
     act(() => void addListener.mock.lastCall?.[1]({} as never));
     await app.advance(0);
     expect(await listNewWorkouts(app.services)).toMatchObject([{ note: 'Stiff knees' }]);
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  test('a note that cannot be stored is kept, and the user can still leave', async () => {
+    const app = await openSummary();
+    app.services.driver.failingStatements = /insert into "workouts"/;
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Stiff knees');
+    expect(screen.queryByText('Leave without my answers')).toBeNull();
+    await app.press('Save');
+    expect(screen.getByDisplayValue('Stiff knees')).toBeOnTheScreen();
+    await app.press('Leave without my answers');
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  test('captures touches for 500 ms, so a repeated tap on Skip cannot dismiss it', async () => {
+    const isTouchCaptured = () =>
+      fireEvent(screen.getByText('Nicely done'), 'startShouldSetResponderCapture');
+    const app = await openSummary();
+    expect(isTouchCaptured()).toBe(true);
+    await app.advance(500);
+    expect(isTouchCaptured()).toBe(false);
   });
 
   test('follows ending early', async () => {
@@ -119,6 +140,14 @@ describe('after the process is terminated', () => {
     expect(await listNewWorkouts(app.services)).toMatchObject([
       { activeSec: 238, endedAt: '2027-01-28T09:44:58.000Z' },
     ]);
+  });
+
+  test('a session that another device has done is saved instead of resumed', async () => {
+    const seed = { ...createInterruptedSeed(238), ...createSeed({ doneCount: 1 }) };
+    const app = await renderApp({ seed });
+    await app.press('Resume session');
+    expect(await screen.findByText('Your plan has moved on')).toBeOnTheScreen();
+    expect(await listNewWorkouts(app.services)).toMatchObject([{ activeSec: 238 }]);
   });
 
   test('a session that had just started can be left', async () => {

@@ -24,7 +24,7 @@ it('accepts a tap as soon as Today opens', async () => {
 it.each([
   ['Pause plan', '2-min routine', createSeed()],
   ['Try 11 minutes', 'Undo and change to 10 minutes', createOfferSeed()],
-  ['Leave it', 'Start session', createInterruptedSeed(20)],
+  ['Don’t save it', 'Start session', createInterruptedSeed(20)],
 ])('after %s, ignores a tap on %s for 500 ms', async (firstName, secondName, seed) => {
   const app = await renderApp({ seed });
   await app.pressNow(firstName);

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SummaryHero } from '@/components/player/summary-hero';
 import { EffortNoteFields } from '@/components/progress/effort-note-fields';
@@ -14,34 +15,55 @@ import { Screen } from '@/components/ui/screen';
 import { useDeferSessionExpiry } from '@/hooks/use-account-status';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
+import { useIsSettling } from '@/hooks/use-repeat-guard';
 import { type RootScreenProps, useRootNavigation } from '@/hooks/use-root-navigation';
 import { loadWorkoutDetail } from '@/lib/progress/history';
 import type { Workout } from '@/lib/records';
 
 function SummaryForm({ workout }: { workout: Workout }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['summary', 'common']);
   const navigation = useRootNavigation();
-  const [isSaved, setIsSaved] = useState(false);
-  const { control, isDirty, save } = useEffortNoteForm(workout, () => setIsSaved(true));
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const leaveSummary = (): void => setIsLeaving(true);
+  const { control, isDirty, save } = useEffortNoteForm(workout, leaveSummary);
+  const hasSaveFailed = hasSubmitted && !save.isPending && !isLeaving;
+  // Save appears where the player's Pause and Skip were.
+  const isSettling = useIsSettling();
+
+  function submitForm(): void {
+    setHasSubmitted(true);
+    save.run();
+  }
 
   // Android's Back saves what was entered.
-  usePreventRemove(isDirty && !isSaved, () => save.run());
+  usePreventRemove(isDirty && !isLeaving, submitForm);
   useEffect(() => {
-    if (isSaved) navigation.popTo('Tabs', { screen: 'Today' });
-  }, [isSaved, navigation]);
+    if (isLeaving) navigation.popTo('Tabs', { screen: 'Today' });
+  }, [isLeaving, navigation]);
 
   return (
-    <Screen
-      hero={
-        <LowEnergyTheme enabled={workout.lowEnergy}>
-          <SummaryHero workout={workout} />
-        </LowEnergyTheme>
-      }
-      footer={<Button label={t('save')} busy={save.isPending} onPress={save.run} />}
-    >
-      <NewAchievements workoutId={workout.id} />
-      <EffortNoteFields control={control} />
-    </Screen>
+    <View onStartShouldSetResponderCapture={isSettling} style={styles.container}>
+      <Screen
+        hero={
+          <LowEnergyTheme enabled={workout.lowEnergy}>
+            <SummaryHero workout={workout} />
+          </LowEnergyTheme>
+        }
+        footer={
+          <>
+            {/* Above Save, so that Save does not move from under the finger. */}
+            {hasSaveFailed && (
+              <Button variant="text" label={t('leaveUnsaved')} onPress={leaveSummary} />
+            )}
+            <Button label={t('common:save')} busy={save.isPending} onPress={submitForm} />
+          </>
+        }
+      >
+        <NewAchievements workoutId={workout.id} />
+        <EffortNoteFields control={control} />
+      </Screen>
+    </View>
   );
 }
 
@@ -61,3 +83,5 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

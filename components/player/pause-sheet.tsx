@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/design-tokens';
 import { useSessionController } from '@/hooks/use-player';
+import { useRepeatGuard } from '@/hooks/use-repeat-guard';
 import { switchToLowEnergy } from '@/lib/player/controls';
 import { isLongEnoughToSave, type Session } from '@/lib/player/session';
 import { roundToMinutes } from '@/lib/progress/minutes';
@@ -31,16 +32,18 @@ export function PauseSheet({ session }: Props): ReactElement {
     applyControl(switchToLowEnergy);
   }
 
+  // One guard for both: a repeated tap on Back lands on the scrim of the shorter sheet.
+  const dismiss = useRepeatGuard(showsWarningSigns ? () => setShowsWarningSigns(false) : resume);
+
   if (showsWarningSigns) {
-    const closeWarningSigns = (): void => setShowsWarningSigns(false);
     return (
-      <Sheet title={t('warningSigns.title')} onClose={closeWarningSigns}>
+      <Sheet title={t('warningSigns.title')} onClose={dismiss}>
         <Button
           variant="neutral"
           size="compact"
           icon={ChevronLeft}
           label={t('common:back')}
-          onPress={closeWarningSigns}
+          onPress={dismiss}
         />
         <WarningSignsList />
       </Sheet>
@@ -51,7 +54,7 @@ export function PauseSheet({ session }: Props): ReactElement {
     <Sheet
       title={t('paused.title')}
       message={canSave ? t('paused.message', { count }) : t('paused.shortMessage')}
-      onClose={resume}
+      onClose={dismiss}
     >
       <Button size="player" icon={Play} iconFilled label={t('paused.resume')} onPress={resume} />
       {!session.lowEnergy && (

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { createSeed } from '@/test/fixtures';
 import { withAchievements } from '@/test/progress-fixtures';
 import { createInterruptedSeed, createPlayerSeed, createStructure } from '@/test/session-builders';
 
@@ -88,4 +89,11 @@ defineScenario('player: interrupted session', async ({ page, texts, open, captur
   await tap(page, texts.player.interrupted.save_other.replace('{{count}}', '4'));
   await expect(page.getByText(texts.summary.endedEarlyTitle)).toBeVisible();
   await capture('summary-ended-early');
+});
+
+defineScenario('player: outdated session', async ({ page, texts, open, capture }) => {
+  await open({ seed: { ...createInterruptedSeed(240), ...createSeed({ doneCount: 1 }) } });
+  await tap(page, texts.player.interrupted.resume);
+  await expect(page.getByText(texts.player.outdated.title)).toBeVisible();
+  await capture('player-outdated');
 });
