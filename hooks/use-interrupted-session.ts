@@ -3,7 +3,7 @@ import { useIsSessionActive } from '@/hooks/use-player';
 import { readCheckpoint } from '@/lib/player/checkpoint';
 import type { Session } from '@/lib/player/session';
 
-/** The session that the process ended under, or null. */
+/** The checkpoint of a session that no open player is running, or null. */
 export function useInterruptedSession(): Session | null {
   const isSessionActive = useIsSessionActive();
   const { data } = useDatabaseQuery(['interruptedSession', isSessionActive], async (reader) =>

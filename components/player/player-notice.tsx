@@ -19,7 +19,7 @@ const ICONS = {
 
 type Props = { kind: keyof typeof ICONS; onLeave: () => void; onRetry?: () => void };
 
-/** Takes the player's place when there is no session to show. */
+/** Replaces the player when there is no session to show. */
 export function PlayerNotice({ kind, onLeave, onRetry }: Props): ReactElement {
   const { t } = useTranslation(['player', 'common']);
   useAnnouncement(t(`${kind}.title`));

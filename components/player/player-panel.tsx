@@ -41,7 +41,7 @@ function AdjustButton({ view }: Pick<Props, 'view'>): ReactElement {
   );
 }
 
-/** Every arrangement is anchored at the bottom: a longer text takes its room from the figure. */
+/** Every arrangement is anchored at the bottom: a longer text shrinks the figure. */
 export function PlayerPanel({ view, isRunning }: Props): ReactElement {
   const { arrangement, isCompact, isSideBySide, isTablet, ringSize } = usePlayerLayout();
   const insets = useSafeAreaInsets();

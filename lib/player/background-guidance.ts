@@ -14,8 +14,8 @@ import {
 /** Keeps a locked phone guiding: background execution, and notifications in case of suspension. */
 export type BackgroundGuidance = {
   start(): void;
-  /** Brings the notifications in line with `session`, whose position was current at `updatedAtMs`. */
-  follow(session: Session, updatedAtMs: number): void;
+  /** `updatedAtMs` is the monotonic time at which the position of `session` was current. */
+  updateNotifications(session: Session, updatedAtMs: number): void;
   /** Also cancels the transitions that a terminated process left pending. */
   stop(): void;
 };
@@ -72,7 +72,7 @@ export function createBackgroundGuidance(
 
   return {
     start: () => enqueue('Start of background execution', startExecution),
-    follow(session, updatedAtMs) {
+    updateNotifications(session, updatedAtMs) {
       const { tones, voice } = getOptions();
       const nextTransitions = tones || voice ? listTransitions(session, updatedAtMs) : [];
       const isUnchanged =

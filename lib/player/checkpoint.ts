@@ -26,7 +26,7 @@ export function readCheckpoint(reader: Reader): Promise<Session | null> {
   return readDeviceValue(reader, CHECKPOINT);
 }
 
-/** False once the session has been stored, or the database has been cleared under it. */
+/** False once the session has been stored, or sign-out has cleared the database. */
 async function hasCheckpoint(reader: Reader, session: Session): Promise<boolean> {
   return (await readCheckpoint(reader))?.workoutId === session.workoutId;
 }

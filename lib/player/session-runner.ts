@@ -63,7 +63,7 @@ export function createSessionRunner(
 
   function finish(session: Session, isCuePlaying: boolean): void {
     stopUpdates();
-    background.follow(session, getNowMs());
+    background.updateNotifications(session, getNowMs());
     onFinish(session);
     if (isCuePlaying) cancelTimer = clock.setTimeout(stopPlayback, FINISH_CUE_MS);
     else stopPlayback();
@@ -71,7 +71,7 @@ export function createSessionRunner(
 
   function scheduleUpdate(session: Session, updatedAtMs: number): void {
     running = { session, updatedAtMs };
-    background.follow(session, updatedAtMs);
+    background.updateNotifications(session, updatedAtMs);
     const nextSecondMs = getRemainingMs(session) % 1000 || 1000;
     cancelTimer?.();
     cancelTimer = clock.setTimeout(update, Math.min(nextSecondMs, cues.getNextCueDelayMs(session)));
@@ -102,7 +102,7 @@ export function createSessionRunner(
   }
 
   function resume(session: Session): void {
-    // The previous session's finish cue may still hold the background execution.
+    // Background execution may still be running for the previous session's finish cue.
     stopPlayback();
     unsubscribeFromLifecycle = appLifecycle.subscribe(handleLifecycleChange);
     background.start();

@@ -68,7 +68,7 @@ export function findBlockIndex(steps: SessionStep[], stepIndex: number): number 
   return steps.slice(0, stepIndex + 1).findLastIndex(isBlockStart);
 }
 
-/** The step's kind, with a floor transfer in place of `getReady`. */
+/** The step's kind, or its floor transfer if it has one. */
 export function getPhaseName(step: SessionStep): SessionStep['kind'] | 'toFloor' | 'toChair' {
   return step.kind === 'getReady' ? (step.transfer ?? step.kind) : step.kind;
 }
