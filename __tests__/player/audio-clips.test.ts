@@ -1,12 +1,14 @@
-import { globSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 const WAV_HEADER_BYTES = 44;
 const SAMPLE_RATE_OFFSET = 24;
-const CLIP_PATHS = globSync('assets/audio/**/*.wav').filter((path) => !path.includes('silence'));
+const CLIP_PATHS = readdirSync('assets/audio', { encoding: 'utf8', recursive: true }).filter(
+  (path) => path.endsWith('.wav') && path !== 'silence.wav',
+);
 
 /** Mono 16-bit PCM, scaled to the range from -1 to 1. */
 function readClip(path: string) {
-  const bytes = readFileSync(path);
+  const bytes = readFileSync(`assets/audio/${path}`);
   const samples = Array.from(
     { length: (bytes.length - WAV_HEADER_BYTES) / 2 },
     (_, index) => bytes.readInt16LE(WAV_HEADER_BYTES + 2 * index) / 2 ** 15,
@@ -27,7 +29,7 @@ test.each(CLIP_PATHS)('%s has headroom, no DC offset and no click at either end'
 });
 
 test.each(['en', 'pt-PT'])('each word of the %s countdown starts on its second', (locale) => {
-  const { samples, sampleRate } = readClip(`assets/audio/${locale}/countdown.wav`);
+  const { samples, sampleRate } = readClip(`${locale}/countdown.wav`);
   const getPeakBetween = (startSec: number, endSec: number) =>
     getPeak(samples.slice(startSec * sampleRate, endSec * sampleRate));
   for (const second of [0, 1, 2]) {
