@@ -73,14 +73,23 @@ export function SignInSheet({
             onPress={() => transfer.run(session, { transfersRecords: true })}
           />
         )}
-        <Button
-          variant={previousOwner ? 'danger' : 'primary'}
-          label={t(previousOwner ? 'confirmation.discardChanges' : 'confirmation.accept')}
-          busy={adoption.isPending}
-          disabled={transfer.isPending}
-          onPress={() => adoption.run(session)}
-        />
+        {!previousOwner && (
+          <Button
+            label={t('confirmation.accept')}
+            busy={adoption.isPending}
+            onPress={() => adoption.run(session)}
+          />
+        )}
         <Button variant="neutral" label={t('common:cancel')} onPress={decline} />
+        {previousOwner && (
+          <Button
+            variant="danger"
+            label={t('confirmation.discardChanges')}
+            busy={adoption.isPending}
+            disabled={transfer.isPending}
+            onPress={() => adoption.run(session)}
+          />
+        )}
       </Sheet>
     );
   }
