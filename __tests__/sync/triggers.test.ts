@@ -169,3 +169,20 @@ test('a write waits for the Retry-After delay', async () => {
 
   expect(attemptTimesMs).toEqual([0, 50_000]);
 });
+
+test('a write during a refused cycle also waits for the Retry-After delay', async () => {
+  const device = await startPollingDevice();
+  let rejectPull;
+  const pullRecords = jest
+    .spyOn(device.api, 'pullRecords')
+    .mockReturnValueOnce(new Promise((_resolve, reject) => (rejectPull = reject)));
+  device.account.syncNow();
+  await saveWorkout(device, workout);
+
+  rejectPull(new ApiError('service_unavailable', { retryAfterSec: 50 }));
+  await device.clock.advance(49_000);
+  expect(pullRecords).toHaveBeenCalledTimes(1);
+  await device.clock.advance(1000);
+
+  expect(listServerWorkouts(device)).toHaveLength(1);
+});

@@ -42,6 +42,8 @@ export function createScheduler(
     } catch (error) {
       failureCount += 1;
       const retryAfterSec = error instanceof ApiError ? error.details.retryAfterSec : undefined;
+      // A request made during the cycle must not cut the server's delay short.
+      if (retryAfterSec) isRequested = false;
       return Math.max(getBackoffDelayMs(failureCount), (retryAfterSec ?? 0) * 1000);
     }
   }
