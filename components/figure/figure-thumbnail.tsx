@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/constants/design-tokens';
@@ -6,7 +6,7 @@ import { usePreferences } from '@/hooks/use-preferences';
 import { useTheme } from '@/hooks/use-theme';
 import type { ExerciseId } from '@/lib/catalog/types';
 import { createThumbnail } from '@/lib/figure/scene';
-import type { AppearanceName } from '@/lib/figure/types';
+import type { AppearanceName, FigureOptions, Picture } from '@/lib/figure/types';
 
 import { FigurePicture } from './figure-drawing';
 
@@ -18,6 +18,16 @@ type FigureThumbnailProps = {
   appearance?: AppearanceName;
 };
 
+/** Lists mount the same thumbnails many times. The catalogue bounds the number of entries. */
+const pictureCache = new Map<string, Picture>();
+
+function getPicture(options: FigureOptions): Picture {
+  const key = Object.values(options).join();
+  const picture = pictureCache.get(key) ?? createThumbnail(options);
+  pictureCache.set(key, picture);
+  return picture;
+}
+
 export const FigureThumbnail = memo(function FigureThumbnail({
   exerciseId,
   size,
@@ -26,11 +36,12 @@ export const FigureThumbnail = memo(function FigureThumbnail({
 }: FigureThumbnailProps): ReactElement {
   const { colors, scheme } = useTheme();
   const { figureAppearance } = usePreferences();
-  const appearanceName = appearance ?? figureAppearance;
-  const picture = useMemo(
-    () => createThumbnail({ exerciseId, easier, appearance: appearanceName, scheme }),
-    [exerciseId, easier, appearanceName, scheme],
-  );
+  const picture = getPicture({
+    exerciseId,
+    easier,
+    appearance: appearance ?? figureAppearance,
+    scheme,
+  });
   const tileStyle = {
     width: size,
     height: size,

@@ -13,8 +13,17 @@ export type Scene = Drawing & { model: FigureModel; cycleMs: number; keyPhase: n
 /** Space around the figure in a thumbnail, as a fraction of its size. */
 const THUMBNAIL_MARGIN = 0.025;
 
-/** Too fine to see in a thumbnail. */
-const FINE_PATH_NAMES = ['shadow', 'earFolds', 'strands', 'glints', 'ankleBone'];
+/** Too fine to see in a thumbnail, where each path costs a native view. */
+const FINE_PATH_NAMES = [
+  'shadow',
+  'sleeveShadow',
+  'lap',
+  'earFolds',
+  'strands',
+  'glints',
+  'ankleBone',
+  'palmCreases',
+];
 
 function getCycle({ exerciseId, easier, guideColor }: FigureOptions): Cycle {
   return createCycle(exerciseId, easier, guideColor !== undefined);

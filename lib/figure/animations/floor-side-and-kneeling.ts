@@ -1,17 +1,17 @@
 import { RADIANS_PER_DEGREE } from '../geometry/vector';
 import { applyPatch, type PosePatch } from '../rig/pose';
-import { createRig, LEFT_ARM, RIGHT_ARM, shootFloorSide, STANDING, zoomIn } from './staging';
+import { createFloorSideShot, createRig, cropShot, LEFT_ARM, RIGHT_ARM, STANDING } from './staging';
 import {
   BREATHE_OUT_FIRST,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveAlongArc,
   moveOutAndBack,
-  pointOutAndBack,
 } from './timing';
 import type { AnimationDefinition, Shot } from './types';
 
 /** From the front, a lifted knee points at the camera and the leg looks straight. */
-const FROM_THE_FEET: Shot = {
+const FOOT_END_SHOT: Shot = {
   camera: { yaw: 26, pitch: 13, target: [0, 18, 10] },
   drawOrder: ['pelvis', 'leftLeg', 'rightLeg', ...LEFT_ARM, 'torso', ...RIGHT_ARM],
 };
@@ -39,9 +39,9 @@ const clamshell: AnimationDefinition = {
   }),
   rig: createRig('world', { sideLyingHeight: 17.5 }),
   props: { mat: { x: [-78, 80], z: [-24, 42] } },
-  shot: FROM_THE_FEET,
+  shot: FOOT_END_SHOT,
   thumbnail: {
-    ...zoomIn(FROM_THE_FEET, [-2, 28, 10], 142),
+    ...cropShot(FOOT_END_SHOT, [-2, 28, 10], 142),
     arrows: [
       [
         [11, 46],
@@ -54,7 +54,7 @@ const clamshell: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [-58, 44, 30],
       [-55, 57, 28],
       [-45, 66, 26],
@@ -107,16 +107,16 @@ const birdDog: AnimationDefinition = {
   base: ALL_FOURS,
   rig: createRig('world', { headYaw: -12 }),
   props: { mat: { x: [-32, 32], z: [-98, 84] } },
-  shot: shootFloorSide(9, [0, 34, 8]),
+  shot: createFloorSideShot(9, [0, 34, 8]),
   keyframes: moveAlongArc(reachOpposite),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 72, 84],
       [0, 72, 106],
     ]),
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 68, -50],
       [0, 68, -74],
     ]),
@@ -125,7 +125,7 @@ const birdDog: AnimationDefinition = {
   easier: {
     keyframes: moveOutAndBack({ right: { ankle: [9, 13.5, -70.5], footPitch: 128 } }),
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [0, 34, -52],
         [0, 34, -76],
       ]),

@@ -1,11 +1,11 @@
 import { applyPatch, type PosePatch } from '../rig/pose';
-import { createRig, shootFloorSide, STANDING } from './staging';
+import { createFloorSideShot, createRig, STANDING } from './staging';
 import {
   BREATH_TIMING,
   BREATHE_OUT_FIRST,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveOutAndBack,
-  pointOutAndBack,
   SLOW_BREATH,
 } from './timing';
 import type { AnimationDefinition, Props } from './types';
@@ -57,9 +57,9 @@ const lyingPelvicTilts: AnimationDefinition = {
   }),
   rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
   props: placeMat(72),
-  shot: shootFloorSide(0, [0, 6, -10]),
+  shot: createFloorSideShot(0, [0, 6, -10]),
   thumbnail: {
-    ...shootFloorSide(8, [0, 24, -24]),
+    ...createFloorSideShot(8, [0, 24, -24]),
     size: 112,
     arrows: [
       [
@@ -73,14 +73,14 @@ const lyingPelvicTilts: AnimationDefinition = {
   keyPhase: 0.08,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 43, 4],
       [0, 45, -9],
       [0, 35, -17],
     ]),
   ],
   highlights: [{ bone: 'pelvis', center: [0, 7, 9], radius: 17 }],
-  unguided: { shot: shootFloorSide(11) },
+  unguided: { shot: createFloorSideShot(11) },
   easier: { rangeScale: 0.55 },
 };
 
@@ -98,7 +98,7 @@ const lyingBreathing: AnimationDefinition = {
   }),
   rig: { ...SUPINE_RIG, leftHand: 'belly', rightHand: 'belly' },
   props: placeMat(72),
-  shot: shootFloorSide(11),
+  shot: createFloorSideShot(11),
   keyframes: moveOutAndBack({ body: { bellyBreath: 1, chestBreath: 0.4 } }, BREATH_TIMING),
   keyPhase: 0.2,
   breathing: SLOW_BREATH,
@@ -111,9 +111,9 @@ const lyingHeelSlides: AnimationDefinition = {
   base: SUPINE,
   rig: SUPINE_RIG,
   props: placeMat(98),
-  shot: shootFloorSide(13),
+  shot: createFloorSideShot(13),
   thumbnail: {
-    ...shootFloorSide(13, [0, 26, 44]),
+    ...createFloorSideShot(13, [0, 26, 44]),
     size: 116,
     arrows: [
       [
@@ -126,7 +126,7 @@ const lyingHeelSlides: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 36, 58],
       [0, 36, 86],
     ]),
@@ -139,9 +139,9 @@ const bridge: AnimationDefinition = {
   base: SUPINE,
   rig: SUPINE_RIG,
   props: placeMat(72),
-  shot: shootFloorSide(11),
+  shot: createFloorSideShot(11),
   thumbnail: {
-    ...shootFloorSide(11, [0, 30, -7]),
+    ...createFloorSideShot(11, [0, 30, -7]),
     size: 152,
     arrows: [
       [
@@ -156,7 +156,7 @@ const bridge: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 45, -6],
       [0, 65, -6],
     ]),
@@ -165,7 +165,7 @@ const bridge: AnimationDefinition = {
   easier: {
     rangeScale: 0.26,
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [0, 34, -8],
         [0, 50, -8],
       ]),

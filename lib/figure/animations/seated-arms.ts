@@ -1,19 +1,19 @@
 import { applyPatch, type PosePatch } from '../rig/pose';
 import {
   createRig,
+  createSeatedFrontShot,
+  createSeatedSideShot,
+  cropShot,
   HANGING_ARM,
   placeChair,
   SEATED,
-  shootSeatedFront,
-  shootSeatedSide,
-  zoomIn,
 } from './staging';
 import {
   BREATHE_IN_FIRST,
   BREATHE_OUT_FIRST,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveOutAndBack,
-  pointOutAndBack,
 } from './timing';
 import type { Animation, AnimationDefinition } from './types';
 
@@ -31,8 +31,8 @@ const seatedRow: AnimationDefinition = {
   }),
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-12),
-  shot: shootSeatedSide(68, 'hanging'),
-  thumbnail: zoomIn(shootSeatedSide(68, 'hanging'), [0, 88, 26], 104),
+  shot: createSeatedSideShot(68, 'hanging'),
+  thumbnail: cropShot(createSeatedSideShot(68, 'hanging'), [0, 88, 26], 104),
   keyframes: moveOutAndBack({
     body: { thoracic: [5, 0, 0], head: [-3, 0, 0] },
     both: { wrist: [0, -9, 49], shoulder: [0, 0, 2.4] },
@@ -40,7 +40,7 @@ const seatedRow: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_IN_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 100, 32],
       [0, 100, 60],
     ]),
@@ -52,7 +52,7 @@ const seatedRow: AnimationDefinition = {
       { phase: 0.45, holdUntil: 0.54, both: { wrist: [2, -26, 33], shoulder: [0, 0, 0.6] } },
     ],
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [0, 84, 32],
         [0, 84, 50],
       ]),
@@ -100,13 +100,13 @@ const overheadReach: AnimationDefinition = {
   base: HANDS_IN_LAP,
   rig: createRig('shoulder'),
   props: placeChair(-4),
-  shot: shootSeatedFront(10),
-  thumbnail: zoomIn(shootSeatedFront(10), [-5, 118, 0], 116),
+  shot: createSeatedFrontShot(10),
+  thumbnail: cropShot(createSeatedFrontShot(10), [-5, 118, 0], 116),
   keyframes: reachUp(1),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_IN_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [-47, 112, 10],
       [-47, 144, 10],
     ]),
@@ -115,7 +115,7 @@ const overheadReach: AnimationDefinition = {
   easier: {
     keyframes: reachUp(0.22),
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [-45, 100, 10],
         [-45, 117, 10],
       ]),
@@ -127,9 +127,9 @@ const elbowBends: AnimationDefinition = {
   base: applyPatch(HANDS_IN_LAP, { both: { wrist: [-1, -33.5, 25], palmNormal: [-0.55, 1, 0] } }),
   rig: createRig('shoulder', { headYaw: -10 }),
   props: placeChair(-3),
-  shot: shootSeatedSide(72),
+  shot: createSeatedSideShot(72),
   thumbnail: {
-    ...zoomIn(shootSeatedSide(76), [0, 92, 15], 88),
+    ...cropShot(createSeatedSideShot(76), [0, 92, 15], 88),
     arrows: [
       [
         [84, 68],
@@ -142,7 +142,7 @@ const elbowBends: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [4, 70, 54],
       [4, 90, 54],
       [4, 104, 38],
@@ -152,7 +152,7 @@ const elbowBends: AnimationDefinition = {
   easier: {
     rangeScale: 0.5,
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [4, 68, 54],
         [4, 78, 55],
         [4, 87, 51],

@@ -1,30 +1,30 @@
 import type { Keyframe } from '../rig/clip';
 import { applyPatch } from '../rig/pose';
 import {
+  createPortraitCloseUp,
   createRig,
+  createSeatedFrontShot,
+  createSeatedSideShot,
+  cropShot,
   placeChair,
   SEATED,
   SEATED_SUPPORTED,
-  shootPortrait,
-  shootSeatedFront,
-  shootSeatedSide,
-  zoomIn,
 } from './staging';
-import { BREATH_TIMING, moveOutAndBack, pointOutAndBack, SLOW_BREATH } from './timing';
+import { BREATH_TIMING, createOutAndBackArrow, moveOutAndBack, SLOW_BREATH } from './timing';
 import type { Animation, AnimationDefinition } from './types';
 
-const AT_EASE = applyPatch(SEATED_SUPPORTED, {
+const SEATED_RELAXED = applyPatch(SEATED_SUPPORTED, {
   body: { eyesClosed: 1, smile: 0.15, head: [3, 0, 0] },
   both: { wrist: [3, 2.6, 20] },
 });
 
 const bellyBreathing: AnimationDefinition = {
-  base: AT_EASE,
+  base: SEATED_RELAXED,
   rig: createRig('thigh', { headYaw: -14 }),
   props: placeChair(0),
-  shot: shootSeatedSide(58),
-  closeUp: zoomIn(shootSeatedSide(72), [0, 85, 8], 102),
-  thumbnail: zoomIn(shootSeatedSide(48), [0, 92, 0], 88),
+  shot: createSeatedSideShot(58),
+  closeUp: cropShot(createSeatedSideShot(72), [0, 85, 8], 102),
+  thumbnail: cropShot(createSeatedSideShot(48), [0, 92, 0], 88),
   keyframes: moveOutAndBack(
     { body: { bellyBreath: 1, chestBreath: 0.25, thoracic: [5.5, 0, 0] } },
     BREATH_TIMING,
@@ -32,7 +32,7 @@ const bellyBreathing: AnimationDefinition = {
   keyPhase: 0.2,
   breathing: SLOW_BREATH,
   arrows: [
-    pointOutAndBack(
+    createOutAndBackArrow(
       [
         [0, 74, 22],
         [0, 74, 36],
@@ -42,7 +42,7 @@ const bellyBreathing: AnimationDefinition = {
   ],
   highlights: [{ bone: 'waist', center: [0, -2, 8], radius: 18 }],
   unguided: {
-    base: applyPatch(AT_EASE, {
+    base: applyPatch(SEATED_RELAXED, {
       right: {
         wrist: [8.5, -6, 1.6],
         fingerDirection: [-0.7, -0.1, 0.1],
@@ -63,10 +63,10 @@ const ribBreathing: AnimationDefinition = {
   }),
   rig: createRig('thigh'),
   props: placeChair(-2),
-  shot: shootSeatedFront(18),
-  closeUp: zoomIn(shootSeatedFront(0, 7), [0, 86, 0], 104),
+  shot: createSeatedFrontShot(18),
+  closeUp: cropShot(createSeatedFrontShot(0, 7), [0, 86, 0], 104),
   thumbnail: {
-    ...zoomIn(shootSeatedFront(0, 7), [0, 87, 0], 98),
+    ...cropShot(createSeatedFrontShot(0, 7), [0, 87, 0], 98),
     arrows: [
       [
         [20, 56],
@@ -82,7 +82,7 @@ const ribBreathing: AnimationDefinition = {
   keyPhase: 0.43,
   breathing: SLOW_BREATH,
   arrows: [1, -1].map((sign) =>
-    pointOutAndBack(
+    createOutAndBackArrow(
       [
         [33 * sign, 76, 0],
         [44 * sign, 76, 0],
@@ -95,7 +95,7 @@ const ribBreathing: AnimationDefinition = {
   easier: { rangeScale: 0.5 },
 };
 
-function timePursedBreath(
+function createPursedBreathTiming(
   exhaleStart: number,
 ): Pick<Animation, 'keyframes' | 'keyPhase' | 'breathing' | 'arrows'> {
   const keyframes: Keyframe[] = [
@@ -140,12 +140,12 @@ const pursedLipBreathing: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, { body: { eyesClosed: 1, head: [-2, 0, 0] } }),
   rig: createRig('thigh'),
   props: placeChair(0),
-  shot: shootSeatedSide(64),
-  closeUp: shootPortrait({ yaw: 66, pitch: 3, target: [0, 112, 4] }, 54),
-  ...timePursedBreath(1 / 3),
+  shot: createSeatedSideShot(64),
+  closeUp: createPortraitCloseUp({ yaw: 66, pitch: 3, target: [0, 112, 4] }, 54),
+  ...createPursedBreathTiming(1 / 3),
   highlights: [{ bone: 'head', center: [0, -5, 13], radius: 9 }],
   overlay: 'air',
-  easier: timePursedBreath(1 / 2),
+  easier: createPursedBreathTiming(1 / 2),
 };
 
 export const SEATED_BREATHING_ANIMATIONS = {

@@ -1,28 +1,28 @@
 import { applyPatch } from '../rig/pose';
 import {
+  createPortraitCloseUp,
   createRig,
+  createSeatedFrontShot,
+  createSeatedSideShot,
   LEFT_ARM,
   NEAR_BODY,
   placeChair,
   SEATED,
   SEATED_SUPPORTED,
-  shootPortrait,
-  shootSeatedFront,
-  shootSeatedSide,
 } from './staging';
 import {
   BREATHE_IN_FIRST,
   BREATHE_STEADILY,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveOutAndBack,
-  pointOutAndBack,
   type Timing,
 } from './timing';
 import type { AnimationDefinition, Arrow } from './types';
 
-function pointAtBrows(timing?: Timing): Arrow[] {
+function createBrowArrows(timing?: Timing): Arrow[] {
   return [1, -1].map((sign) =>
-    pointOutAndBack(
+    createOutAndBackArrow(
       [
         [15.2 * sign, 113, 6],
         [15.2 * sign, 119.5, 6],
@@ -36,8 +36,8 @@ const smileAndBrowLifts: AnimationDefinition = {
   base: applyPatch(SEATED, { body: { smile: -0.25 } }),
   rig: createRig('thigh'),
   props: placeChair(-2),
-  shot: shootSeatedFront(18),
-  closeUp: shootPortrait({ yaw: 0, pitch: 3, target: [0, 114.5, 3] }, 46),
+  shot: createSeatedFrontShot(18),
+  closeUp: createPortraitCloseUp({ yaw: 0, pitch: 3, target: [0, 114.5, 3] }, 46),
   keyframes: [
     { phase: 0, holdUntil: 0.03 },
     { phase: 0.17, holdUntil: 0.32, body: { browLift: 1 } },
@@ -47,7 +47,7 @@ const smileAndBrowLifts: AnimationDefinition = {
   keyPhase: 0.75,
   breathing: BREATHE_STEADILY,
   arrows: [
-    ...pointAtBrows({ outward: [0.03, 0.26], back: [0.32, 0.5] }),
+    ...createBrowArrows({ outward: [0.03, 0.26], back: [0.32, 0.5] }),
     ...[1, -1].map((sign): Arrow => ({
       curve: {
         points: [
@@ -63,7 +63,7 @@ const smileAndBrowLifts: AnimationDefinition = {
   easier: {
     keyframes: moveOutAndBack({ body: { browLift: 1 } }),
     keyPhase: KEY_PHASE,
-    arrows: pointAtBrows(),
+    arrows: createBrowArrows(),
   },
 };
 
@@ -87,7 +87,7 @@ const fingerFans: AnimationDefinition = {
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(-4),
-  shot: shootSeatedSide(50),
+  shot: createSeatedSideShot(50),
   // The hands as their owner sees them.
   closeUp: {
     camera: { yaw: 180, pitch: 76, target: [0, 55, 43.5] },
@@ -102,7 +102,7 @@ const fingerFans: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_IN_FIRST,
   arrows: [1, -1].map((sign) =>
-    pointOutAndBack(
+    createOutAndBackArrow(
       [
         [5 * sign, 52, 59],
         [10 * sign, 52, 60.5],
@@ -130,7 +130,7 @@ const wristBends: AnimationDefinition = {
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(-4),
-  shot: shootSeatedSide(66),
+  shot: createSeatedSideShot(66),
   closeUp: {
     camera: { yaw: 78, pitch: 17, target: [0, 55, 44] },
     drawOrder: ['chairSeat', 'leftLeg', ...LEFT_ARM, ...NEAR_BODY],
@@ -174,7 +174,7 @@ const toeLifts: AnimationDefinition = {
   }),
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(0),
-  shot: shootSeatedSide(62),
+  shot: createSeatedSideShot(62),
   closeUp: {
     camera: { yaw: 70, pitch: 19, target: [0, 9, 50] },
     drawOrder: ['leftLeg', 'rightLeg'],
@@ -197,7 +197,7 @@ const toeLifts: AnimationDefinition = {
   keyframes: moveOutAndBack({ both: { toeLift: 44 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,
-  arrows: [pointOutAndBack({ side: 'left', bone: 'toes', point: [0, 0, 10] })],
+  arrows: [createOutAndBackArrow({ side: 'left', bone: 'toes', point: [0, 0, 10] })],
   highlights: [
     { side: 'left', bone: 'toes', center: [0, 1, 2], radius: 8 },
     { side: 'right', bone: 'toes', center: [0, 1, 2], radius: 8 },

@@ -1,19 +1,19 @@
 import { applyPatch, type PosePatch } from '../rig/pose';
 import {
   createRig,
+  createSeatedFrontShot,
+  createSeatedSideShot,
   placeChair,
   SEATED,
   SEATED_HIP_HEIGHT,
   SEATED_SUPPORTED,
-  shootSeatedFront,
-  shootSeatedSide,
 } from './staging';
 import {
   BREATHE_OUT_FIRST,
   BREATHE_STEADILY,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveOutAndBack,
-  pointOutAndBack,
   type Timing,
 } from './timing';
 import type { AnimationDefinition } from './types';
@@ -22,12 +22,12 @@ const seatedMarch: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, { both: { wrist: [4, 2.4, 14] } }),
   rig: createRig('thigh', { headYaw: -12 }),
   props: placeChair(0),
-  shot: shootSeatedSide(68),
+  shot: createSeatedSideShot(68),
   keyframes: moveOutAndBack({ right: { hipFlexion: 15, footPitch: 17 } }),
   keyPhase: 1 + KEY_PHASE,
   breathing: BREATHE_STEADILY,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 42, 78],
       [0, 53, 79],
       [0, 64, 75],
@@ -50,7 +50,7 @@ const seatedKneeOpeners: AnimationDefinition = {
   }),
   rig: createRig('thigh'),
   props: placeChair(0),
-  shot: shootSeatedFront(0, 9),
+  shot: createSeatedFrontShot(0, 9),
   thumbnail: {
     camera: { yaw: 0, pitch: 9, target: [0, 36, 30] },
     drawOrder: [
@@ -78,7 +78,7 @@ const seatedKneeOpeners: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [1, -1].map((sign) =>
-    pointOutAndBack([
+    createOutAndBackArrow([
       [34 * sign, 46, 40],
       [49 * sign, 46, 40],
     ]),
@@ -94,12 +94,12 @@ const seatedKneeExtensions: AnimationDefinition = {
   base: SEATED_SUPPORTED,
   rig: createRig('thigh', { headYaw: -12 }),
   props: placeChair(0),
-  shot: shootSeatedSide(72),
+  shot: createSeatedSideShot(72),
   keyframes: moveOutAndBack({ right: { kneeExtension: 74, footPitch: 6 } }),
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 6, 76],
       [0, 14, 94],
       [0, 34, 101],
@@ -109,7 +109,7 @@ const seatedKneeExtensions: AnimationDefinition = {
   easier: {
     rangeScale: 0.52,
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [0, 3, 86],
         [0, 8, 97],
         [0, 19, 103],
@@ -122,7 +122,7 @@ const seatedHeelToeRocks: AnimationDefinition = {
   base: applyPatch(SEATED_SUPPORTED, { both: { ankle: [11, 7.5, 45] } }),
   rig: createRig('thigh', { headYaw: -12 }),
   props: placeChair(0),
-  shot: shootSeatedSide(76),
+  shot: createSeatedSideShot(76),
   closeUp: {
     camera: { yaw: 66, pitch: 9, target: [0, 27, 42] },
     drawOrder: ['chairSeat', 'leftLeg', 'rightLeg'],
@@ -191,7 +191,7 @@ const seatedHamstringStretch: AnimationDefinition = {
   base: LEG_FORWARD,
   rig: createRig('thigh', { headYaw: -10 }),
   props: placeChair(-19),
-  shot: shootSeatedSide(76),
+  shot: createSeatedSideShot(76),
   keyframes: moveOutAndBack(hingeForward(21), STRETCH_TIMING),
   keyPhase: 0.28,
   breathing: [
@@ -200,7 +200,7 @@ const seatedHamstringStretch: AnimationDefinition = {
     ['in', 1],
   ],
   arrows: [
-    pointOutAndBack(
+    createOutAndBackArrow(
       [
         [0, 122, 44],
         [0, 115, 54],

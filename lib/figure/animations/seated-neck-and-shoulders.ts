@@ -1,20 +1,20 @@
 import { applyPatch, type PosePatch } from '../rig/pose';
 import {
+  createPortraitCloseUp,
   createRig,
+  createSeatedFrontShot,
+  createSeatedSideShot,
+  cropShot,
   HANGING_ARM,
   placeChair,
   SEATED,
-  shootPortrait,
-  shootSeatedFront,
-  shootSeatedSide,
-  zoomIn,
 } from './staging';
 import {
   BREATHE_IN_FIRST,
   BREATHE_OUT_FIRST,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveOutAndBack,
-  pointOutAndBack,
   type Timing,
 } from './timing';
 import type { Animation, AnimationDefinition, Arrow } from './types';
@@ -27,10 +27,10 @@ const neckTurns: AnimationDefinition = {
   base: SEATED,
   rig: createRig('thigh'),
   props: placeChair(-2),
-  shot: shootSeatedFront(12),
-  closeUp: shootPortrait({ yaw: 0, pitch: 3.5, target: [0, 108.5, 0] }, 64),
+  shot: createSeatedFrontShot(12),
+  closeUp: createPortraitCloseUp({ yaw: 0, pitch: 3.5, target: [0, 108.5, 0] }, 64),
   thumbnail: {
-    ...shootPortrait({ yaw: 0, pitch: 3.5, target: [-7, 112, 0] }, 56),
+    ...createPortraitCloseUp({ yaw: 0, pitch: 3.5, target: [-7, 112, 0] }, 56),
     arrows: [
       [
         [36, 52],
@@ -43,7 +43,7 @@ const neckTurns: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [-17, 110, 4],
       [-23, 107.5, 4],
       [-29, 110, 4],
@@ -54,7 +54,7 @@ const neckTurns: AnimationDefinition = {
 };
 
 /** Wider than a cycle, so that the arrow never fades. */
-const ALWAYS: Arrow['during'] = [-1, 2];
+const UNFADED_RANGE: Arrow['during'] = [-1, 2];
 const SHOULDER_CIRCLE: Arrow['curve'] = {
   points: [
     [-16, 98, -19],
@@ -69,10 +69,10 @@ const shoulderRolls: AnimationDefinition = {
   base: applyPatch(SEATED, { both: { ...HANGING_ARM, wrist: [11.5, -49.4, 3] } }),
   rig: createRig('shoulder', { headYaw: -14 }),
   props: placeChair(-7),
-  shot: shootSeatedSide(56, 'hanging'),
-  closeUp: zoomIn(shootSeatedSide(56, 'hanging'), [0, 99, -5], 76),
+  shot: createSeatedSideShot(56, 'hanging'),
+  closeUp: cropShot(createSeatedSideShot(56, 'hanging'), [0, 99, -5], 76),
   thumbnail: {
-    ...shootPortrait({ yaw: 56, pitch: 5, target: [0, 106, -10] }, 64),
+    ...createPortraitCloseUp({ yaw: 56, pitch: 5, target: [0, 106, -10] }, 64),
     arrows: [
       [
         [38, 62],
@@ -98,7 +98,7 @@ const shoulderRolls: AnimationDefinition = {
   ],
   keyPhase: 0.48,
   breathing: BREATHE_IN_FIRST,
-  arrows: [{ curve: SHOULDER_CIRCLE, during: ALWAYS }],
+  arrows: [{ curve: SHOULDER_CIRCLE, during: UNFADED_RANGE }],
   highlights: [{ side: 'right', bone: 'upperArm', center: [0, 0, 2.5], radius: 12 }],
   easier: { rangeScale: 0.5 },
 };
@@ -115,9 +115,9 @@ const OPEN_CHEST: PosePatch = {
 };
 const CHEST_OPENER_TIMING: Timing = { outward: [0.02, 0.31], back: [0.685, 1] };
 
-function pointOutward(outerX: number, timing?: Timing): Arrow[] {
+function createOutwardArrows(outerX: number, timing?: Timing): Arrow[] {
   return [1, -1].map((sign) =>
-    pointOutAndBack(
+    createOutAndBackArrow(
       [
         [(outerX - 22) * sign, 22, 8],
         [(outerX - 8) * sign, 23, 8],
@@ -140,8 +140,8 @@ const chestOpener: AnimationDefinition = {
   }),
   rig: createRig('shoulder'),
   props: placeChair(-8),
-  shot: shootSeatedFront(12),
-  thumbnail: zoomIn(shootSeatedFront(0), [0, 77, 0], 134),
+  shot: createSeatedFrontShot(12),
+  thumbnail: cropShot(createSeatedFrontShot(0), [0, 77, 0], 134),
   keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
   keyPhase: 0.34,
   breathing: [
@@ -149,7 +149,7 @@ const chestOpener: AnimationDefinition = {
     ['steady', 0.685],
     ['out', 1],
   ],
-  arrows: pointOutward(60, CHEST_OPENER_TIMING),
+  arrows: createOutwardArrows(60, CHEST_OPENER_TIMING),
   highlights: [
     { side: 'left', bone: 'upperArm', center: [0, 0, 1], radius: 13 },
     { side: 'right', bone: 'upperArm', center: [0, 0, 1], radius: 13 },
@@ -159,7 +159,7 @@ const chestOpener: AnimationDefinition = {
     keyframes: moveOutAndBack(OPEN_CHEST),
     keyPhase: KEY_PHASE,
     breathing: BREATHE_IN_FIRST,
-    arrows: pointOutward(54),
+    arrows: createOutwardArrows(54),
   },
 };
 

@@ -2,20 +2,20 @@ import type { Vector } from '../geometry/vector';
 import { applyPatch } from '../rig/pose';
 import {
   createRig,
+  createSeatedFrontShot,
+  createSeatedSideShot,
+  cropShot,
   placeChair,
   SEATED,
   SEATED_HIP_HEIGHT,
   SEATED_SUPPORTED,
-  shootSeatedFront,
-  shootSeatedSide,
-  zoomIn,
 } from './staging';
 import {
   BREATHE_IN_FIRST,
   BREATHE_OUT_FIRST,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveOutAndBack,
-  pointOutAndBack,
   type Timing,
 } from './timing';
 import type { AnimationDefinition } from './types';
@@ -33,9 +33,9 @@ const sitTall: AnimationDefinition = {
   }),
   rig: createRig('thigh', { headYaw: -8 }),
   props: placeChair(-8),
-  shot: shootSeatedSide(82),
+  shot: createSeatedSideShot(82),
   thumbnail: {
-    ...zoomIn(shootSeatedSide(82), [0, 86, 8], 104),
+    ...cropShot(createSeatedSideShot(82), [0, 86, 8], 104),
     arrows: [
       [
         [78, 52],
@@ -62,7 +62,7 @@ const sitTall: AnimationDefinition = {
     ['steady', 0.665],
     ['out', 1],
   ],
-  arrows: [pointOutAndBack(LENGTHEN_ARROW, SIT_TALL_TIMING)],
+  arrows: [createOutAndBackArrow(LENGTHEN_ARROW, SIT_TALL_TIMING)],
   highlights: [{ bone: 'ribs', center: [0, -2, -4], radius: 24 }],
   easier: {
     base: applyPatch(SEATED_SUPPORTED, {
@@ -76,7 +76,7 @@ const sitTall: AnimationDefinition = {
     }),
     keyPhase: KEY_PHASE,
     breathing: BREATHE_IN_FIRST,
-    arrows: [pointOutAndBack(LENGTHEN_ARROW)],
+    arrows: [createOutAndBackArrow(LENGTHEN_ARROW)],
   },
 };
 
@@ -84,8 +84,8 @@ const seatedCatCow: AnimationDefinition = {
   base: applyPatch(SEATED, { both: { wrist: [2.5, 2.2, 24] } }),
   rig: createRig('thigh', { headYaw: -6 }),
   props: placeChair(-12),
-  shot: shootSeatedSide(84),
-  thumbnail: zoomIn(shootSeatedSide(84), [0, 80, 10], 100),
+  shot: createSeatedSideShot(84),
+  thumbnail: cropShot(createSeatedSideShot(84), [0, 80, 10], 100),
   keyframes: [
     {
       phase: 0,
@@ -109,7 +109,7 @@ const seatedCatCow: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 127, 34],
       [0, 122, 46],
       [0, 108, 51],
@@ -125,9 +125,9 @@ const seatedTwist: AnimationDefinition = {
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),
-  shot: shootSeatedFront(4, 10),
+  shot: createSeatedFrontShot(4, 10),
   thumbnail: {
-    ...zoomIn(shootSeatedFront(4, 10), [-2, 91, 0], 92),
+    ...cropShot(createSeatedFrontShot(4, 10), [-2, 91, 0], 92),
     arrows: [
       [
         [84, 50],
@@ -143,7 +143,7 @@ const seatedTwist: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [-26, 105, 0],
       [-37, 100, 0],
       [-48, 105, 0],
@@ -165,9 +165,9 @@ const seatedWeightShifts: AnimationDefinition = {
   }),
   rig: createRig('thigh'),
   props: placeChair(-7),
-  shot: shootSeatedFront(0, 9),
+  shot: createSeatedFrontShot(0, 9),
   thumbnail: {
-    ...zoomIn(shootSeatedFront(0, 9), [-8, 82, 0], 108),
+    ...cropShot(createSeatedFrontShot(0, 9), [-8, 82, 0], 108),
     arrows: [
       [
         [32, 14],
@@ -187,7 +187,7 @@ const seatedWeightShifts: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [-31, 120, 0],
       [-41, 117, 0],
       [-49, 109, 0],

@@ -108,7 +108,7 @@ export const NEAR_BODY: DrawSlot[] = ['pelvis', 'rightLeg', 'torso', ...RIGHT_AR
 
 const SEATED_TARGET: Vector = [0, 72, 15];
 
-export function shootSeatedSide(yaw: number, leftArm: 'onLap' | 'hanging' = 'onLap'): Shot {
+export function createSeatedSideShot(yaw: number, leftArm: 'onLap' | 'hanging' = 'onLap'): Shot {
   return {
     camera: { yaw, pitch: 5, target: SEATED_TARGET },
     drawOrder:
@@ -118,7 +118,7 @@ export function shootSeatedSide(yaw: number, leftArm: 'onLap' | 'hanging' = 'onL
   };
 }
 
-export function shootSeatedFront(yaw: number, pitch = 6): Shot {
+export function createSeatedFrontShot(yaw: number, pitch = 6): Shot {
   return {
     camera: { yaw, pitch, target: SEATED_TARGET },
     drawOrder: [...CHAIR, 'pelvis', 'leftLeg', 'rightLeg', 'torso', ...LEFT_ARM, ...RIGHT_ARM],
@@ -126,7 +126,7 @@ export function shootSeatedFront(yaw: number, pitch = 6): Shot {
   };
 }
 
-export function shootFloorSide(pitch: number, target: Vector = [0, 16, 0]): Shot {
+export function createFloorSideShot(pitch: number, target: Vector = [0, 16, 0]): Shot {
   return {
     camera: { yaw: 86, pitch, target },
     drawOrder: [...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
@@ -134,12 +134,12 @@ export function shootFloorSide(pitch: number, target: Vector = [0, 16, 0]): Shot
 }
 
 /** A close-up of the head and shoulders. */
-export function shootPortrait(camera: Camera, size: number): CloseUp {
+export function createPortraitCloseUp(camera: Camera, size: number): CloseUp {
   const drawOrder: DrawSlot[] =
     camera.yaw === 0 ? ['torso', 'leftUpperArm', 'rightUpperArm'] : ['torso', 'rightUpperArm'];
   return { camera, drawOrder, size, detail: 'face' };
 }
 
-export function zoomIn(shot: Shot, target: Vector, size: number): CloseUp {
+export function cropShot(shot: Shot, target: Vector, size: number): CloseUp {
   return { ...shot, camera: { ...shot.camera, target }, size };
 }

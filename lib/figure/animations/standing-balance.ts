@@ -12,9 +12,9 @@ import {
 import {
   BREATHE_OUT_FIRST,
   BREATHE_STEADILY,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveOutAndBack,
-  pointOutAndBack,
   type Timing,
 } from './timing';
 import type { AnimationDefinition, Shot, Thumbnail } from './types';
@@ -35,7 +35,7 @@ const THROUGH_CHAIR: Shot = {
 };
 
 /** The legs from the front, without the chair that would hide them in a thumbnail. */
-function shootLegs(centerX: number, arrows: Thumbnail['arrows']): Thumbnail {
+function createLegsThumbnail(centerX: number, arrows: Thumbnail['arrows']): Thumbnail {
   return {
     camera: { yaw: 0, pitch: 5, target: [centerX, 41, 0] },
     drawOrder: ['leftLeg', 'pelvis', 'rightLeg'],
@@ -56,7 +56,7 @@ const sideSteps: AnimationDefinition = {
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
   shot: THROUGH_CHAIR,
-  thumbnail: shootLegs(0, [
+  thumbnail: createLegsThumbnail(0, [
     [
       [24, 42],
       [7, 42],
@@ -93,7 +93,7 @@ const sideSteps: AnimationDefinition = {
     base: applyPatch(BEHIND_CHAIR, { body: { root: [0, 86, 2] }, both: { ankle: [19, 7.5, 0] } }),
     keyframes: moveOutAndBack({ body: { root: [-9, 84.6, 2], pelvis: [0, 0, -1] } }),
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [-42, 86, 0],
         [-60, 86, 0],
       ]),
@@ -108,7 +108,7 @@ const sideLegRaises: AnimationDefinition = {
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
   shot: THROUGH_CHAIR,
-  thumbnail: shootLegs(-18, [
+  thumbnail: createLegsThumbnail(-18, [
     [
       [20, 72],
       [9, 60],
@@ -119,7 +119,7 @@ const sideLegRaises: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [-48, 1, 0],
       [-60, 7, 0],
       [-66, 20, 0],
@@ -132,7 +132,7 @@ const sideLegRaises: AnimationDefinition = {
       right: { ankle: [28, 7.5, 0], heelLift: 24 },
     }),
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [-44, 3, 6],
         [-62, 3, 6],
       ]),
@@ -190,7 +190,7 @@ const tandemStand: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_STEADILY,
   arrows: [
-    pointOutAndBack(
+    createOutAndBackArrow(
       [
         [-24, 0, 8],
         [-24, 0, 36],

@@ -17,10 +17,10 @@ import {
 import {
   BREATHE_IN_FIRST,
   BREATHE_OUT_FIRST,
+  createOutAndBackArrow,
   KEY_PHASE,
   moveAlongArc,
   moveOutAndBack,
-  pointOutAndBack,
 } from './timing';
 import type { Animation, AnimationDefinition } from './types';
 
@@ -74,7 +74,7 @@ const sitToStand: AnimationDefinition = {
   keyPhase: 0.27,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 104, 72],
       [0, 120, 80],
       [0, 142, 78],
@@ -86,7 +86,7 @@ const sitToStand: AnimationDefinition = {
     keyframes: moveOutAndBack(LEANING),
     keyPhase: KEY_PHASE,
     arrows: [
-      pointOutAndBack([
+      createOutAndBackArrow([
         [0, 126, 42],
         [0, 119, 54],
         [0, 106, 61],
@@ -140,7 +140,7 @@ const standingHeelRaises: AnimationDefinition = {
   keyPhase: KEY_PHASE,
   breathing: BREATHE_OUT_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [-9, 5, -18],
       [-9, 27, -18],
     ]),
@@ -191,7 +191,7 @@ const wallPushUps: AnimationDefinition = {
   keyPhase: 0.3,
   breathing: BREATHE_IN_FIRST,
   arrows: [
-    pointOutAndBack([
+    createOutAndBackArrow([
       [0, 132, -20],
       [0, 131, -9],
       [0, 128, 1],

@@ -10,7 +10,7 @@ export type Timing = { outward: PhaseRange; back: PhaseRange };
 const DEFAULT_TIMING: Timing = { outward: [0.04, 0.45], back: [0.54, 1] };
 const ARC_STEP_COUNT = 4;
 /** How far into a hold the outward arrow stays. */
-const ARROW_LINGER = 0.09;
+const ARROW_HOLD_PHASE_LENGTH = 0.09;
 
 export const KEY_PHASE = 0.46;
 
@@ -62,13 +62,13 @@ export function moveAlongArc(getPatch: (progress: number) => PosePatch): Keyfram
 }
 
 /** An arrow that points along `curve` on the way out, and against it on the way back. */
-export function pointOutAndBack(
+export function createOutAndBackArrow(
   curve: ArrowCurve | Vector[],
   { outward, back }: Timing = DEFAULT_TIMING,
 ): Arrow {
   return {
     curve: Array.isArray(curve) ? { points: curve } : curve,
-    during: [outward[0], Math.min(back[0], outward[1] + ARROW_LINGER)],
+    during: [outward[0], Math.min(back[0], outward[1] + ARROW_HOLD_PHASE_LENGTH)],
     reversedDuring: back,
   };
 }

@@ -33,7 +33,7 @@ export type CloseUp = Shot & {
 };
 
 /** A position in a crop: from 0 to 100, left to right and top to bottom. */
-export type CropPoint = [x: number, y: number];
+type CropPoint = [x: number, y: number];
 
 /** `arrows` show a movement that one pose cannot show. */
 export type Thumbnail = CloseUp & { arrows?: CropPoint[][] };

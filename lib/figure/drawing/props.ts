@@ -16,7 +16,7 @@ const FRONT_FOOT: Vector = [20.5, 1.5, 25];
 /** The x of the corner where a wall meets the background, and the height of its skirting board. */
 const WALL = { cornerX: 55, skirtingHeight: 9 };
 /** Centimetres in the picture plane that reach beyond every viewport. */
-const OFF_STAGE = 1000;
+const OUTSIDE_VIEWPORT_CM = 1000;
 
 function projectAll(frame: Frame, points: Vector[]): Point[] {
   return points.map((point) => projectPoint(frame, point[0], point[1], point[2]));
@@ -140,10 +140,15 @@ export function createWallLayers(
     );
   const baseDrop = projectEdge(0, 1).y - projectEdge(0, 0).y;
   const cornerFraction = (horizon - projectEdge(0, 0).y) / baseDrop;
-  const endFraction = OFF_STAGE / Math.abs(projectEdge(0, 1).x - projectEdge(0, 0).x);
+  const endFraction = OUTSIDE_VIEWPORT_CM / Math.abs(projectEdge(0, 1).x - projectEdge(0, 0).x);
   const corner = projectEdge(0, cornerFraction);
   const end = projectEdge(0, endFraction);
-  const face = [corner, end, { x: end.x, y: OFF_STAGE }, { x: corner.x, y: OFF_STAGE }];
+  const face = [
+    corner,
+    end,
+    { x: end.x, y: OUTSIDE_VIEWPORT_CM },
+    { x: corner.x, y: OUTSIDE_VIEWPORT_CM },
+  ];
   const skirting = [
     corner,
     end,

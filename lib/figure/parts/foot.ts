@@ -4,7 +4,6 @@ import { traceHull, traceLoft } from '../geometry/outline';
 import { traceClosedSpline, traceSpline } from '../geometry/path';
 import { projectEllipsoid, projectPoint, projectSphere, type Point } from '../geometry/projection';
 import { dot, moveFrame, subtract, transformPoint, type Frame } from '../geometry/vector';
-
 import type { Side } from '../rig/skeleton';
 import { traceDigits, type Digit, type DigitPaths } from './digits';
 

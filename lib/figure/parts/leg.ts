@@ -2,7 +2,6 @@
 
 import type { Build } from '../appearance';
 import { traceBone, traceHull, traceLoft, type Profile } from '../geometry/outline';
-
 import { projectEllipsoid } from '../geometry/projection';
 import {
   moveFrame,
