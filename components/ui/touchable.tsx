@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { TouchableOpacity, type TouchableOpacityProps } from 'react-native';
 
 import { PRESSED_OPACITY } from '@/constants/design-tokens';
-import { useRepeatGuard } from '@/hooks/use-repeat-guard';
+import { useRepeatGuard, useSamePointGuard } from '@/hooks/use-repeat-guard';
 
 type Props = Omit<TouchableOpacityProps, 'onPress' | 'role'> & { onPress: () => void };
 
 /** The base of every control: press feedback, a role, and the guard against repeated taps. */
 export function Touchable({ onPress, ...props }: Props): ReactElement {
-  const handlePress = useRepeatGuard(onPress);
+  const handlePress = useSamePointGuard(useRepeatGuard(onPress));
   return (
     <TouchableOpacity
       accessibilityRole="button"
