@@ -32,7 +32,7 @@ export function JointFilterSheet({ selectedJoint, onSelect, onClose }: Props): R
           />
         ))}
       </View>
-      <Button variant="text" size="compact" label={t('common:close')} onPress={onClose} />
+      <Button variant="neutral" label={t('common:close')} onPress={onClose} />
     </Sheet>
   );
 }

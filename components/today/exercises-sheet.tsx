@@ -31,7 +31,7 @@ export function ExercisesSheet({ content, onClose }: Props): ReactElement {
           navigation.navigate('PlanPreview');
         }}
       />
-      <Button variant="text" size="compact" label={t('close')} onPress={onClose} />
+      <Button variant="neutral" label={t('close')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -40,7 +40,7 @@ export function WorseSheet({ hasSession, onClose }: Props): ReactElement {
           <Button variant="neutral" label={t('worse.keep')} onPress={() => choose.run(false)} />
         </>
       ) : (
-        <Button variant="secondary" label={t('common:close')} onPress={onClose} />
+        <Button variant="neutral" label={t('common:close')} onPress={onClose} />
       )}
       <Button
         variant="text"
