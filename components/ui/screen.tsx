@@ -38,6 +38,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { height, isLargeText, isWide } = useLayout();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
 
   const bottomInset = isTab && !isWide ? 0 : insets.bottom;
   const paddingBottom = Math.max(bottomInset, SPACING.sm);
@@ -63,6 +64,11 @@ export function Screen({
           bottomOffset={(isFooterFixed ? footerHeight : 0) + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
+          onScroll={
+            hero
+              ? ({ nativeEvent }) => setIsHeroScrolled(nativeEvent.contentOffset.y > 0)
+              : undefined
+          }
         >
           {hero}
           <View
@@ -79,6 +85,7 @@ export function Screen({
       ) : (
         <View style={[styles.listContent, { maxWidth }]}>{children}</View>
       )}
+      {isHeroScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
       {isFooterFixed && (
         <KeyboardStickyView offset={{ opened: paddingBottom - SPACING.sm }}>
           <View
@@ -95,6 +102,13 @@ export function Screen({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBarBackground: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.background,
+  },
   scrollContent: { flexGrow: 1 },
   column: { alignSelf: 'center', width: '100%', paddingHorizontal: SPACING.lg },
   content: { flexGrow: 1, gap: SPACING.sm, paddingTop: SPACING.xxs, paddingBottom: SPACING.sm },

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/design-tokens';
 import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
+import { useLayout } from '@/hooks/use-layout';
 import { useIsSettling } from '@/hooks/use-repeat-guard';
 import { createStylesHook } from '@/hooks/use-theme';
 
@@ -34,6 +35,7 @@ const SLIDE_DISTANCE = 96;
 function OpenSheet({ title, onClose, message, icon, tone, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isLargeText } = useLayout();
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) }));
@@ -69,8 +71,8 @@ function OpenSheet({ title, onClose, message, icon, tone, children }: Props): Re
             ]}
           >
             <View style={styles.header}>
-              {icon && <IconTile large icon={icon} tone={tone} />}
-              <Text role="heading" variant="title" centered>
+              {icon && !isLargeText && <IconTile large icon={icon} tone={tone} />}
+              <Text role="heading" variant={isLargeText ? 'heading' : 'title'} centered>
                 {title}
               </Text>
               {message !== undefined && <Text centered>{message}</Text>}
