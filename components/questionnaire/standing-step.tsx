@@ -24,7 +24,13 @@ export function StandingStep(): ReactElement {
   const isStandingExcluded = !hasStandingExercises({ ...answers, standing: 'ok' });
   return (
     <>
-      {suggestsShortStanding && <Banner tone="info" icon={Info} message={t('standing.potsNote')} />}
+      {isStandingExcluded && (
+        <Banner
+          tone="info"
+          icon={Info}
+          message={t(suggestsShortStanding ? 'standing.potsNote' : 'standing.noStandingNote')}
+        />
+      )}
       <SingleChoice
         name="standing"
         options={STANDING_LEVELS.map((level) => ({
@@ -34,9 +40,6 @@ export function StandingStep(): ReactElement {
           exerciseId: EXERCISE_BY_LEVEL[level],
         }))}
       />
-      {isStandingExcluded && !suggestsShortStanding && (
-        <Banner tone="info" icon={Info} message={t('standing.noStandingNote')} />
-      )}
     </>
   );
 }

@@ -83,6 +83,9 @@ defineScenario('edited questionnaire', async ({ page, texts, open, capture }) =>
   for (const joint of JOINTS) await tap(page, common.joints[joint], 'checkbox');
   await capture('questionnaire-relaxation');
   await tap(page, common.done);
+  await tap(page, startsWith(questionnaire.standing.name));
+  await capture('questionnaire-standing-excluded');
+  await tap(page, common.done);
   await tap(page, startsWith(questionnaire.delayedSymptoms.name));
   await tap(page, questionnaire.yes, 'radio');
   await capture('questionnaire-fixed-duration');
