@@ -32,6 +32,7 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
+/** With inline requires, `getComponent` defers a screen's modules until the screen first opens. */
 export function RootNavigator(): ReactElement | null {
   const { systemUi } = useServices();
   const { colors, scheme } = useTheme();
@@ -63,39 +64,39 @@ export function RootNavigator(): ReactElement | null {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         {accountStatus === 'signedOut' && (
-          <Stack.Screen name="Authentication" component={AuthenticationNavigator} />
+          <Stack.Screen name="Authentication" getComponent={() => AuthenticationNavigator} />
         )}
         {accountStatus === 'firstSync' && (
-          <Stack.Screen name="FirstSync" component={FirstSyncScreen} />
+          <Stack.Screen name="FirstSync" getComponent={() => FirstSyncScreen} />
         )}
         {hasTabs && (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'fade' }}>
               <Stack.Screen name="Player" component={PlayerScreen} />
-              <Stack.Screen name="Summary" component={SummaryScreen} />
+              <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
             </Stack.Group>
-            <Stack.Screen name="Workout" component={WorkoutScreen} />
-            <Stack.Screen name="ShareSummary" component={ShareSummaryScreen} />
-            <Stack.Screen name="Reminders" component={RemindersScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="WarningSigns" component={WarningSignsScreen} />
-            <Stack.Screen name="Licences" component={LicencesScreen} />
+            <Stack.Screen name="Workout" getComponent={() => WorkoutScreen} />
+            <Stack.Screen name="ShareSummary" getComponent={() => ShareSummaryScreen} />
+            <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="WarningSigns" getComponent={() => WarningSignsScreen} />
+            <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
           </Stack.Group>
         )}
         {isSignedIn && (
           <Stack.Group navigationKey={stage}>
             <Stack.Screen
               name="Questionnaire"
-              component={QuestionnaireScreen}
+              getComponent={() => QuestionnaireScreen}
               initialParams={{ mode: 'create' }}
             />
-            <Stack.Screen name="PlanPreview" component={PlanPreviewScreen} />
-            <Stack.Screen name="Exercise" component={ExerciseScreen} />
-            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            <Stack.Screen name="PlanPreview" getComponent={() => PlanPreviewScreen} />
+            <Stack.Screen name="Exercise" getComponent={() => ExerciseScreen} />
+            <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
           </Stack.Group>
         )}
-        <Stack.Screen name="Privacy" component={PrivacyScreen} navigationKey={stage} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} navigationKey={stage} />
       </Stack.Navigator>
       <HealthPrivacyRouter />
       {hasTabs && <ReminderResponseRouter />}

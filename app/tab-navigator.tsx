@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition, useEffect, useState } from 'react';
 
 import { TabBar } from '@/components/shell/tab-bar';
+import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { useLayout } from '@/hooks/use-layout';
+import { useServices } from '@/hooks/use-services';
 import type { TabParams } from '@/lib/navigation';
 
 import { ExercisesScreen } from './tabs/exercises';
@@ -12,17 +14,38 @@ import { TodayScreen } from './tabs/today';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+const PRELOADED_TABS: (keyof TabParams)[] = ['Exercises', 'Progress', 'Settings'];
+/** Leaves the thread free for Today's first frames, and for a tap between two tabs. */
+const PRELOAD_INTERVAL_MS = 600;
+
+/** Counts up to the length of `PRELOADED_TABS`, while no other screen covers the tabs. */
+function usePreloadedCount(): number {
+  const { clock } = useServices();
+  const isFocused = useIsScreenFocused();
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (!isFocused || count === PRELOADED_TABS.length) return;
+    return clock.setTimeout(() => startTransition(() => setCount(count + 1)), PRELOAD_INTERVAL_MS);
+  }, [clock, count, isFocused]);
+  return count;
+}
+
 export function TabNavigator(): ReactElement {
   const { isWide } = useLayout();
+  const preloadedCount = usePreloadedCount();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        lazy: !PRELOADED_TABS.slice(0, preloadedCount).includes(route.name),
+      })}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Exercises" component={ExercisesScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Exercises" getComponent={() => ExercisesScreen} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

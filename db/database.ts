@@ -6,6 +6,11 @@ import type { SqliteDriver } from './sqlite-driver';
 
 type WriteContext = { getNow(): Date; createUuid(): string };
 
+type WriteOptions = {
+  /** Skips the listeners, for a frequent write that no active query or reconciler reads. */
+  isSilent?: boolean;
+};
+
 export type Reader = SqliteRemoteDatabase;
 export type Transaction = Reader & WriteContext;
 
@@ -16,7 +21,10 @@ export type Transaction = Reader & WriteContext;
 export type Database = {
   read<Result>(query: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** Runs one transaction, which rolls back if `mutation` rejects. */
-  write<Result>(mutation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  write<Result>(
+    mutation: (transaction: Transaction) => Promise<Result>,
+    options?: WriteOptions,
+  ): Promise<Result>;
   /** Calls `listener` after each commit. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
 };
@@ -64,9 +72,9 @@ export function createDatabase(driver: SqliteDriver, writeContext: WriteContext)
 
   return {
     read: (query) => enqueueWhenOpen(() => query(orm)),
-    async write(mutation) {
+    async write(mutation, { isSilent = false } = {}) {
       const result = await enqueueWhenOpen(() => runInTransaction(() => mutation(transaction)));
-      listeners.forEach((listener) => listener());
+      if (!isSilent) listeners.forEach((listener) => listener());
       return result;
     },
     subscribe(listener) {

@@ -35,6 +35,16 @@ test('concurrent transactions run one at a time', async () => {
   expect(await database.read(readCounter)).toBe(10);
 });
 
+test('subscribers are not called for a silent write', async () => {
+  const database = createTestDatabase(clock);
+  const listener = jest.fn();
+  database.subscribe(listener);
+
+  await database.write(async () => undefined, { isSilent: true });
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('subscribers are called for a commit, and not for a rollback', async () => {
   const database = createTestDatabase(clock);
   const listener = jest.fn();

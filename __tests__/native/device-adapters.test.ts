@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import Constants from 'expo-constants';
 import { getCalendars, getLocales } from 'expo-localization';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -60,12 +61,12 @@ describe('database', () => {
   function mockConnection(finalizeAsync = async () => undefined) {
     const driver = createTestDriver();
     openDatabaseAsync.mockResolvedValue({
-      prepareAsync: async (sql) => ({
+      prepareAsync: async (text) => ({
         async executeForRawResultAsync(parameters) {
-          const rows = await driver.execute(sql, parameters);
+          const rows = await driver.execute(text, parameters);
           return { getAllAsync: async () => rows };
         },
-        finalizeAsync: () => finalizeAsync(sql),
+        finalizeAsync: () => finalizeAsync(text),
       }),
     });
     return driver;
@@ -81,6 +82,28 @@ describe('database', () => {
 
     expect(rows).toEqual([[7]]);
     expect(prepareDirectory).toHaveBeenCalledTimes(1);
+  });
+
+  test('reuses a query’s statement with new parameters, and finalizes other statements', async () => {
+    const finalizeAsync = jest.fn();
+    mockConnection(finalizeAsync);
+    const database = createDeviceDatabase(createFakeClock(TEST_NOW), () => undefined);
+    const selectValue = (value) => database.read((reader) => reader.values(sql`select ${value}`));
+
+    expect([await selectValue('a'), await selectValue('b')]).toEqual([[['a']], [['b']]]);
+    expect(finalizeAsync).toHaveBeenCalledWith('COMMIT');
+    expect(finalizeAsync).not.toHaveBeenCalledWith('select ?');
+  });
+
+  test('gives concurrent queries a statement each, and keeps one', async () => {
+    const finalizeAsync = jest.fn();
+    mockConnection(finalizeAsync);
+
+    await createDeviceDatabase(createFakeClock(TEST_NOW), () => undefined).read((reader) =>
+      Promise.all([reader.values('select 7'), reader.values('select 7')]),
+    );
+
+    expect(finalizeAsync.mock.calls.filter(([text]) => text === 'select 7')).toHaveLength(1);
   });
 
   test('reports a statement’s own error when finalizing also fails', async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReminderOffer } from '@/components/reminders/reminder-offer';
@@ -20,24 +20,26 @@ import { WorseSheet } from '@/components/today/worse-sheet';
 import { HeadingRow } from '@/components/ui/heading-row';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
 import { QueryFallback } from '@/components/ui/query-fallback';
+import { useHasReadWarningSigns } from '@/hooks/use-has-read-warning-signs';
 import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
-import { useToday } from '@/hooks/use-today';
+import { type Today, useToday } from '@/hooks/use-today';
 import { parseLocalDate } from '@/lib/dates';
 import { capitalize, formatDate } from '@/lib/format';
 
 type SheetName = 'exercises' | 'soreJoints' | 'worse';
 
-export function TodayScreen(): ReactElement {
+type ContentProps = { today: Today };
+
+/** Memoized, so that opening the player does not render the covered screen again. */
+const TodayContent = memo(function TodayContent({ today }: ContentProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = usePreferences();
   const { isWide } = useLayout();
   const isTablet = useIsTablet();
   const navigation = useRootNavigation();
-  const { today, query } = useToday();
   const [sheet, setSheet] = useState<SheetName | null>(null);
-  if (!today) return <QueryFallback query={query} />;
 
   const { view, day, weekDays, session, card, interruptedSession } = today;
   const shownSession = interruptedSession ?? session;
@@ -128,4 +130,11 @@ export function TodayScreen(): ReactElement {
       {sheet === null && <ReminderOffer />}
     </>
   );
+});
+
+export function TodayScreen(): ReactElement {
+  const { today, query } = useToday();
+  // Keeps the player's first query cached, so that Start does not wait for it.
+  useHasReadWarningSigns();
+  return today ? <TodayContent today={today} /> : <QueryFallback query={query} />;
 }

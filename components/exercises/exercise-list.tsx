@@ -95,6 +95,7 @@ export function ExerciseList({ exercises, answers, header, emptyState }: Props):
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={3}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -15,7 +15,7 @@ export function guardDatabase(database: Database, isStopped: () => boolean): Dat
   }
   return {
     read: (query) => database.read(guardCallback(query)),
-    write: (mutation) => database.write(guardCallback(mutation)),
+    write: (mutation, options) => database.write(guardCallback(mutation), options),
     subscribe: database.subscribe,
   };
 }
