@@ -12,6 +12,7 @@ import { StartupGate } from '@/components/shell/startup-gate';
 import { useDatabaseQueryClient } from '@/hooks/use-database-query';
 import { useHealthExport } from '@/hooks/use-health-export';
 import { ServicesContext } from '@/hooks/use-services';
+import { useTodayPrefetch } from '@/hooks/use-today';
 import { useWidgetRefresh } from '@/hooks/use-widget-refresh';
 import type { Services } from '@/lib/services';
 
@@ -20,6 +21,7 @@ import { RootNavigator } from './root-navigator';
 type Props = { services: Services };
 
 function Features(): ReactElement {
+  useTodayPrefetch();
   useHealthExport();
   useWidgetRefresh();
   return (

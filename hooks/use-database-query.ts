@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   QueryClient,
   type QueryKey,
+  usePrefetchQuery,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -25,6 +26,15 @@ export function useDatabaseQuery<Result>(
     queryFn: () => database.read(query),
     placeholderData: keepPreviousData,
   });
+}
+
+/** Starts `query` during the render, for a component that mounts later and uses the same `key`. */
+export function useDatabasePrefetch(
+  key: QueryKey,
+  query: (reader: Reader) => Promise<unknown>,
+): void {
+  const { database } = useServices();
+  usePrefetchQuery({ queryKey: key, queryFn: () => database.read(query) });
 }
 
 /** The query cache behind `useDatabaseQuery`, invalidated by each commit of `database`. */

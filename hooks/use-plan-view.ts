@@ -7,6 +7,8 @@ import { toLocalDate } from '@/lib/dates';
 import { loadPlanRecords } from '@/lib/plan/load-plan';
 import { derivePlanView, type PlanRecords, type PlanView } from '@/lib/plan/plan-view';
 
+export const PLAN_RECORDS_KEY = ['planRecords'];
+
 export type PlanViewResult = {
   /** Null while `query` is loading or has failed, and before the first plan. */
   view: PlanView | null;
@@ -15,7 +17,7 @@ export type PlanViewResult = {
 
 /** The current plan's view, derived again after each commit and when the date changes. */
 export function usePlanView(): PlanViewResult {
-  const query = useDatabaseQuery(['planRecords'], loadPlanRecords);
+  const query = useDatabaseQuery(PLAN_RECORDS_KEY, loadPlanRecords);
   const today = toLocalDate(useNow());
   const records = query.data;
   const view = useMemo(() => (records ? derivePlanView(records, today) : null), [records, today]);

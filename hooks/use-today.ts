@@ -1,12 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useDatabasePrefetch, useDatabaseQuery } from '@/hooks/use-database-query';
 import { useInterruptedSession } from '@/hooks/use-interrupted-session';
 import { useNow } from '@/hooks/use-now';
-import { usePlanView } from '@/hooks/use-plan-view';
+import { PLAN_RECORDS_KEY, usePlanView } from '@/hooks/use-plan-view';
+import { useServices } from '@/hooks/use-services';
 import { getWeekStart, toLocalDate } from '@/lib/dates';
 import { type CheckInAnswer, getRecentResponse } from '@/lib/plan/check-in';
+import { loadPlanRecords } from '@/lib/plan/load-plan';
 import { loadTodayRecords } from '@/lib/plan/load-today';
 import { type DayState, getDayState, type PlanView } from '@/lib/plan/plan-view';
 import { getTodayCard, type TodayCard } from '@/lib/plan/today-card';
@@ -33,11 +35,22 @@ type TodayResult = {
   query: Pick<UseQueryResult, 'isError' | 'refetch'>;
 };
 
+const TODAY_RECORDS_NAME = 'todayRecords';
+
+/** Queues Today's reads at launch, ahead of those of the reconcilers and of sync. */
+export function useTodayPrefetch(): void {
+  const weekStart = getWeekStart(toLocalDate(useServices().clock.getNow()));
+  useDatabasePrefetch(PLAN_RECORDS_KEY, loadPlanRecords);
+  useDatabasePrefetch([TODAY_RECORDS_NAME, weekStart], (reader) =>
+    loadTodayRecords(reader, weekStart),
+  );
+}
+
 export function useToday(): TodayResult {
   const now = useNow();
   const weekStart = getWeekStart(toLocalDate(now));
   const { view, query: planQuery } = usePlanView();
-  const todayQuery = useDatabaseQuery(['todayRecords', weekStart], (reader) =>
+  const todayQuery = useDatabaseQuery([TODAY_RECORDS_NAME, weekStart], (reader) =>
     loadTodayRecords(reader, weekStart),
   );
   const records = todayQuery.data;

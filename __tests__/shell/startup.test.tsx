@@ -41,3 +41,15 @@ test('Try again starts the app after a failed migration', async () => {
 
   expect(screen.queryByText('Brando could not start')).not.toBeOnTheScreen();
 });
+
+test('the other tabs mount after launch, hidden behind Today', async () => {
+  const app = await renderApp({ seed: createSeed() });
+  const findSettingsRow = (includeHiddenElements) =>
+    screen.queryByText('Edit questionnaire', { includeHiddenElements });
+  expect(findSettingsRow(true)).toBeNull();
+
+  for (let second = 0; second < 3; second += 1) await app.advance(1000);
+
+  expect(findSettingsRow(true)).not.toBeNull();
+  expect(findSettingsRow(false)).toBeNull();
+});
