@@ -30,6 +30,19 @@ export async function listDirtyVersions(reader: Reader): Promise<RecordVersion[]
   return rows.map(([type, writeId]) => ({ type, writeId }));
 }
 
+/**
+ * A text column returns a lone surrogate as up to three replacement characters, which can take a
+ * note over the server's length limit.
+ */
+function collapseReplacementCharacters(data: object): object {
+  return Object.fromEntries(
+    Object.entries(data).map(([name, value]) => [
+      name,
+      typeof value === 'string' ? value.replace(/\uFFFD+/g, '\uFFFD') : value,
+    ]),
+  );
+}
+
 /** Records in the wire format: those that await upload, or all but the tombstones. */
 export async function listSyncRecords(
   reader: Reader,
@@ -41,7 +54,10 @@ export async function listSyncRecords(
     const filter = selection === 'dirty' ? sql`${table.dirty} = 1` : eq(table.deleted, false);
     for (const row of await reader.select().from(table).where(filter)) {
       const { id, updatedAt, writeId, deleted, unknownFields } = row;
-      const data = { ...unknownFields, ...convertRowToData(type, row) };
+      const data = {
+        ...unknownFields,
+        ...collapseReplacementCharacters(convertRowToData(type, row)),
+      };
       records.push({ type, id, updatedAt, writeId, deleted, data } as SyncRecord);
     }
   }

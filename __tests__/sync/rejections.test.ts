@@ -8,6 +8,7 @@ import {
   settleSync,
   startAccount,
   startDevice,
+  startTwoDevices,
   writeAndSync,
 } from '@/test/account-devices';
 import { createWorkout } from '@/test/fixtures';
@@ -101,3 +102,21 @@ test('a single record that gets status 413 counts as rejected', async () => {
     rejectedWriteIds: [expect.any(String)],
   });
 });
+
+test.each([
+  ['280 emoji', '🙂'.repeat(280)],
+  ['a NUL', 'before\u0000after'],
+  ['a lone surrogate', `${'a'.repeat(279)}\ud83d`],
+])(
+  'a note with %s passes through both databases and can be uploaded again',
+  async (_name, note) => {
+    const [first, second] = await startTwoDevices();
+    await saveWorkouts(first, [{ ...validWorkout, note }]);
+    const [received] = await listWorkouts(second);
+
+    await saveWorkouts(second, [{ ...received, effort: 2 }]);
+
+    expect(listServerWorkouts(second)).toMatchObject([{ data: { effort: 2 } }]);
+    expect(await listWorkouts(first)).toEqual(await listWorkouts(second));
+  },
+);
