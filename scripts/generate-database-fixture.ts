@@ -75,7 +75,7 @@ async function writeDeviceValues(transaction: Transaction): Promise<void> {
     dismissedCardIds: { offer: '1:9' },
   });
   const opened = await openSession(transaction, { kind: 'planned', lowEnergy: true });
-  if (!opened) throw new Error('The seed has no session to start');
+  if (opened.kind !== 'new') throw new Error(`openSession returned "${opened.kind}", not "new"`);
   await updateCheckpoint(transaction, advanceSession(opened.session, 240_000));
 }
 
