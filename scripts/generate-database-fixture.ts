@@ -1,5 +1,5 @@
 // Writes this release's app database, with a row in every table and every device value.
-// `npm run database-fixture` bundles it first, because the migrations are imported as text.
+// It runs through esbuild (see docs/sync.md), because the migrations are imported as text.
 import { writeFileSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
