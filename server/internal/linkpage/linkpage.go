@@ -49,7 +49,7 @@ var translations = []pageTexts{
 		Introduction:       "Abra a aplicação para concluir o início de sessão.",
 		Button:             "Abrir a aplicação",
 		IncompleteHeading:  "Use antes o código",
-		IncompleteLink:     "Esta ligação não consegue abrir a aplicação a partir daqui. Introduza na aplicação o código de 6 dígitos que está no e-mail.",
+		IncompleteLink:     "Este link não consegue abrir a aplicação a partir daqui. Introduza na aplicação o código de 6 dígitos que está no e-mail.",
 		AlternativeHeading: "Tem a aplicação noutro dispositivo?",
 		AlternativeGuidance: "Introduza na aplicação o código de 6 dígitos que está no e-mail. " +
 			"Se já passaram mais de 15 minutos, peça lá um novo código.",

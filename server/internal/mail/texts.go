@@ -67,7 +67,7 @@ var textsByLocale = map[api.Locale]localeTexts{
 	api.LocalePtPT: {
 		LinkIntroduction: "Ou, no telemóvel ou tablet onde usa a aplicação:",
 		Button:           "Continuar na aplicação",
-		Expiry:           "O código e a ligação funcionam uma vez, até 15 minutos após o pedido. Não os partilhe com ninguém.",
+		Expiry:           "O código e o link funcionam uma vez, até 15 minutos após o pedido. Não os partilhe com ninguém.",
 		Tagline:          "Exercício suave, ao seu ritmo.",
 		kinds: map[Kind]kindTexts{
 			KindSignup: {
@@ -92,7 +92,7 @@ var textsByLocale = map[api.Locale]localeTexts{
 				Subject:       "Inicie sessão na aplicação Brando",
 				Heading:       "O seu código de acesso",
 				Introduction:  "Introduza este código na aplicação para iniciar sessão.",
-				IfUnrequested: "Se não fez este pedido, pode ignorar esta mensagem. Ninguém consegue iniciar sessão sem o código ou a ligação.",
+				IfUnrequested: "Se não fez este pedido, pode ignorar esta mensagem. Ninguém consegue iniciar sessão sem o código ou o link.",
 			},
 			KindPasswordNotice: {
 				Subject:       "A palavra-passe da sua conta Brando foi alterada",
