@@ -6,6 +6,7 @@ export type FakeSystemUi = SystemUi & {
     backgroundColor: string;
     isSplashVisible: boolean;
     openSettingsCount: number;
+    reloadCount: number;
   };
 };
 
@@ -15,6 +16,7 @@ export function createFakeSystemUi(): FakeSystemUi {
     backgroundColor: '',
     isSplashVisible: true,
     openSettingsCount: 0,
+    reloadCount: 0,
   };
   return {
     state,
@@ -26,6 +28,9 @@ export function createFakeSystemUi(): FakeSystemUi {
     },
     hideSplashScreen() {
       state.isSplashVisible = false;
+    },
+    reloadApp() {
+      state.reloadCount += 1;
     },
     async openSettings() {
       state.openSettingsCount += 1;

@@ -29,6 +29,8 @@ export type SystemUi = {
   setColorScheme(scheme: ColorScheme | 'system'): void;
   setBackgroundColor(color: string): Promise<void>;
   hideSplashScreen(): void;
+  /** Starts a new JavaScript runtime. */
+  reloadApp(): void;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 };

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { openSettings } from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -13,6 +14,7 @@ export function createSystemUi(): SystemUi {
       Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     setBackgroundColor: setBackgroundColorAsync,
     hideSplashScreen: SplashScreen.hide,
+    reloadApp: () => void reloadAppAsync(),
     openSettings,
   };
 }

@@ -12,10 +12,12 @@ jest.mock(
 
 // Query results then reach React inside the `act` scope of the step that caused them.
 notifyManager.setScheduler(queueMicrotask);
-// React Navigation ends a tab change from a real timer, which no test step can wrap in `act`.
+// These components update from real timers, which no test step can wrap in `act`.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
 const logError = console.error;
 console.error = (message, ...args) => {
-  if (args[0] !== 'BottomTabView' || !String(message).includes('act(')) logError(message, ...args);
+  const isExpected = TIMER_DRIVEN_COMPONENTS.includes(args[0]) && String(message).includes('act(');
+  if (!isExpected) logError(message, ...args);
 };
 
 configure({ asyncUtilTimeout: 10_000 });

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+
+import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useServices } from '@/hooks/use-services';
+
+/**
+ * Hermes caches the UTC offset for the life of its runtime, so after travel every `Date` would keep
+ * the old zone. This reloads the app once only the tabs are open: no form or session is lost.
+ */
+export function TimeZoneReloader(): null {
+  const { appLifecycle, deviceLocale, systemUi } = useServices();
+  const navigation = useRootNavigation();
+
+  useEffect(() => {
+    const initialTimeZone = deviceLocale.getTimeZone();
+    function reloadIfTimeZoneChanged(): void {
+      const hasChanged = deviceLocale.getTimeZone() !== initialTimeZone;
+      const isOnTabs = navigation.getState()?.routes.length === 1;
+      if (hasChanged && isOnTabs && appLifecycle.isForeground()) systemUi.reloadApp();
+    }
+    const unsubscribeFromLifecycle = appLifecycle.subscribe(reloadIfTimeZoneChanged);
+    const unsubscribeFromNavigation = navigation.addListener('state', reloadIfTimeZoneChanged);
+    return () => {
+      unsubscribeFromLifecycle();
+      unsubscribeFromNavigation();
+    };
+  }, [appLifecycle, deviceLocale, navigation, systemUi]);
+
+  return null;
+}
