@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { type ReactElement, startTransition, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, startTransition, useCallback, useState } from 'react';
 
 import { TabBar } from '@/components/shell/tab-bar';
-import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { useLayout } from '@/hooks/use-layout';
 import { useServices } from '@/hooks/use-services';
 import type { TabParams } from '@/lib/navigation';
@@ -15,18 +15,21 @@ import { TodayScreen } from './tabs/today';
 const Tab = createBottomTabNavigator<TabParams>();
 
 const PRELOADED_TABS: (keyof TabParams)[] = ['Exercises', 'Progress', 'Settings'];
-/** Leaves the thread free for Today's first frames, and for a tap between two tabs. */
+/** Leaves the thread to Today's first frames, then mounts one tab at a time. */
 const PRELOAD_INTERVAL_MS = 600;
 
 /** Counts up to the length of `PRELOADED_TABS`, while no other screen covers the tabs. */
 function usePreloadedCount(): number {
   const { clock } = useServices();
-  const isFocused = useIsScreenFocused();
   const [count, setCount] = useState(0);
-  useEffect(() => {
-    if (!isFocused || count === PRELOADED_TABS.length) return;
-    return clock.setTimeout(() => startTransition(() => setCount(count + 1)), PRELOAD_INTERVAL_MS);
-  }, [clock, count, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      if (count === PRELOADED_TABS.length) return;
+      // A transition renders in slices, which a tap interrupts.
+      const preloadNextTab = (): void => startTransition(() => setCount(count + 1));
+      return clock.setTimeout(preloadNextTab, PRELOAD_INTERVAL_MS);
+    }, [clock, count]),
+  );
   return count;
 }
 

@@ -6,7 +6,7 @@ import type { SqliteDriver } from './sqlite-driver';
 
 type WriteContext = { getNow(): Date; createUuid(): string };
 
-type WriteOptions = {
+export type WriteOptions = {
   /** Skips the listeners, for a frequent write that no active query or reconciler reads. */
   isSilent?: boolean;
 };

@@ -7,10 +7,9 @@ import { SessionPlayer } from '@/components/player/session-player';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { useDeferSessionExpiry } from '@/hooks/use-account-status';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useHasReadWarningSigns } from '@/hooks/use-has-read-warning-signs';
 import { usePlayerState, useSessionController } from '@/hooks/use-player';
 import type { RootScreenProps } from '@/hooks/use-root-navigation';
-import { hasReadWarningSigns } from '@/lib/player/warning-signs';
 
 type Props = RootScreenProps<'Player'>;
 
@@ -59,7 +58,7 @@ function OpenPlayer({ navigation, route: { params: request } }: Props): ReactEle
 }
 
 export function PlayerScreen(props: Props): ReactElement | null {
-  const query = useDatabaseQuery(['hasReadWarningSigns'], hasReadWarningSigns);
+  const query = useHasReadWarningSigns();
   useDeferSessionExpiry();
   if (query.data === undefined) return query.isError ? <QueryFallback query={query} /> : null;
   return query.data ? <OpenPlayer {...props} /> : <FirstSessionNotice />;

@@ -67,6 +67,8 @@ defineScenario('progress with a read error', async ({ page, texts, open, capture
   await page.evaluate(() =>
     window.services.database.read((reader) => reader.run('DROP TABLE achievements')),
   );
+  // Progress may have been preloaded before the table was dropped.
+  await page.reload();
   await tap(page, texts.common.tabs.Progress, 'tab');
   await page.getByText(texts.common.errors.loadTitle).waitFor();
   await capture('progress-error');

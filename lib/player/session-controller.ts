@@ -1,5 +1,6 @@
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
+import type { WriteOptions } from '@/db/database';
 import type { Unsubscribe } from '@/lib/device';
 import { createEmitter } from '@/lib/emitter';
 import type { SessionRequest } from '@/lib/navigation';
@@ -47,7 +48,8 @@ export function createSessionController(services: Services): SessionController {
 
   const runner = createSessionRunner(services, () => cueOptions, {
     onTick: (session) => setState({ status: 'running', session }),
-    onCheckpoint: saveCheckpoint,
+    // No query reads the checkpoint of a running session.
+    onCheckpoint: (session) => saveCheckpoint(session, { isSilent: true }),
     onFinish: saveWorkout,
   });
 
@@ -73,9 +75,9 @@ export function createSessionController(services: Services): SessionController {
     );
   }
 
-  function saveCheckpoint(session: Session): void {
+  function saveCheckpoint(session: Session, options?: WriteOptions): void {
     database
-      .write((transaction) => updateCheckpoint(transaction, session))
+      .write((transaction) => updateCheckpoint(transaction, session), options)
       .catch((error: unknown) => logger.logError('Checkpoint write failed', error));
   }
 
