@@ -3,6 +3,7 @@ import {
   createRig,
   createSeatedFrontShot,
   createSeatedSideShot,
+  cropShot,
   placeChair,
   SEATED,
   SEATED_HIP_HEIGHT,
@@ -52,25 +53,15 @@ const seatedKneeOpeners: AnimationDefinition = {
   props: placeChair(0),
   shot: createSeatedFrontShot(0, 9),
   thumbnail: {
-    camera: { yaw: 0, pitch: 9, target: [0, 36, 30] },
-    drawOrder: [
-      'chairSeat',
-      'pelvis',
-      'leftLeg',
-      'rightLeg',
-      'torso',
-      'leftForearm',
-      'rightForearm',
-    ],
-    size: 92,
+    ...cropShot(createSeatedFrontShot(0, 9), [0, 64, 15], 148),
     arrows: [
       [
-        [22, 60],
-        [6, 60],
+        [27, 64],
+        [8, 64],
       ],
       [
-        [78, 60],
-        [94, 60],
+        [73, 64],
+        [92, 64],
       ],
     ],
   },

@@ -141,7 +141,7 @@ const chestOpener: AnimationDefinition = {
   rig: createRig('shoulder'),
   props: placeChair(-8),
   shot: createSeatedFrontShot(12),
-  thumbnail: cropShot(createSeatedFrontShot(0), [0, 77, 0], 134),
+  thumbnail: cropShot(createSeatedFrontShot(12), [0, 77, 0], 134),
   keyframes: moveOutAndBack(OPEN_CHEST, CHEST_OPENER_TIMING),
   keyPhase: 0.34,
   breathing: [
