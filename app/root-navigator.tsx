@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { HealthPrivacyRouter } from '@/components/health/health-privacy-router';
 import { ReminderResponseRouter } from '@/components/reminders/reminder-response-router';
+import { TimeZoneReloader } from '@/components/shell/time-zone-reloader';
 import { TodayLinkRouter } from '@/components/shell/today-link-router';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { useAccountStatus } from '@/hooks/use-account-status';
@@ -101,6 +102,7 @@ export function RootNavigator(): ReactElement | null {
       <HealthPrivacyRouter />
       {hasTabs && <ReminderResponseRouter />}
       {hasTabs && <TodayLinkRouter />}
+      {hasTabs && <TimeZoneReloader />}
     </NavigationContainer>
   );
 }

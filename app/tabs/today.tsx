@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ReminderOffer } from '@/components/reminders/reminder-offer';
 import { ExercisesSheet } from '@/components/today/exercises-sheet';
 import { InterruptedActions } from '@/components/today/interrupted-actions';
-import { LayoutChangeGuard } from '@/components/today/layout-change-guard';
 import { LowEnergyFade } from '@/components/today/low-energy-fade';
 import { LowEnergyRow } from '@/components/today/low-energy-row';
 import { MainCard } from '@/components/today/main-card';
@@ -45,7 +44,6 @@ const TodayContent = memo(function TodayContent({ today }: ContentProps): ReactE
   const shownSession = interruptedSession ?? session;
   const closeSheet = (): void => setSheet(null);
   const listsExercises = isTablet || isWide;
-  const layoutKey = [day.kind, card?.kind, interruptedSession?.workoutId, sheet].join();
 
   function renderPrimaryAction(): ReactElement | null {
     if (interruptedSession) {
@@ -65,57 +63,55 @@ const TodayContent = memo(function TodayContent({ today }: ContentProps): ReactE
 
   return (
     <>
-      <LayoutChangeGuard layoutKey={layoutKey}>
-        <TodayLayout
-          heading={
-            <HeadingRow
-              variant="largeTitle"
-              title={t('tabs.Today')}
-              detail={capitalize(formatDate(parseLocalDate(view.today), 'full', locale))}
-            />
-          }
-          weekStrip={day.kind !== 'finished' && <WeekStrip days={weekDays} />}
-          cardReplacesWeek={card !== null}
-          card={<UpperCard today={today} onAnsweredWorse={() => setSheet('worse')} />}
-          mainCard={
-            <MainCard
-              today={today}
-              onOpenExercises={listsExercises ? undefined : () => setSheet('exercises')}
-            />
-          }
-          exerciseList={
-            shownSession &&
-            listsExercises && (
-              <LowEnergyFade enabled={shownSession.lowEnergy}>
-                {() => (
-                  <SessionExerciseList
-                    items={shownSession.content.items}
-                    onSelect={(exerciseId) => navigation.navigate('Exercise', { exerciseId })}
+      <TodayLayout
+        heading={
+          <HeadingRow
+            variant="largeTitle"
+            title={t('tabs.Today')}
+            detail={capitalize(formatDate(parseLocalDate(view.today), 'full', locale))}
+          />
+        }
+        weekStrip={day.kind !== 'finished' && <WeekStrip days={weekDays} />}
+        cardReplacesWeek={card !== null}
+        card={<UpperCard today={today} onAnsweredWorse={() => setSheet('worse')} />}
+        mainCard={
+          <MainCard
+            today={today}
+            onOpenExercises={listsExercises ? undefined : () => setSheet('exercises')}
+          />
+        }
+        exerciseList={
+          shownSession &&
+          listsExercises && (
+            <LowEnergyFade enabled={shownSession.lowEnergy}>
+              {() => (
+                <SessionExerciseList
+                  items={shownSession.content.items}
+                  onSelect={(exerciseId) => navigation.navigate('Exercise', { exerciseId })}
+                />
+              )}
+            </LowEnergyFade>
+          )
+        }
+        options={
+          <>
+            {session && (
+              <LowEnergyFade enabled={session.lowEnergy}>
+                {(lowEnergy) => (
+                  <LowEnergyRow
+                    lowEnergy={lowEnergy}
+                    lowEnergySuggestion={session.lowEnergySuggestion}
                   />
                 )}
               </LowEnergyFade>
-            )
-          }
-          options={
-            <>
-              {session && (
-                <LowEnergyFade enabled={session.lowEnergy}>
-                  {(lowEnergy) => (
-                    <LowEnergyRow
-                      lowEnergy={lowEnergy}
-                      lowEnergySuggestion={session.lowEnergySuggestion}
-                    />
-                  )}
-                </LowEnergyFade>
-              )}
-              {!interruptedSession && (
-                <TodayOptions today={today} onOpenSoreJoints={() => setSheet('soreJoints')} />
-              )}
-            </>
-          }
-          primaryAction={renderPrimaryAction()}
-        />
-      </LayoutChangeGuard>
+            )}
+            {!interruptedSession && (
+              <TodayOptions today={today} onOpenSoreJoints={() => setSheet('soreJoints')} />
+            )}
+          </>
+        }
+        primaryAction={renderPrimaryAction()}
+      />
       {sheet === 'exercises' && shownSession && (
         <ExercisesSheet content={shownSession.content} onClose={closeSheet} />
       )}
