@@ -44,6 +44,8 @@ module.exports = {
     },
   ],
   testTimeout: 60_000,
+  // Jest retains memory across test files, so a worker that grows too large is replaced.
+  workerIdleMemoryLimit: '1GB',
   collectCoverageFrom: ['{api,app,components,db,hooks,lib,native}/**/*.{ts,tsx}', '!**/*.d.ts'],
   coverageReporters: ['text-summary', 'json-summary'],
   coverageThreshold: { global: { statements: 90, lines: 91, functions: 88, branches: 86 } },

@@ -1,13 +1,16 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
 import { useServices } from '@/hooks/use-services';
+import type { Clock } from '@/lib/device';
 
 export const REPEAT_INTERVAL_MS = 500;
 const REPEAT_RADIUS = 24;
 
-/** The last accepted press on any control. */
-let lastPress = { timeMs: -Infinity, pageX: 0, pageY: 0 };
+type Press = { timeMs: number; pageX: number; pageY: number };
+
+/** The last accepted press on any control. Times are comparable only within one clock. */
+const lastPressByClock = new WeakMap<Clock, Press>();
 
 /** Wraps `handler` so that a tremor's second tap, within `REPEAT_INTERVAL_MS`, is ignored. */
 export function useRepeatGuard(handler: () => void): () => void {
@@ -31,19 +34,13 @@ export function useSamePointGuard(handler: () => void): (event?: GestureResponde
   return (event) => {
     const { pageX = NaN, pageY = NaN } = event?.nativeEvent ?? {};
     const timeMs = clock.getMonotonicMs();
-    const distance = Math.hypot(pageX - lastPress.pageX, pageY - lastPress.pageY);
-    if (timeMs - lastPress.timeMs < REPEAT_INTERVAL_MS && distance < REPEAT_RADIUS) return;
-    lastPress = { timeMs, pageX, pageY };
+    const lastPress = lastPressByClock.get(clock);
+    const isRepeat =
+      lastPress &&
+      timeMs - lastPress.timeMs < REPEAT_INTERVAL_MS &&
+      Math.hypot(pageX - lastPress.pageX, pageY - lastPress.pageY) < REPEAT_RADIUS;
+    if (isRepeat) return;
+    lastPressByClock.set(clock, { timeMs, pageX, pageY });
     handler();
   };
-}
-
-/**
- * Returns a function that is true for `REPEAT_INTERVAL_MS` after mounting, since a tremor's second
- * tap lands on whatever has just opened under the finger.
- */
-export function useIsSettling(): () => boolean {
-  const { clock } = useServices();
-  const [mountedAtMs] = useState(() => clock.getMonotonicMs());
-  return () => clock.getMonotonicMs() - mountedAtMs < REPEAT_INTERVAL_MS;
 }

@@ -13,6 +13,8 @@ export type TestApp = {
   pressNow(name: string | RegExp, role?: Role): Promise<void>;
   /** Presses the control, then lets the repeated-tap interval pass. */
   press(name: string | RegExp, role?: Role): Promise<void>;
+  /** Like `pressNow`, with one fixed touch position for every call. */
+  pressAtSamePoint(name: string | RegExp): Promise<void>;
   advance(durationMs: number): Promise<void>;
   setForeground(isForeground: boolean): Promise<void>;
   /** Unmounts the app and starts it again on the same device. */
@@ -45,6 +47,11 @@ export async function renderApp(device: TestServices | TestServicesOptions = {})
     services,
     advance,
     pressNow,
+    async pressAtSamePoint(name) {
+      const nativeEvent = { pageX: 200, pageY: 600 };
+      fireEvent.press(await screen.findByRole('button', { name }), { nativeEvent });
+      await advance(0);
+    },
     async press(name, role) {
       await pressNow(name, role);
       await advance(REPEAT_INTERVAL_MS);

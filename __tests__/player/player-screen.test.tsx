@@ -91,16 +91,12 @@ describe('controls', () => {
     expect(screen.getByText('Set 2 of 3')).toBeOnTheScreen();
   });
 
-  test('touches are captured for 500 ms after the player appears or is uncovered', async () => {
-    const isTouchCaptured = () =>
-      fireEvent(screen.getByRole('timer'), 'startShouldSetResponderCapture');
+  test('a repeated tap on Resume does not press the control under it', async () => {
     const app = await openPlayer();
-    expect(isTouchCaptured()).toBe(true);
-    await app.advance(500);
-    expect(isTouchCaptured()).toBe(false);
     await app.press('Pause');
-    await app.pressNow('Resume');
-    expect(isTouchCaptured()).toBe(true);
+    await app.pressAtSamePoint('Resume');
+    await app.pressAtSamePoint('Skip');
+    expect(screen.getByText('Set 1 of 3')).toBeOnTheScreen();
   });
 
   test('a repeated tap that closes the warning signs does not also resume', async () => {

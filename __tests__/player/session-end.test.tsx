@@ -56,13 +56,13 @@ describe('summary', () => {
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   });
 
-  test('captures touches for 500 ms, so a repeated tap on Skip cannot dismiss it', async () => {
-    const isTouchCaptured = () =>
-      fireEvent(screen.getByText('Nicely done'), 'startShouldSetResponderCapture');
-    const app = await openSummary();
-    expect(isTouchCaptured()).toBe(true);
-    await app.advance(500);
-    expect(isTouchCaptured()).toBe(false);
+  test('stays open after a repeated tap on the control that ended the session', async () => {
+    const app = await openPlayer();
+    await skipSessionTime(app, 300_000);
+    await app.press('End session');
+    await app.pressAtSamePoint('End and save');
+    await app.pressAtSamePoint('Save');
+    expect(screen.getByLabelText('Note')).toBeOnTheScreen();
   });
 
   test('follows ending early', async () => {

@@ -106,8 +106,8 @@ test('a repeated tap on "See my plan" does not start the plan', async () => {
   const app = await renderNewAccount();
   await answerSteps(app, {}, 'delayedSymptoms');
   await app.press('Yes', 'radio');
-  await app.pressNow('See my plan');
-  await app.pressNow('Start plan');
+  await app.pressAtSamePoint('See my plan');
+  await app.pressAtSamePoint('Start plan');
   expect(await readAnswers(app)).toBeFalsy();
 });
 

@@ -2,7 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { SummaryHero } from '@/components/player/summary-hero';
 import { EffortNoteFields } from '@/components/progress/effort-note-fields';
@@ -15,7 +14,6 @@ import { Screen } from '@/components/ui/screen';
 import { useDeferSessionExpiry } from '@/hooks/use-account-status';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
-import { useIsSettling } from '@/hooks/use-repeat-guard';
 import { type RootScreenProps, useRootNavigation } from '@/hooks/use-root-navigation';
 import { loadWorkoutDetail } from '@/lib/progress/history';
 import type { Workout } from '@/lib/records';
@@ -28,8 +26,6 @@ function SummaryForm({ workout }: { workout: Workout }): ReactElement {
   const leaveSummary = (): void => setIsLeaving(true);
   const { control, isDirty, save } = useEffortNoteForm(workout, leaveSummary);
   const hasSaveFailed = hasSubmitted && !save.isPending && !isLeaving;
-  // Save appears where the player's Pause and Skip were.
-  const isSettling = useIsSettling();
 
   function submitForm(): void {
     setHasSubmitted(true);
@@ -43,27 +39,25 @@ function SummaryForm({ workout }: { workout: Workout }): ReactElement {
   }, [isLeaving, navigation]);
 
   return (
-    <View onStartShouldSetResponderCapture={isSettling} style={styles.container}>
-      <Screen
-        hero={
-          <LowEnergyTheme enabled={workout.lowEnergy}>
-            <SummaryHero workout={workout} />
-          </LowEnergyTheme>
-        }
-        footer={
-          <>
-            {/* Above Save, so that Save does not move from under the finger. */}
-            {hasSaveFailed && (
-              <Button variant="text" label={t('leaveUnsaved')} onPress={leaveSummary} />
-            )}
-            <Button label={t('common:save')} busy={save.isPending} onPress={submitForm} />
-          </>
-        }
-      >
-        <NewAchievements workoutId={workout.id} />
-        <EffortNoteFields control={control} />
-      </Screen>
-    </View>
+    <Screen
+      hero={
+        <LowEnergyTheme enabled={workout.lowEnergy}>
+          <SummaryHero workout={workout} />
+        </LowEnergyTheme>
+      }
+      footer={
+        <>
+          {/* Above Save, so that Save does not move from under the finger. */}
+          {hasSaveFailed && (
+            <Button variant="text" label={t('leaveUnsaved')} onPress={leaveSummary} />
+          )}
+          <Button label={t('common:save')} busy={save.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      <NewAchievements workoutId={workout.id} />
+      <EffortNoteFields control={control} />
+    </Screen>
   );
 }
 
@@ -83,5 +77,3 @@ export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>)
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ container: { flex: 1 } });

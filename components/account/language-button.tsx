@@ -2,7 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PreferenceOptions } from '@/components/settings/preference-options';
+import { LanguageOptions } from '@/components/settings/language-options';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
@@ -11,8 +11,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { LARGE_TEXT_SCALE, RADII, SIZES, SPACING } from '@/constants/design-tokens';
 import { usePreferences } from '@/hooks/use-preferences';
 import { createStylesHook } from '@/hooks/use-theme';
-
-const LOCALES = ['en', 'pt-PT'] as const;
 
 export function LanguageButton(): ReactElement {
   const { t } = useTranslation(['account', 'common', 'settings']);
@@ -36,10 +34,7 @@ export function LanguageButton(): ReactElement {
       </Touchable>
       {isSheetOpen && (
         <Sheet icon={Globe} title={title} onClose={closeSheet}>
-          <PreferenceOptions
-            name="locale"
-            options={LOCALES.map((value) => ({ value, label: t(`settings:language.${value}`) }))}
-          />
+          <LanguageOptions />
           <Button label={t('common:done')} onPress={closeSheet} />
         </Sheet>
       )}

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { SIZES } from '@/constants/design-tokens';
 import { useHasPlan } from '@/hooks/use-has-plan';
-import { useIsSettling } from '@/hooks/use-repeat-guard';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useWriteAction } from '@/hooks/use-write-action';
 import type { QuestionnaireMode } from '@/lib/navigation';
@@ -18,8 +17,6 @@ export function SubmitPlanButton({ draft, mode }: Props): ReactElement {
   const { t } = useTranslation('preview');
   const navigation = useRootNavigation();
   const hadPlan = useHasPlan().data;
-  // This button opens under the finger that tapped "See my plan".
-  const isSettling = useIsSettling();
   const submit = useWriteAction(submitAnswers, () => {
     // After the first plan, the root navigator switches to the tabs itself.
     if (hadPlan) navigation.popTo('Tabs', { screen: 'Today' });
@@ -29,9 +26,7 @@ export function SubmitPlanButton({ draft, mode }: Props): ReactElement {
       label={t(mode === 'edit' ? 'saveChanges' : 'start')}
       style={styles.button}
       busy={submit.isPending}
-      onPress={() => {
-        if (!isSettling()) submit.run(draft, mode);
-      }}
+      onPress={() => submit.run(draft, mode)}
     />
   );
 }

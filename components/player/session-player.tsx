@@ -1,11 +1,9 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { REPEAT_INTERVAL_MS } from '@/hooks/use-repeat-guard';
-import { useServices } from '@/hooks/use-services';
 import { createStylesHook } from '@/hooks/use-theme';
 import { useWakeLock } from '@/hooks/use-wake-lock';
 import { getPlayerView } from '@/lib/player/player-view';
@@ -30,20 +28,8 @@ export function SessionPlayer({ session, status }: Props): ReactElement {
   const closeSound = (): void => setIsSoundOpen(false);
   useWakeLock();
 
-  // A tremor's second tap on Start or Resume lands on the control that has appeared under it.
-  const { clock } = useServices();
-  const uncoveredAtMs = useRef(0);
-  useEffect(() => {
-    uncoveredAtMs.current = clock.getMonotonicMs();
-  }, [clock, isRunning, isSoundOpen]);
-  const isSettling = (): boolean =>
-    clock.getMonotonicMs() - uncoveredAtMs.current < REPEAT_INTERVAL_MS;
-
   return (
-    <View
-      onStartShouldSetResponderCapture={isSettling}
-      style={[styles.player, isSideBySide && styles.sideBySide]}
-    >
+    <View style={[styles.player, isSideBySide && styles.sideBySide]}>
       <PlayerStage view={view} isRunning={isRunning} onOpenSound={() => setIsSoundOpen(true)} />
       <PlayerPanel view={view} isRunning={isRunning} />
       {status === 'paused' && <PauseSheet session={session} />}

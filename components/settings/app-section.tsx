@@ -16,10 +16,10 @@ import { ListRow } from '@/components/ui/list-row';
 import { useLayout } from '@/hooks/use-layout';
 import { usePreferences, useSavePreferences } from '@/hooks/use-preferences';
 
+import { LanguageOptions } from './language-options';
 import { PreferenceOptions } from './preference-options';
 import { SheetRow } from './sheet-row';
 
-const LOCALES = ['en', 'pt-PT'] as const;
 const THEMES = ['system', 'light', 'dark'] as const;
 const THEME_ICONS = { system: SunMoon, light: Sun, dark: Moon };
 const APPEARANCES = ['medium', 'full', 'senior'] as const;
@@ -34,10 +34,7 @@ export function AppSection(): ReactElement {
   return (
     <ListGroup title={t('sections.app')}>
       <SheetRow icon={Globe} title={t('language.title')} value={t(`language.${locale}`)}>
-        <PreferenceOptions
-          name="locale"
-          options={LOCALES.map((value) => ({ value, label: t(`language.${value}`) }))}
-        />
+        <LanguageOptions />
       </SheetRow>
       <SheetRow icon={SunMoon} title={t('theme.title')} value={t(`theme.${theme}`)}>
         <PreferenceOptions

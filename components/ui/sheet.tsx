@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/design-tokens';
 import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { useLayout } from '@/hooks/use-layout';
-import { useIsSettling } from '@/hooks/use-repeat-guard';
+import { useSamePointGuard } from '@/hooks/use-repeat-guard';
 import { createStylesHook } from '@/hooks/use-theme';
 
 import { ActionFailureBanner } from './action-failure-banner';
@@ -45,7 +45,7 @@ function OpenSheet({ title, onClose, message, icon, tone, children }: Props): Re
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
-  const isSettling = useIsSettling();
+  const handleScrimPress = useSamePointGuard(onClose);
 
   return (
     <Modal
@@ -56,12 +56,14 @@ function OpenSheet({ title, onClose, message, icon, tone, children }: Props): Re
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <View
-        onStartShouldSetResponderCapture={isSettling}
-        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
-      >
+      <View style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
         <Animated.View style={[styles.scrim, scrimStyle]} />
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrimTarget} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleScrimPress}
+          style={styles.scrimTarget}
+        />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
           <ScrollView
             bounces={false}
