@@ -15,7 +15,8 @@ export function TimeZoneReloader(): null {
     const initialTimeZone = deviceLocale.getTimeZone();
     function reloadIfTimeZoneChanged(): void {
       const hasChanged = deviceLocale.getTimeZone() !== initialTimeZone;
-      const isOnTabs = navigation.getState()?.routes.length === 1;
+      // The state is undefined until the first navigation.
+      const isOnTabs = (navigation.getState()?.routes.length ?? 1) === 1;
       if (hasChanged && isOnTabs && appLifecycle.isForeground()) systemUi.reloadApp();
     }
     const unsubscribeFromLifecycle = appLifecycle.subscribe(reloadIfTimeZoneChanged);
