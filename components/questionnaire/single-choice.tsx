@@ -2,17 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FigureThumbnail } from '@/components/figure/figure-thumbnail';
+import { FigureViewport } from '@/components/figure/figure-viewport';
 import { FieldError } from '@/components/ui/field-error';
 import { OptionRow } from '@/components/ui/option-row';
-import { SIZES, SPACING } from '@/constants/design-tokens';
+import { RADII, SIZES, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useAnswerField } from '@/hooks/use-questionnaire-form';
 import type { ExerciseId } from '@/lib/catalog/types';
 import type { QuestionnaireInput } from '@/lib/questionnaire/schema';
 import type { Step } from '@/lib/questionnaire/steps';
 
-const THUMBNAIL_SIZES = { regular: 104, narrow: 64 };
+const FIGURE_SIZES = { regular: 104, narrow: 64 };
 
 type Option<Value> = {
   value: Value;
@@ -30,7 +30,7 @@ export function SingleChoice<Name extends Step>({ name, options }: Props<Name>):
   const { isLargeText, isNarrow } = useLayout();
   const field = useAnswerField(name);
   const step: Step = name;
-  const thumbnailSize = THUMBNAIL_SIZES[isNarrow ? 'narrow' : 'regular'];
+  const figureSize = FIGURE_SIZES[isNarrow ? 'narrow' : 'regular'];
   return (
     <>
       <FieldError message={field.isInvalid ? t('chooseOne') : undefined} />
@@ -43,7 +43,11 @@ export function SingleChoice<Name extends Step>({ name, options }: Props<Name>):
             description={description}
             leading={
               exerciseId && !isLargeText ? (
-                <FigureThumbnail exerciseId={exerciseId} size={thumbnailSize} />
+                <FigureViewport
+                  decorative
+                  exerciseId={exerciseId}
+                  style={[styles.figure, { width: figureSize, height: figureSize }]}
+                />
               ) : (
                 leading
               )
@@ -59,6 +63,7 @@ export function SingleChoice<Name extends Step>({ name, options }: Props<Name>):
 }
 
 const styles = StyleSheet.create({
+  figure: { flexGrow: 0, borderRadius: RADII.input },
   options: { gap: SPACING.xs },
   option: { minHeight: SIZES.playerControl, paddingHorizontal: SPACING.md },
   pictureOption: { paddingVertical: SPACING.sm },

@@ -28,6 +28,14 @@ export function readList<Value extends string>(name: string, defaults: Value[]):
   return (process.env[name]?.split(',') as Value[] | undefined) ?? defaults;
 }
 
+/** Waits for transitions, and then for React's deferred renders. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.waitForTimeout(SETTLE_MS);
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+  );
+}
+
 export async function setDisplay(page: Page, displayName: string): Promise<void> {
   const display = DISPLAYS[displayName];
   if (!display) throw new Error(`Unknown display "${displayName}"`);
@@ -50,17 +58,18 @@ export async function saveScreenshots(page: Page, name: string, locale: string):
     await setDisplay(page, displayName);
     for (const colorScheme of readList('THEMES', ['light', 'dark'])) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_MS);
+      await waitUntilSettled(page);
       await page.screenshot({
         path: `screenshots/${displayName}-${colorScheme}-${locale}${suffix}/${name}.png`,
       });
     }
   }
   await setDisplay(page, 'phone');
+  await waitUntilSettled(page);
 }
 
 export async function checkAccessibility(page: Page, name: string): Promise<void> {
-  await page.waitForTimeout(SETTLE_MS);
+  await waitUntilSettled(page);
   const { violations } = await new AxeBuilder({ page })
     .disableRules(PAGE_ONLY_RULES)
     .setLegacyMode()
