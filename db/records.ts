@@ -15,7 +15,7 @@ export type StoredRecord<Type extends RecordType> = RecordData[Type] & { id: str
 type SingletonType = 'profile' | 'questionnaire' | 'reminderSettings' | 'healthSettings';
 type ListOptions = { where?: SQL; orderBy?: SQL[]; limit?: number };
 
-export const SINGLETON_ID = 'me';
+const SINGLETON_ID = 'me';
 
 /** Server time minus device time, which corrects `updatedAt` for a wrong device clock. */
 export const SERVER_OFFSET_MS: DeviceValue<number> = { key: 'serverOffsetMs', defaultValue: 0 };

@@ -1,4 +1,4 @@
-export const SESSION = {
+const SESSION = {
   status: 'Today',
   longStatus: 'Today, 28 January',
   nextDay: '',

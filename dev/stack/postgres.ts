@@ -1,7 +1,7 @@
 import { Client, escapeIdentifier } from 'pg';
 import { userInfo } from 'node:os';
 
-export const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/brando?sslmode=disable';
+const DEFAULT_DATABASE_URL = 'postgres://localhost:5432/brando?sslmode=disable';
 
 export function getDatabaseUrl(): string {
   return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;

@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 type Display = { width: number; height: number; top: number; bottom: number; sides?: number };
 
 /** Window sizes and safe-area insets. */
-export const DISPLAYS: Record<string, Display> = {
+const DISPLAYS: Record<string, Display> = {
   phone: { width: 390, height: 844, top: 47, bottom: 34 },
   small: { width: 320, height: 568, top: 20, bottom: 0 },
   'tablet-portrait': { width: 820, height: 1180, top: 24, bottom: 20 },
