@@ -6,9 +6,7 @@ import { createQuestionnaire, createSeed, type SeedOptions, TEST_NOW } from './f
 import { changePlan } from './today-seeds';
 
 /** Monday and Thursday at 18:00, chosen under the plan of `createQuestionnaire()`. */
-function createReminderSettings(
-  overrides: Partial<ReminderSettings> = {},
-): ReminderSettings {
+function createReminderSettings(overrides: Partial<ReminderSettings> = {}): ReminderSettings {
   return {
     enabled: true,
     weekdays: [1, 4],
