@@ -78,6 +78,6 @@ defineScenario('reminder offer', async ({ page, texts: { reminders }, open, capt
 
   await setNotifierState(page, { promptAnswer: 'denied' });
   await tap(page, reminders.remindMe);
-  await expect(page.getByText(reminders.problems.denied.title)).toBeVisible();
+  await expect(page.getByRole('heading', { name: reminders.problems.denied.title })).toBeVisible();
   await capture('reminders-offer-denied');
 });
