@@ -5,6 +5,9 @@ import type { Login } from '@/dev/test-logins';
 import { renderApp, type TestApp } from './render-app';
 import type { TestServices, TestServicesOptions } from './test-services';
 
+/** An address that the stand-in server has no account for. */
+export const NEW_USER = { email: 'new@example.com', password: 'a long password' };
+
 export async function fillField(app: TestApp, label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await app.advance(0);

@@ -5,12 +5,11 @@ import { readOwner } from '@/lib/account/owner';
 import {
   enterMailedCode,
   fillField,
+  NEW_USER,
   renderSignIn,
   setAppOnline,
   submitCredentials,
 } from '@/test/account-screens';
-
-const NEW_USER = { email: 'new@example.com', password: 'a long password' };
 
 const getOwner = (app) => app.services.database.read(readOwner);
 

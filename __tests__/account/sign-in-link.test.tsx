@@ -5,6 +5,7 @@ import { readOwner } from '@/lib/account/owner';
 import {
   acceptDisclaimer,
   applyEvent,
+  NEW_USER,
   renderSignIn,
   setAppOnline,
   submitCredentials,
@@ -12,8 +13,6 @@ import {
 import { createSeed } from '@/test/fixtures';
 import { renderApp } from '@/test/render-app';
 import { createTestServices } from '@/test/test-services';
-
-const NEW_USER = { email: 'new@example.com', password: 'a long password' };
 
 const getOwner = (app) => app.services.database.read(readOwner);
 const getLink = ({ server }, email) =>
