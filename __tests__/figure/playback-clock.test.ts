@@ -21,7 +21,7 @@ test.each([90, -90])('a difference of %d ms is absorbed within a second', (diffe
   expect(clock).toEqual({ elapsedMs: 2000 + differenceMs, driftMs: 0 });
 });
 
-test('a return from the background lands on the session time at once', () => {
+test('a return from the background sets the clock to the session time at once', () => {
   expect(alignClock({ elapsedMs: 1000, driftMs: 30 }, 25_000)).toEqual({
     elapsedMs: 25_000,
     driftMs: 0,

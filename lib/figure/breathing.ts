@@ -19,7 +19,7 @@ export function getBreathPhase(
   elapsedMs: number,
   tempoMultiplier: number,
 ): BreathPhase {
-  // Whole milliseconds, so that a timer set to `remainingMs` lands in the next segment.
+  // Whole milliseconds, so that a timer set to `remainingMs` fires in the next segment.
   const repetitionMs = Math.round(getExercise(exerciseId).tempoSec * 1000 * tempoMultiplier);
   const offsetMs = elapsedMs % repetitionMs;
   const segments = getAnimation(exerciseId, easier).breathing.map(([direction, until]) => ({

@@ -2,23 +2,27 @@
 
 import type { Build } from './appearance';
 import { clamp, type Frame } from './geometry/vector';
-import { traceForearm, traceUpperArm } from './parts/arm';
+import { traceForearm, traceForearmShadow, traceSleeve, traceUpperArm } from './parts/arm';
+import { traceFace } from './parts/face';
 import { traceBareFoot, traceFootShadow, traceShoe } from './parts/foot';
+import { traceHair, traceStrands } from './parts/hair';
 import type { HairShape } from './parts/hair-styles';
 import { traceDetailedHand, traceHand } from './parts/hand';
-import { traceHead } from './parts/head';
+import { projectHead, traceEarFolds, traceHead } from './parts/head';
 import { traceLeg } from './parts/leg';
 import { traceAir, traceHighlights, traceRibs, type Highlight } from './parts/overlays';
 import { traceNeck, tracePelvis, traceShirt } from './parts/torso';
 import { samplePose, type Clip } from './rig/clip';
-import { solveSkeleton, type Rig, type Skeleton } from './rig/skeleton';
+import { solveSkeleton, type Rig, type SideName, type Skeleton } from './rig/skeleton';
 import type { PhaseRange } from './types';
 
-/** A group of paths that are traced together. */
+/** A group of paths that are traced together. `listInputs` declares what each kind depends on. */
 export type Part =
-  | { kind: 'leg' | 'legWithLap' | 'shoe' | 'bareFoot' | 'footShadow'; side: 'left' | 'right' }
-  | { kind: 'upperArm' | 'forearm' | 'hand' | 'detailedHand'; side: 'left' | 'right' }
-  | { kind: 'pelvis' | 'shirt' | 'neck' | 'head' | 'detailedHead' | 'ribs' | 'air' }
+  | { kind: 'leg' | 'legWithLap' | 'shoe' | 'bareFoot'; side: SideName }
+  | { kind: 'upperArm' | 'sleeve' | 'forearm' | 'forearmShadow'; side: SideName }
+  | { kind: 'hand' | 'detailedHand'; side: SideName }
+  | { kind: 'footShadows' | 'pelvis' | 'shirt' | 'neck' | 'ribs' | 'air' }
+  | { kind: 'head' | 'earFolds' | 'face' | 'detailedFace' | 'hair' | 'strands' }
   | { kind: 'highlights'; highlights: Highlight[] };
 
 /** The body and the camera. */
@@ -40,7 +44,7 @@ export function tracePart(
   subject: Subject,
   phase: number,
 ): Record<string, string> {
-  const { build } = subject;
+  const { view, build, hairShape } = subject;
   switch (part.kind) {
     case 'leg':
     case 'legWithLap':
@@ -49,12 +53,18 @@ export function tracePart(
       return traceShoe(skeleton[part.side]);
     case 'bareFoot':
       return traceBareFoot(skeleton[part.side]);
-    case 'footShadow':
-      return { shadow: traceFootShadow(skeleton[part.side], subject.view) };
+    case 'footShadows':
+      return {
+        shadow: traceFootShadow(skeleton.left, view) + traceFootShadow(skeleton.right, view),
+      };
     case 'upperArm':
-      return traceUpperArm(skeleton[part.side], skeleton.ribs, build);
+      return { skin: traceUpperArm(skeleton[part.side], build) };
+    case 'sleeve':
+      return traceSleeve(skeleton[part.side], skeleton.ribs, build);
     case 'forearm':
-      return traceForearm(skeleton[part.side], build);
+      return { skin: traceForearm(skeleton[part.side], build) };
+    case 'forearmShadow':
+      return { shadow: traceForearmShadow(skeleton[part.side], build) };
     case 'hand':
       return traceHand(skeleton[part.side]);
     case 'detailedHand':
@@ -66,8 +76,16 @@ export function tracePart(
     case 'neck':
       return traceNeck(skeleton, build);
     case 'head':
-    case 'detailedHead':
-      return traceHead(skeleton, build, subject.hairShape, part.kind === 'detailedHead');
+      return traceHead(projectHead(skeleton.head), build.jawWidth, skeleton.pose.lipPurse);
+    case 'earFolds':
+      return { earFolds: traceEarFolds(projectHead(skeleton.head)) };
+    case 'face':
+    case 'detailedFace':
+      return traceFace(projectHead(skeleton.head), skeleton.pose, part.kind === 'detailedFace');
+    case 'hair':
+      return traceHair(projectHead(skeleton.head), hairShape);
+    case 'strands':
+      return { strands: traceStrands(projectHead(skeleton.head), hairShape) };
     case 'ribs':
       return traceRibs(skeleton, build);
     case 'air':

@@ -4,6 +4,7 @@ import { createThumbnailArrowLayers } from './drawing/arrows';
 import type { PartLayer } from './drawing/body-layers';
 import { composeDrawing, type Composition } from './drawing/composition';
 import { getPhaseOpacity, tracePart, type FigureModel, type Part } from './frame';
+import { findMovingPathNames, listSamplePhases } from './motion-analysis';
 import { PALETTES } from './palette';
 import type { Box, Drawing, FigureOptions, Layer, Picture } from './types';
 
@@ -33,18 +34,17 @@ function getShot({ animation }: Cycle, { guideColor }: FigureOptions): Shot {
   return (guideColor && animation.closeUp) || animation.shot;
 }
 
-/** Returns a function that gives a layer's path at each of `phases`, tracing each part once. */
-function createPathSampler(
-  { skeletons, subject }: Composition,
-  phases: number[],
-): (layer: PartLayer) => string[] {
-  const samplesByPart = new Map<Part, Record<string, string>[]>();
-  return ({ part, pathName }) => {
-    const samples =
-      samplesByPart.get(part) ??
-      skeletons.map((skeleton, index) => tracePart(part, skeleton, subject, phases[index]!));
-    samplesByPart.set(part, samples);
-    return samples.map((paths) => paths[pathName]!);
+/** Returns a function that gives a part's paths at the first sample, tracing each part once. */
+function createKeyPoseTracer({
+  skeletons,
+  phases,
+  subject,
+}: Composition): (part: Part) => Record<string, string> {
+  const pathsByPart = new Map<Part, Record<string, string>>();
+  return (part) => {
+    const paths = pathsByPart.get(part) ?? tracePart(part, skeletons[0]!, subject, phases[0]!);
+    pathsByPart.set(part, paths);
+    return paths;
   };
 }
 
@@ -54,15 +54,14 @@ function drawKeyPose(
   options: FigureOptions,
   omittedPathNames: string[] = [],
 ): Drawing {
-  const phases = [cycle.keyPhase];
-  const composition = composeDrawing(cycle, shot, phases, options);
-  const samplePaths = createPathSampler(composition, phases);
+  const composition = composeDrawing(cycle, shot, [cycle.keyPhase], options);
+  const traceKeyPose = createKeyPoseTracer(composition);
   const layers = composition.layers
     .filter(({ phaseRange }) => !phaseRange || getPhaseOpacity(phaseRange, cycle.keyPhase) > 0)
     .filter((layer) => !('part' in layer && omittedPathNames.includes(layer.pathName)))
     .map((layer) => ({
       paint: layer.paint,
-      path: 'part' in layer ? samplePaths(layer)[0]! : layer.path,
+      path: 'part' in layer ? traceKeyPose(layer.part)[layer.pathName]! : layer.path,
     }))
     .filter(({ path }) => path !== '');
   return { ...composition.stage, layers };
@@ -89,50 +88,53 @@ export function createThumbnail(options: FigureOptions): Picture {
   return { layers: [...backdrop, ...layers, ...arrows], bounds };
 }
 
-/** The key phase, then the start and the middle of every segment between keyframes. */
-function getSamplePhases({ clip, keyPhase }: Cycle): number[] {
-  return [
-    keyPhase,
-    ...clip.phases
-      .slice(1)
-      .flatMap((end, index) => [clip.phases[index]!, (clip.phases[index]! + end) / 2]),
-  ];
+function groupPathNames({ layers }: Composition): Map<Part, string[]> {
+  const pathNamesByPart = new Map<Part, string[]>();
+  for (const layer of layers) {
+    if (!('part' in layer)) continue;
+    const pathNames = pathNamesByPart.get(layer.part) ?? [];
+    if (!pathNames.includes(layer.pathName)) pathNames.push(layer.pathName);
+    pathNamesByPart.set(layer.part, pathNames);
+  }
+  return pathNamesByPart;
+}
+
+/** The index of `layer`'s path in the result of `computeFrame`, if the path moves. */
+function findFrameIndex(
+  movingParts: FigureModel['movingParts'],
+  layer: PartLayer,
+): number | undefined {
+  let offset = 0;
+  for (const { part, pathNames } of movingParts) {
+    if (part === layer.part && pathNames.includes(layer.pathName))
+      return offset + pathNames.indexOf(layer.pathName);
+    offset += pathNames.length;
+  }
+  return undefined;
 }
 
 /** Runs once per exercise. Paths that never change become constants, so frames do not trace them. */
 export function createScene(options: FigureOptions): Scene {
   const cycle = getCycle(options);
-  const phases = getSamplePhases(cycle);
-  const composition = composeDrawing(cycle, getShot(cycle, options), phases, options);
-  const samplePaths = createPathSampler(composition, phases);
+  const shot = getShot(cycle, options);
+  const composition = composeDrawing(cycle, shot, listSamplePhases(cycle), options);
+  const traceKeyPose = createKeyPoseTracer(composition);
 
-  const movingLayers = new Set(
-    composition.layers.filter(
-      (layer): layer is PartLayer => 'part' in layer && new Set(samplePaths(layer)).size > 1,
-    ),
-  );
-  const movingParts = [...new Set([...movingLayers].map(({ part }) => part))].map((part) => ({
-    part,
-    pathNames: [
-      ...new Set(
-        [...movingLayers].filter((layer) => layer.part === part).map(({ pathName }) => pathName),
-      ),
-    ],
-  }));
-  const frameEntries = movingParts.flatMap(({ part, pathNames }) =>
-    pathNames.map((pathName) => ({ part, pathName })),
-  );
+  const movingParts = [...groupPathNames(composition)]
+    .map(([part, pathNames]) => ({
+      part,
+      pathNames: findMovingPathNames(part, pathNames, traceKeyPose(part), composition),
+    }))
+    .filter(({ pathNames }) => pathNames.length > 0);
 
-  const layers = composition.layers.flatMap((layer): Layer[] => {
-    if (!('part' in layer)) return [layer];
-    const { part, pathName, paint, phaseRange } = layer;
-    const path = samplePaths(layer)[0]!;
-    if (!movingLayers.has(layer)) return path === '' ? [] : [{ path, paint, phaseRange }];
-    const frameIndex = frameEntries.findIndex(
-      (entry) => entry.part === part && entry.pathName === pathName,
-    );
-    return [{ path, paint, phaseRange, frameIndex }];
-  });
+  const layers = composition.layers
+    .map((layer): Layer => {
+      if (!('part' in layer)) return layer;
+      const { part, pathName, paint, phaseRange } = layer;
+      const frameIndex = findFrameIndex(movingParts, layer);
+      return { path: traceKeyPose(part)[pathName]!, paint, phaseRange, frameIndex };
+    })
+    .filter(({ path, frameIndex }) => path !== '' || frameIndex !== undefined);
 
   const model = { ...composition.subject, clip: cycle.clip, rig: cycle.animation.rig, movingParts };
   return {

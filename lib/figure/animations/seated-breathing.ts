@@ -92,7 +92,7 @@ const ribBreathing: AnimationDefinition = {
   ),
   highlights: [{ bone: 'ribs', center: [0, -6, 0], radius: 30 }],
   overlay: 'ribs',
-  easier: { rangeScale: 0.5 },
+  easier: { rangeScale: 0.65 },
 };
 
 function createPursedBreathTiming(

@@ -148,17 +148,17 @@ function stepAhead(frontX: number, frontZ: number, hipHeight: number): Keyframe[
     body: { root: [5, 86.9, 2 + frontZ * 0.15] },
     right: { ankle: [7, 12.5, frontZ * 0.55] },
   };
-  const balance = (sway: number): PosePatch => ({
+  const createBalancePose = (sway: number): PosePatch => ({
     body: { root: [(7 - frontX) / 2 + sway, hipHeight, frontZ / 2] },
     right: { ankle: [frontX, 7.5, frontZ], footYaw: 0 },
   });
   return [
     { phase: 0, holdUntil: 0.02 },
     { phase: 0.11, ...midStep },
-    { phase: 0.2, ...balance(0) },
-    { phase: 0.4, ...balance(0.6) },
-    { phase: 0.6, ...balance(-0.4) },
-    { phase: 0.8, ...balance(0) },
+    { phase: 0.2, ...createBalancePose(0) },
+    { phase: 0.4, ...createBalancePose(0.6) },
+    { phase: 0.6, ...createBalancePose(-0.4) },
+    { phase: 0.8, ...createBalancePose(0) },
     { phase: 0.9, ...midStep },
   ];
 }

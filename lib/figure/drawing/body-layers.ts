@@ -4,6 +4,7 @@ import type { CloseUp } from '../animations/types';
 import type { Appearance } from '../appearance';
 import type { Part } from '../frame';
 import type { Palette } from '../palette';
+import type { SideName } from '../rig/skeleton';
 import type { Paint, PhaseRange } from '../types';
 import { createStroke, mixColors } from './paint';
 
@@ -20,8 +21,6 @@ export type BodyStyle = {
   barefoot: boolean;
   detail: CloseUp['detail'];
 };
-
-type SideName = 'left' | 'right';
 
 const CHEEK_COLOR = '#E0604F';
 const FINGER_WIDTH = 1.55;
@@ -79,7 +78,7 @@ export function createLegLayers(side: SideName, style: BodyStyle): PartLayer[] {
     ...foot,
     ...bindPaints(leg, {
       trousers: { fill: mixColors(palette.trousers, palette.trousersShade, shade) },
-      lap: { fill: palette.trousersLight },
+      ...(showsLap && { lap: { fill: palette.trousersLight } }),
     }),
   ];
 }
@@ -90,22 +89,24 @@ export function createPelvisLayers({ palette }: BodyStyle): PartLayer[] {
 
 export function createUpperArmLayers(side: SideName, style: BodyStyle): PartLayer[] {
   const { shirt, shirtShade } = style.appearance;
-  return bindPaints(
-    { kind: 'upperArm', side },
-    {
-      skin: { fill: getSkinColors(side, style).skin },
-      sleeveShadow: { fill: shirtShade },
-      sleeve: { fill: mixColors(shirt, shirtShade, getShade(side, style) * 0.8) },
-    },
-  );
+  return [
+    ...bindPaints({ kind: 'upperArm', side }, { skin: { fill: getSkinColors(side, style).skin } }),
+    ...bindPaints(
+      { kind: 'sleeve', side },
+      {
+        sleeveShadow: { fill: shirtShade },
+        sleeve: { fill: mixColors(shirt, shirtShade, getShade(side, style) * 0.8) },
+      },
+    ),
+  ];
 }
 
 export function createForearmLayers(side: SideName, style: BodyStyle): PartLayer[] {
   const { skin, line } = getSkinColors(side, style);
-  const forearm = bindPaints(
-    { kind: 'forearm', side },
-    { shadow: { fill: line }, skin: { fill: skin } },
-  );
+  const forearm = [
+    ...bindPaints({ kind: 'forearmShadow', side }, { shadow: { fill: line } }),
+    ...bindPaints({ kind: 'forearm', side }, { skin: { fill: skin } }),
+  ];
   if (style.detail === 'hands') {
     const paints = {
       palm: { fill: skin },
@@ -126,19 +127,21 @@ export function createForearmLayers(side: SideName, style: BodyStyle): PartLayer
 
 export function createTorsoLayers({ appearance, scheme, detail }: BodyStyle): PartLayer[] {
   const { skin, skinShade, shirt, shirtShade, eyes, lips } = appearance;
-  const hair = appearance.hair[scheme];
-  const head: Part = { kind: detail === 'face' ? 'detailedHead' : 'head' };
+  const { base: hairColor, sheen } = appearance.hair[scheme];
+  const head: Part = { kind: 'head' };
+  const hair: Part = { kind: 'hair' };
+  const face: Part = { kind: detail === 'face' ? 'detailedFace' : 'face' };
   const lineWidth = detail === 'face' ? 0.32 : 0.5;
   return [
     ...bindPaints(
       { kind: 'shirt' },
       { shirt: { fill: shirt }, shade: { fill: mixColors(shirt, shirtShade, 0.55) } },
     ),
-    ...(scheme === 'dark' ? bindPaints(head, { backHair: createStroke(hair.sheen, 0.9) }) : []),
-    ...bindPaints(head, { backHair: { fill: hair.base } }),
+    ...(scheme === 'dark' ? bindPaints(hair, { backHair: createStroke(sheen, 0.9) }) : []),
+    ...bindPaints(hair, { backHair: { fill: hairColor } }),
     ...bindPaints({ kind: 'neck' }, { skin: { fill: skin }, shade: { fill: skinShade } }),
-    ...bindPaints(head, {
-      skin: { fill: skin },
+    ...bindPaints(head, { skin: { fill: skin } }),
+    ...bindPaints(face, {
       cheeks: { fill: mixColors(skin, CHEEK_COLOR, 0.2) },
       creases: createStroke(skinShade, lineWidth * 1.1),
       eyes: { fill: eyes },
@@ -147,10 +150,13 @@ export function createTorsoLayers({ appearance, scheme, detail }: BodyStyle): Pa
       brows: createStroke(appearance.brows, 0.52),
       lips: createStroke(lips, 0.36, lips),
       mouthOpening: { fill: eyes },
-      hair: { fill: hair.base },
-      strands: createStroke(mixColors(hair.base, hair.sheen, 0.75), lineWidth),
-      ears: { fill: skin },
-      earFolds: createStroke(skinShade, lineWidth),
     }),
+    ...bindPaints(hair, { hair: { fill: hairColor } }),
+    ...bindPaints(
+      { kind: 'strands' },
+      { strands: createStroke(mixColors(hairColor, sheen, 0.75), lineWidth) },
+    ),
+    ...bindPaints(head, { ears: { fill: skin } }),
+    ...bindPaints({ kind: 'earFolds' }, { earFolds: createStroke(skinShade, lineWidth) }),
   ];
 }

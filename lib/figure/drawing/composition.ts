@@ -19,7 +19,7 @@ import {
   type BodyStyle,
   type PartLayer,
 } from './body-layers';
-import { frameCloseUp, frameWholeBody, type Framing } from './framing';
+import { frameCloseUp, frameWholeBody, isOutsideCrop, type Framing } from './framing';
 import { createGuides, NO_GUIDES } from './guides';
 import { createStroke } from './paint';
 import {
@@ -35,7 +35,8 @@ export type Composition = {
   stage: Omit<Drawing, 'layers'>;
   layers: (Layer | PartLayer)[];
   subject: Subject;
-  /** One for each of the phases that the composition covers. */
+  phases: number[];
+  /** One for each of `phases`. */
   skeletons: Skeleton[];
 };
 
@@ -91,10 +92,7 @@ function createGroundLayers(
   const layers: (Layer | PartLayer)[] = mat ? createMatLayers(view, mat, palette) : [];
   if (groundPath) layers.push({ path: groundPath, paint });
   // The face and hand close-ups leave out the feet.
-  if (!mat && !style.detail) {
-    for (const side of ['left', 'right'] as const)
-      layers.push({ part: { kind: 'footShadow', side }, pathName: 'shadow', paint });
-  }
+  if (!mat && !style.detail) layers.push(...bindPaints({ kind: 'footShadows' }, { shadow: paint }));
   return layers;
 }
 
@@ -147,7 +145,9 @@ export function composeDrawing(
     ...shot.drawOrder.flatMap((slot) => createSlotLayers(slot, style, chair)),
     ...createOverlayLayers(cycle, style),
     ...guides.inFront,
-  ];
+  ].filter(
+    (layer) => !(closeUp && 'part' in layer && isOutsideCrop(layer.part, skeletons, closeUp)),
+  );
   const subject = { view, build: appearance.build, hairShape: HAIR_SHAPES[appearance.hairStyle] };
   const { bounds, horizonY } = framing;
   const backdrop =
@@ -156,6 +156,7 @@ export function composeDrawing(
     stage: { bounds, horizonY, closeUp: framing.closeUp, backdrop },
     layers,
     subject,
+    phases,
     skeletons,
   };
 }

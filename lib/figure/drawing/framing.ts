@@ -1,8 +1,9 @@
 import type { CloseUp, Props } from '../animations/types';
-import { traceEllipse, tracePolyline, UNITS_PER_CM } from '../geometry/path';
+import type { Part } from '../frame';
+import { ORIGIN_UNITS, traceEllipse, tracePolyline, UNITS_PER_CM } from '../geometry/path';
 import { projectPoint, projectSphere, type Circle, type Point } from '../geometry/projection';
-import { dot, moveFrame, subtract, transformPoint, type Frame } from '../geometry/vector';
-import type { Skeleton } from '../rig/skeleton';
+import { projectOntoFloor, type Frame } from '../geometry/vector';
+import type { Side, Skeleton } from '../rig/skeleton';
 import type { Box, Drawing } from '../types';
 import { projectChairCorners, projectChairFeet, projectPropBases } from './props';
 
@@ -36,8 +37,8 @@ function getExtent(circles: Circle[]): Extent {
 
 function toPathBox({ left, right, bottom, top }: Extent): Box {
   return {
-    x: Math.round(left * UNITS_PER_CM),
-    y: Math.round(-top * UNITS_PER_CM),
+    x: Math.round(ORIGIN_UNITS + left * UNITS_PER_CM),
+    y: Math.round(ORIGIN_UNITS - top * UNITS_PER_CM),
     width: Math.round((right - left) * UNITS_PER_CM),
     height: Math.round((top - bottom) * UNITS_PER_CM),
   };
@@ -62,13 +63,38 @@ function projectBodyLimits({ head, pelvis, ribs, left, right }: Skeleton): Circl
 
 /** The points of the floor below the heels and toes and, on a mat, below the shoulders. */
 function projectFootprint({ left, right }: Skeleton, view: Frame, props: Props): Point[] {
-  const points = [left, right].flatMap((side) => [
-    transformPoint(side.foot, 0, 0, -5),
-    transformPoint(side.toes, 0, 0, 6),
-    ...(props.mat ? [side.upperArm.origin] : []),
-  ]);
-  return points.map((point) =>
-    projectPoint(moveFrame(view, point), 0, -dot(subtract(point, view.origin), view.y), 0),
+  const points: Point[] = [];
+  for (const { foot, toes, upperArm } of [left, right]) {
+    points.push(
+      projectPoint(projectOntoFloor(foot, view), 0, 0, -5),
+      projectPoint(projectOntoFloor(toes, view), 0, 0, 6),
+    );
+    if (props.mat) points.push(projectPoint(projectOntoFloor(upperArm, view), 0, 0, 0));
+  }
+  return points;
+}
+
+/** Circles that cover a hand, a foot or the feet's shadows. Undefined for any other part. */
+function projectExtremity(part: Part, skeleton: Skeleton): Circle[] | undefined {
+  const projectFoot = ({ foot }: Side): Circle => projectSphere(foot, 0, -5, 7, 18);
+  switch (part.kind) {
+    case 'hand':
+      return [projectSphere(skeleton[part.side].hand, 0, 0, 8, 12)];
+    case 'shoe':
+      return [projectFoot(skeleton[part.side])];
+    case 'footShadows':
+      return [projectFoot(skeleton.left), projectFoot(skeleton.right)];
+    default:
+      return undefined;
+  }
+}
+
+/** Whether `part` is an extremity that stays outside the crop in all of `skeletons`. */
+export function isOutsideCrop(part: Part, skeletons: Skeleton[], { size }: CloseUp): boolean {
+  return skeletons.every((skeleton) =>
+    projectExtremity(part, skeleton)?.every(
+      ({ x, y, radius }) => Math.max(Math.abs(x), Math.abs(y)) - radius > size / 2,
+    ),
   );
 }
 
@@ -119,7 +145,7 @@ export function frameWholeBody(
   ]);
   return {
     bounds: toPathBox(extent),
-    horizonY: -getExtent(ground).top * UNITS_PER_CM,
+    horizonY: ORIGIN_UNITS - getExtent(ground).top * UNITS_PER_CM,
     closeUp: false,
     groundPath: traceEllipse({ ...center, xx: radiusX ** 2, xy: 0, yy: radiusY ** 2 }),
   };

@@ -1,5 +1,11 @@
 import type { Props } from '../animations/types';
-import { formatPoint, tracePolyline, traceSpline, UNITS_PER_CM } from '../geometry/path';
+import {
+  formatPoint,
+  ORIGIN_UNITS,
+  tracePolyline,
+  traceSpline,
+  UNITS_PER_CM,
+} from '../geometry/path';
 import { interpolatePoint, projectPoint, type Point } from '../geometry/projection';
 import { rotateFrame, translateFrame, type Frame, type Vector } from '../geometry/vector';
 import type { Palette } from '../palette';
@@ -41,7 +47,7 @@ function traceSlab(
   [minZ, maxZ]: number[],
   radius: number,
 ): string {
-  const format = (x: number, z: number): string => {
+  const formatSlabPoint = (x: number, z: number): string => {
     const point = projectPoint(frame, x, y, z);
     return formatPoint(point.x, point.y);
   };
@@ -52,7 +58,8 @@ function traceSlab(
     inZ: number,
     outX: number,
     outZ: number,
-  ): string => `${format(x + inX, z + inZ)}Q${format(x, z)}${format(x + outX, z + outZ)}`;
+  ): string =>
+    `${formatSlabPoint(x + inX, z + inZ)}Q${formatSlabPoint(x, z)}${formatSlabPoint(x + outX, z + outZ)}`;
   const corners = [
     traceCorner(maxX!, maxZ!, -radius, 0, 0, -radius),
     traceCorner(maxX!, minZ!, 0, radius, -radius, 0),
@@ -66,11 +73,12 @@ function traceSlab(
 function createTubeLayers(chair: Frame, points: Vector[], palette: Palette): Layer[] {
   const traceTube = (sign: number): string =>
     traceSpline(points.map(([x, y, z]) => projectPoint(chair, x * sign, y, z)));
+  const paint = createStroke(palette.chair, CHAIR_TUBE_WIDTH);
+  if (Math.abs(chair.x[2]) < 0.3) return [{ path: traceTube(1) + traceTube(-1), paint }];
   const farSign = chair.x[2] < 0 ? 1 : -1;
-  const farColor = Math.abs(chair.x[2]) < 0.3 ? palette.chair : palette.chairShade;
   return [
-    { path: traceTube(farSign), paint: createStroke(farColor, CHAIR_TUBE_WIDTH) },
-    { path: traceTube(-farSign), paint: createStroke(palette.chair, CHAIR_TUBE_WIDTH) },
+    { path: traceTube(farSign), paint: createStroke(palette.chairShade, CHAIR_TUBE_WIDTH) },
+    { path: traceTube(-farSign), paint },
   ];
 }
 
@@ -131,7 +139,7 @@ export function createWallLayers(
   horizonY: number,
   palette: Palette,
 ): Layer[] {
-  const horizon = -horizonY / UNITS_PER_CM;
+  const horizon = (ORIGIN_UNITS - horizonY) / UNITS_PER_CM;
   const projectEdge = (height: number, fraction: number): Point =>
     interpolatePoint(
       projectPoint(view, WALL.cornerX, height, wallZ),

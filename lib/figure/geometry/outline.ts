@@ -10,7 +10,7 @@ import {
   traceSpline,
   UNITS_PER_CM,
 } from './path';
-import { projectSphere, type Circle, type Ellipse, type Point } from './projection';
+import { projectProfile, type Circle, type Ellipse, type Point, type Profile } from './projection';
 import { clamp, type Frame, type Vector } from './vector';
 
 /** Avoids a division by zero when an axis points at the camera. */
@@ -22,13 +22,15 @@ const EPSILON = 1e-6;
  * The directions turn with `axis`, so the shape does not wobble as it rotates.
  */
 export function traceHull(ellipses: Ellipse[], axis: Vector, directionCount: number): string {
-  const stepCos = Math.cos((2 * Math.PI) / directionCount);
-  const stepSin = Math.sin((2 * Math.PI) / directionCount);
-  const axisLength = Math.hypot(axis[0] + EPSILON, axis[1]);
   const halfCount = directionCount / 2;
+  const stepCos = Math.cos(Math.PI / halfCount);
+  const stepSin = Math.sin(Math.PI / halfCount);
+  const axisLength = Math.hypot(axis[0] + EPSILON, axis[1]);
   const corners = new Array<Point>(directionCount);
   let normalX = (axis[0] + EPSILON) / axisLength;
   let normalY = axis[1] / axisLength;
+  let firstMax = 0;
+  let firstMin = 0;
   let previousX = 0;
   let previousY = 0;
   let previousMax = 0;
@@ -37,16 +39,26 @@ export function traceHull(ellipses: Ellipse[], axis: Vector, directionCount: num
   for (let direction = 0; direction <= halfCount; direction++) {
     let max = -Infinity;
     let min = Infinity;
-    for (let index = 0; index < ellipses.length; index++) {
-      const { x, y, xx, xy, yy } = ellipses[index]!;
-      const center = x * normalX + y * normalY;
-      const extent = Math.sqrt(
-        normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY,
-      );
-      if (center + extent > max) max = center + extent;
-      if (center - extent < min) min = center - extent;
+    if (direction === halfCount) {
+      // Half a turn exchanges the first two tangents.
+      max = -firstMin;
+      min = -firstMax;
+    } else {
+      const weightXX = normalX * normalX;
+      const weightXY = 2 * normalX * normalY;
+      const weightYY = normalY * normalY;
+      for (let index = 0; index < ellipses.length; index++) {
+        const { x, y, xx, xy, yy } = ellipses[index]!;
+        const center = x * normalX + y * normalY;
+        const extent = Math.sqrt(xx * weightXX + xy * weightXY + yy * weightYY);
+        if (center + extent > max) max = center + extent;
+        if (center - extent < min) min = center - extent;
+      }
     }
-    if (direction > 0) {
+    if (direction === 0) {
+      firstMax = max;
+      firstMin = min;
+    } else {
       corners[direction - 1] = {
         x: (previousMax * normalY - max * previousY) / stepSin,
         y: (max * previousX - previousMax * normalX) / stepSin,
@@ -88,21 +100,23 @@ export function traceLoft(sections: Ellipse[]): Loft {
     const { x, y, xx, xy, yy } = section;
     const before = sections[index > 0 ? index - 1 : 0]!;
     const after = sections[index < lastIndex ? index + 1 : lastIndex]!;
-    const length = Math.hypot(after.x - before.x + EPSILON, after.y - before.y);
-    const normalX = (after.y - before.y) / length;
-    const normalY = -(after.x - before.x + EPSILON) / length;
-    const extent = Math.sqrt(normalX * (xx * normalX + 2 * xy * normalY) + yy * normalY * normalY);
-    const sideX = (xx * normalX + xy * normalY) / extent;
-    const sideY = (xy * normalX + yy * normalY) / extent;
-    right.push({ x: x + sideX, y: y + sideY });
-    left.push({ x: x - sideX, y: y - sideY });
+    const spanX = after.x - before.x + EPSILON;
+    const spanY = after.y - before.y;
+    // The shape matrix maps the axis's normal to the direction of the section's outermost point.
+    const mappedX = xx * spanY - xy * spanX;
+    const mappedY = xy * spanY - yy * spanX;
+    const extent = Math.sqrt(mappedX * spanY - mappedY * spanX);
+    const sideX = mappedX / extent;
+    const sideY = mappedY / extent;
+    right[index] = { x: x + sideX, y: y + sideY };
+    left[index] = { x: x - sideX, y: y - sideY };
     if (index > 0 && index < lastIndex) continue;
-    const capDepth = Math.sqrt(Math.max(0, xx * yy - xy * xy)) / extent;
+    const capScale = Math.sqrt(Math.max(0, xx * yy - xy * xy)) / extent;
     if (index === 0) {
-      startApex = { x: normalY * capDepth, y: -normalX * capDepth };
+      startApex = { x: -spanX * capScale, y: -spanY * capScale };
       startCap = continueHalfEllipse(section, -sideX, -sideY, startApex.x, startApex.y);
     } else {
-      endCap = continueHalfEllipse(section, sideX, sideY, -normalY * capDepth, normalX * capDepth);
+      endCap = continueHalfEllipse(section, sideX, sideY, spanX * capScale, spanY * capScale);
     }
   }
   const path =
@@ -115,16 +129,11 @@ function continueRoundCap(
   { x, y, radius }: Circle,
   directionX: number,
   directionY: number,
-  end: Point,
+  formattedEnd: string,
 ): string {
   const units = (radius * UNITS_PER_CM) | 0;
   const arc = 'A' + units + ' ' + units + ' 0 0 0 ';
-  return (
-    arc +
-    formatPoint(x + directionX * radius, y + directionY * radius) +
-    arc +
-    formatPoint(end.x, end.y)
-  );
+  return arc + formatPoint(x + directionX * radius, y + directionY * radius) + arc + formattedEnd;
 }
 
 /** Envelope of `circles` on a nearly straight axis, with round ends. Tolerates foreshortening. */
@@ -132,9 +141,11 @@ export function traceSweep(circles: Circle[]): string {
   const lastIndex = circles.length - 1;
   const first = circles[0]!;
   const last = circles[lastIndex]!;
-  const length = Math.hypot(last.x - first.x + EPSILON, last.y - first.y);
-  const axisX = (last.x - first.x + EPSILON) / length;
-  const axisY = (last.y - first.y) / length;
+  const spanX = last.x - first.x + EPSILON;
+  const spanY = last.y - first.y;
+  const length = Math.sqrt(spanX * spanX + spanY * spanY);
+  const axisX = spanX / length;
+  const axisY = spanY / length;
   const right: Point[] = [];
   const left: Point[] = [];
   for (let index = 0; index <= lastIndex; index++) {
@@ -145,27 +156,26 @@ export function traceSweep(circles: Circle[]): string {
     const taper = clamp((before.radius - after.radius) / spacing, -0.8, 0.8);
     const along = taper * radius;
     const across = Math.sqrt(1 - taper * taper) * radius;
-    right.push({ x: x + axisX * along + axisY * across, y: y + axisY * along - axisX * across });
-    left.push({ x: x + axisX * along - axisY * across, y: y + axisY * along + axisX * across });
+    const middleX = x + axisX * along;
+    const middleY = y + axisY * along;
+    const sideX = axisY * across;
+    const sideY = axisX * across;
+    right[index] = { x: middleX + sideX, y: middleY - sideY };
+    left[index] = { x: middleX - sideX, y: middleY + sideY };
   }
   left.reverse();
+  const start = formatPoint(right[0]!.x, right[0]!.y);
   return (
-    traceSpline(right) +
-    continueRoundCap(last, axisX, axisY, left[0]!) +
+    'M' +
+    start +
+    continueSpline(right) +
+    continueRoundCap(last, axisX, axisY, formatPoint(left[0]!.x, left[0]!.y)) +
     continueSpline(left) +
-    continueRoundCap(first, -axisX, -axisY, right[0]!) +
+    continueRoundCap(first, -axisX, -axisY, start) +
     'Z'
   );
 }
 
-/** Stations along a bone's z axis. */
-export type Profile = [distance: number, offsetY: number, radius: number][];
-
 export function traceBone(bone: Frame, profile: Profile, girth: number): string {
-  const circles: Circle[] = [];
-  for (let index = 0; index < profile.length; index++) {
-    const station = profile[index]!;
-    circles.push(projectSphere(bone, 0, station[1] * girth, station[0], station[2] * girth));
-  }
-  return traceSweep(circles);
+  return traceSweep(projectProfile(bone, profile, girth));
 }

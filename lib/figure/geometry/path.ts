@@ -3,27 +3,42 @@
 // SVG path data in integer units, with y pointing down.
 import type { Circle, Ellipse, Point } from './projection';
 
-export const UNITS_PER_CM = 50;
+export const UNITS_PER_CM = 100;
+/**
+ * Both path coordinates of the picture plane's origin. It keeps the figure's coordinates positive,
+ * because Hermes converts only positive integers to text without its floating-point formatter.
+ */
+export const ORIGIN_UNITS = 120 * UNITS_PER_CM;
+// A spline's control points are rounded to even units, so that their midpoints are integers. The
+// `T` command then reflects each control point exactly, and only the midpoints are written.
+const HALF_SCALE = UNITS_PER_CM / 2;
+const HALF_ORIGIN = ORIGIN_UNITS / 2;
 /** Control-point distance at which a cubic Bézier curve approximates a quarter circle. */
 const KAPPA = 0.5523;
 
 export function formatPoint(x: number, y: number): string {
-  return ((x * UNITS_PER_CM) | 0) + ' ' + ((-y * UNITS_PER_CM) | 0) + ' ';
+  return (
+    ((ORIGIN_UNITS + x * UNITS_PER_CM) | 0) + ' ' + ((ORIGIN_UNITS - y * UNITS_PER_CM) | 0) + ' '
+  );
 }
 
 /** Quadratic B-spline through the control polygon. The current point must be `points[0]`. */
 export function continueSpline(points: Point[]): string {
   const lastIndex = points.length - 1;
-  const last = points[lastIndex]!;
-  let path = lastIndex === 1 ? 'L' : 'Q';
+  let path = 'L';
+  let previousX = 0;
+  let previousY = 0;
   for (let index = 1; index < lastIndex; index++) {
     const control = points[index]!;
-    path += formatPoint(control.x, control.y);
-    if (index === lastIndex - 1) break;
-    const next = points[index + 1]!;
-    path += formatPoint((control.x + next.x) / 2, (control.y + next.y) / 2);
+    const x = (HALF_ORIGIN + control.x * HALF_SCALE) | 0;
+    const y = (HALF_ORIGIN - control.y * HALF_SCALE) | 0;
+    if (index === 1) path = 'Q' + 2 * x + ' ' + 2 * y + ' ';
+    else path += previousX + x + ' ' + (previousY + y) + 'T';
+    previousX = x;
+    previousY = y;
   }
-  return path + formatPoint(last.x, last.y);
+  const end = points[lastIndex]!;
+  return path + formatPoint(end.x, end.y);
 }
 
 export function traceSpline(points: Point[]): string {
@@ -31,15 +46,22 @@ export function traceSpline(points: Point[]): string {
 }
 
 export function traceClosedSpline(points: Point[]): string {
-  let control = points[points.length - 1]!;
+  const last = points[points.length - 1]!;
+  let previousX = (HALF_ORIGIN + last.x * HALF_SCALE) | 0;
+  let previousY = (HALF_ORIGIN - last.y * HALF_SCALE) | 0;
   let start = '';
   let path = '';
   for (let index = 0; index < points.length; index++) {
-    const next = points[index]!;
-    const midpoint = formatPoint((control.x + next.x) / 2, (control.y + next.y) / 2);
-    if (index === 0) start = midpoint;
-    path += (index === 0 ? 'M' + midpoint + 'Q' : midpoint) + formatPoint(next.x, next.y);
-    control = next;
+    const control = points[index]!;
+    const x = (HALF_ORIGIN + control.x * HALF_SCALE) | 0;
+    const y = (HALF_ORIGIN - control.y * HALF_SCALE) | 0;
+    const midpoint = previousX + x + ' ' + (previousY + y);
+    if (index === 0) {
+      start = midpoint;
+      path = 'M' + start + 'Q' + 2 * x + ' ' + 2 * y + ' ';
+    } else path += midpoint + 'T';
+    previousX = x;
+    previousY = y;
   }
   return path + start + 'Z';
 }
@@ -52,6 +74,9 @@ export function tracePolyline(points: Point[]): string {
   return path;
 }
 
+/** One cubic curve deviates from a half ellipse by less than 2% of the radius. */
+const HALF_ELLIPSE_CONTROL_SCALE = 4 / 3;
+
 /** From `center` + side to `center` − side through `center` + apex (conjugate semi-diameters). */
 export function continueHalfEllipse(
   center: Point,
@@ -61,30 +86,42 @@ export function continueHalfEllipse(
   apexY: number,
 ): string {
   const { x, y } = center;
+  const controlX = x + apexX * HALF_ELLIPSE_CONTROL_SCALE;
+  const controlY = y + apexY * HALF_ELLIPSE_CONTROL_SCALE;
   return (
     'C' +
-    formatPoint(x + sideX + apexX * KAPPA, y + sideY + apexY * KAPPA) +
-    formatPoint(x + apexX + sideX * KAPPA, y + apexY + sideY * KAPPA) +
-    formatPoint(x + apexX, y + apexY) +
-    'S' +
-    formatPoint(x - sideX + apexX * KAPPA, y - sideY + apexY * KAPPA) +
+    formatPoint(controlX + sideX, controlY + sideY) +
+    formatPoint(controlX - sideX, controlY - sideY) +
     formatPoint(x - sideX, y - sideY)
   );
 }
 
-export function traceEllipse(ellipse: Ellipse): string {
-  const sideX = Math.sqrt(ellipse.xx);
-  const sideY = ellipse.xy / sideX;
-  const apexY = Math.sqrt(Math.max(0, ellipse.yy - sideY * sideY));
+/** Four cubic curves between the ends of two conjugate diameters, one of which is vertical. */
+export function traceEllipse({ x, y, xx, xy, yy }: Ellipse): string {
+  const sideX = Math.sqrt(xx);
+  const sideY = xy / sideX;
+  const apexY = Math.sqrt(Math.max(0, yy - sideY * sideY));
+  const sideControlX = sideX * KAPPA;
+  const sideControlY = sideY * KAPPA;
+  const apexControlY = apexY * KAPPA;
+  const start = formatPoint(x + sideX, y + sideY);
   return (
     'M' +
-    formatPoint(ellipse.x + sideX, ellipse.y + sideY) +
-    continueHalfEllipse(ellipse, sideX, sideY, 0, apexY) +
-    continueHalfEllipse(ellipse, -sideX, -sideY, 0, -apexY) +
-    'Z'
+    start +
+    ('C' + formatPoint(x + sideX, y + sideY + apexControlY)) +
+    (formatPoint(x + sideControlX, y + apexY + sideControlY) + formatPoint(x, y + apexY)) +
+    ('S' + formatPoint(x - sideX, y - sideY + apexControlY) + formatPoint(x - sideX, y - sideY)) +
+    (formatPoint(x - sideControlX, y - apexY - sideControlY) + formatPoint(x, y - apexY)) +
+    (formatPoint(x + sideX, y + sideY - apexControlY) + start + 'Z')
   );
 }
 
+/** Two half circles. Their ends are exactly two radii apart, so rounding cannot shift a centre. */
 export function traceCircle({ x, y, radius }: Circle): string {
-  return traceEllipse({ x, y, xx: radius * radius, xy: 0, yy: radius * radius });
+  const centerX = (ORIGIN_UNITS + x * UNITS_PER_CM) | 0;
+  const centerY = (ORIGIN_UNITS - y * UNITS_PER_CM) | 0;
+  const units = (radius * UNITS_PER_CM) | 0;
+  const arc = 'A' + units + ' ' + units + ' 0 0 0 ';
+  const start = centerX + units + ' ' + centerY;
+  return 'M' + start + arc + (centerX - units) + ' ' + centerY + arc + start + 'Z';
 }

@@ -50,6 +50,39 @@ export function projectPoint(frame: Frame, localX: number, localY: number, local
   return projectSphere(frame, localX, localY, localZ, 0);
 }
 
+/** `projectPoint` for a frame from `flattenFrame`, which needs no perspective division. */
+export function projectFlatPoint(
+  { origin, x, y, z }: Frame,
+  localX: number,
+  localY: number,
+  localZ: number,
+): Point {
+  return {
+    x: origin[0] + x[0] * localX + y[0] * localY + z[0] * localZ,
+    y: origin[1] + x[1] * localX + y[1] * localY + z[1] * localZ,
+  };
+}
+
+/** Stations along a bone's z axis. */
+export type Profile = [distance: number, offsetY: number, radius: number][];
+
+/** `projectSphere` for every station of `profile`, with offsets and radii multiplied by `girth`. */
+export function projectProfile({ origin, y, z }: Frame, profile: Profile, girth: number): Circle[] {
+  const circles: Circle[] = [];
+  for (let index = 0; index < profile.length; index++) {
+    const station = profile[index]!;
+    const distance = station[0];
+    const offset = station[1] * girth;
+    const zoom = CAMERA_DISTANCE / (CAMERA_DISTANCE - origin[2] - y[2] * offset - z[2] * distance);
+    circles[index] = {
+      x: (origin[0] + y[0] * offset + z[0] * distance) * zoom,
+      y: (origin[1] + y[1] * offset + z[1] * distance) * zoom,
+      radius: station[2] * girth * zoom,
+    };
+  }
+  return circles;
+}
+
 /** Projects an ellipsoid aligned with `frame`. One radius of 0 gives a flat cross-section. */
 export function projectEllipsoid(
   frame: Frame,
@@ -60,18 +93,31 @@ export function projectEllipsoid(
   radiusY: number,
   radiusZ: number,
 ): Ellipse {
-  const { x, y, z } = frame;
-  const center = projectSphere(frame, localX, localY, localZ, 1);
-  const zoomSquared = center.radius * center.radius;
-  const varianceX = radiusX * radiusX * zoomSquared;
-  const varianceY = radiusY * radiusY * zoomSquared;
-  const varianceZ = radiusZ * radiusZ * zoomSquared;
+  const { origin, x, y, z } = frame;
+  // Each axis has a component to the right and one upward.
+  const xRight = x[0];
+  const yRight = y[0];
+  const zRight = z[0];
+  const xUp = x[1];
+  const yUp = y[1];
+  const zUp = z[1];
+  const depth = origin[2] + x[2] * localX + y[2] * localY + z[2] * localZ;
+  const zoom = CAMERA_DISTANCE / (CAMERA_DISTANCE - depth);
+  const zoomSquared = zoom * zoom;
+  const varianceX = radiusX * radiusX;
+  const varianceY = radiusY * radiusY;
+  const varianceZ = radiusZ * radiusZ;
+  const weightX = xRight * varianceX;
+  const weightY = yRight * varianceY;
+  const weightZ = zRight * varianceZ;
   return {
-    x: center.x,
-    y: center.y,
-    xx: x[0] * x[0] * varianceX + y[0] * y[0] * varianceY + z[0] * z[0] * varianceZ + MIN_VARIANCE,
-    xy: x[0] * x[1] * varianceX + y[0] * y[1] * varianceY + z[0] * z[1] * varianceZ,
-    yy: x[1] * x[1] * varianceX + y[1] * y[1] * varianceY + z[1] * z[1] * varianceZ + MIN_VARIANCE,
+    x: (origin[0] + xRight * localX + yRight * localY + zRight * localZ) * zoom,
+    y: (origin[1] + xUp * localX + yUp * localY + zUp * localZ) * zoom,
+    xx: (xRight * weightX + yRight * weightY + zRight * weightZ) * zoomSquared + MIN_VARIANCE,
+    xy: (xUp * weightX + yUp * weightY + zUp * weightZ) * zoomSquared,
+    yy:
+      (xUp * xUp * varianceX + yUp * yUp * varianceY + zUp * zUp * varianceZ) * zoomSquared +
+      MIN_VARIANCE,
   };
 }
 

@@ -45,7 +45,11 @@ export function getLength(vector: Vector): number {
 }
 
 export function normalize(vector: Vector): Vector {
-  return scale(vector, 1 / (getLength(vector) || 1));
+  const x = vector[0];
+  const y = vector[1];
+  const z = vector[2];
+  const length = Math.sqrt(x * x + y * y + z * z) || 1;
+  return [x / length, y / length, z / length];
 }
 
 export function moveFrame(frame: Frame, origin: Vector): Frame {
@@ -119,6 +123,17 @@ export function rotateFrame(frame: Frame, pitch: number, yaw: number, roll: numb
     y = nextY;
   }
   return { origin: frame.origin, x, y, z };
+}
+
+/** The shadow of `frame` on the floor of `world`, in light from straight above. */
+export function projectOntoFloor({ origin, x, y, z }: Frame, world: Frame): Frame {
+  const up = world.y;
+  return {
+    origin: addScaled(origin, up, dot(world.origin, up) - dot(origin, up)),
+    x: addScaled(x, up, -dot(x, up)),
+    y: addScaled(y, up, -dot(y, up)),
+    z: addScaled(z, up, -dot(z, up)),
+  };
 }
 
 /** Applies to `direction` the rotation that takes the axes of `from` to the axes of `to`. */

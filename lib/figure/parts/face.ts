@@ -1,14 +1,19 @@
 'worklet';
 
-// `head` is the flattened head frame, and `toCamera` the direction of the camera in that frame.
 // A feature shrinks as it turns away, so that it neither pops nor crosses the silhouette.
 import { continueSpline, traceCircle, traceEllipse, traceSpline } from '../geometry/path';
-import { projectEllipsoid, projectPoint, projectSphere, type Point } from '../geometry/projection';
+import {
+  projectEllipsoid,
+  projectFlatPoint,
+  projectSphere,
+  type Point,
+} from '../geometry/projection';
 import { clamp, type Frame, type Vector } from '../geometry/vector';
 import type { SideSign } from '../rig/limbs';
 import type { BodyPose } from '../rig/pose';
+import type { ProjectedHead } from './head';
 
-export type FacePaths = Record<
+type FacePaths = Record<
   'cheeks' | 'eyes' | 'eyelids' | 'glints' | 'brows' | 'lips' | 'mouthOpening' | 'creases',
   string
 >;
@@ -27,16 +32,16 @@ function traceEye(
 ): void {
   const x = EYE_X * sign;
   const span = size * sign;
-  const inner = projectPoint(head, x - 1.15 * span, -0.1, EYE_Z + 0.35 * size);
-  const outer = projectPoint(head, x + 1.35 * span, -0.05, EYE_Z - 0.7 * size);
+  const inner = projectFlatPoint(head, x - 1.15 * span, -0.1, EYE_Z + 0.35 * size);
+  const outer = projectFlatPoint(head, x + 1.35 * span, -0.05, EYE_Z - 0.7 * size);
   if (pose.eyesClosed > 0.6) {
-    paths.eyelids += traceSpline([inner, projectPoint(head, x, -1.2 * size, EYE_Z), outer]);
+    paths.eyelids += traceSpline([inner, projectFlatPoint(head, x, -1.2 * size, EYE_Z), outer]);
   } else {
     const height =
       0.86 * size * (1 - pose.eyesClosed) * (1 + 0.2 * pose.browLift - 0.3 * pose.smile);
     paths.eyes += traceEllipse(projectEllipsoid(head, x, 0, EYE_Z, 0.7 * size, height, 0.6 * size));
     if (isDetailed) {
-      paths.eyelids += traceSpline([inner, projectPoint(head, x, 1.75 * height, EYE_Z), outer]);
+      paths.eyelids += traceSpline([inner, projectFlatPoint(head, x, 1.75 * height, EYE_Z), outer]);
       paths.glints += traceCircle(
         projectSphere(head, x + 0.22, 0.25 * height, EYE_Z + 0.2, 0.22 * height),
       );
@@ -44,9 +49,9 @@ function traceEye(
   }
   const browY = 2.2 + BROW_TRAVEL * pose.browLift;
   paths.brows += traceSpline([
-    projectPoint(head, x - 1.3 * span, browY + 0.1, 7.1 + 0.35 * size),
-    projectPoint(head, x + 0.4 * span, browY + (0.75 + 0.5 * pose.browLift) * size, 7),
-    projectPoint(head, x + 1.65 * span, browY - 0.15, 7 - 0.8 * size),
+    projectFlatPoint(head, x - 1.3 * span, browY + 0.1, 7.1 + 0.35 * size),
+    projectFlatPoint(head, x + 0.4 * span, browY + (0.75 + 0.5 * pose.browLift) * size, 7),
+    projectFlatPoint(head, x + 1.65 * span, browY - 0.15, 7 - 0.8 * size),
   ]);
 }
 
@@ -63,7 +68,7 @@ function traceMouth(
   const projectCorner = (sign: SideSign): Point => {
     const facing = toCamera[0] * sign;
     const extent = clamp(1.3 + facing * 1.3, 0, 1);
-    return projectPoint(
+    return projectFlatPoint(
       head,
       halfWidth * sign * extent,
       y + cornerRise * extent,
@@ -73,13 +78,13 @@ function traceMouth(
   const right = projectCorner(-1);
   const left = projectCorner(1);
   const middleX = -0.5 * toCamera[0];
-  const upperLip = projectPoint(
+  const upperLip = projectFlatPoint(
     head,
     middleX,
     y - 0.3 - 0.9 * smile + 1.9 * lipPurse,
     z + 0.5 * lipPurse,
   );
-  const lowerLip = projectPoint(
+  const lowerLip = projectFlatPoint(
     head,
     middleX,
     y - 1.4 - 1.1 * smile - 0.4 * lipPurse,
@@ -100,15 +105,20 @@ function traceNose(head: Frame, toCamera: Vector): string {
   const leftRise = clamp(-toCamera[0] * 2.2, 0, 1) * size;
   const rightRise = clamp(toCamera[0] * 2.2, 0, 1) * size;
   return traceSpline([
-    projectPoint(
+    projectFlatPoint(
       head,
       -0.9 * size * (1 - rightRise),
       -2.8 + 1.8 * rightRise,
       8.4 + 0.4 * rightRise,
     ),
-    projectPoint(head, -0.4 * size, -3.35 + 0.6 * rightRise, 8.5 + 1.3 * rightRise),
-    projectPoint(head, 0.4 * size, -3.35 + 0.6 * leftRise, 8.5 + 1.3 * leftRise),
-    projectPoint(head, 0.9 * size * (1 - leftRise), -2.8 + 1.8 * leftRise, 8.4 + 0.4 * leftRise),
+    projectFlatPoint(head, -0.4 * size, -3.35 + 0.6 * rightRise, 8.5 + 1.3 * rightRise),
+    projectFlatPoint(head, 0.4 * size, -3.35 + 0.6 * leftRise, 8.5 + 1.3 * leftRise),
+    projectFlatPoint(
+      head,
+      0.9 * size * (1 - leftRise),
+      -2.8 + 1.8 * leftRise,
+      8.4 + 0.4 * leftRise,
+    ),
   ]);
 }
 
@@ -118,9 +128,9 @@ function traceExpressionLines(head: Frame, { browLift, smile }: BodyPose): strin
   if (browLift > 0.2) {
     const halfWidth = 2.6 * browLift;
     path += traceSpline([
-      projectPoint(head, -halfWidth, 5.3, 7),
-      projectPoint(head, 0, 5.3 + 0.7 * browLift, 7.6),
-      projectPoint(head, halfWidth, 5.3, 7),
+      projectFlatPoint(head, -halfWidth, 5.3, 7),
+      projectFlatPoint(head, 0, 5.3 + 0.7 * browLift, 7.6),
+      projectFlatPoint(head, halfWidth, 5.3, 7),
     ]);
   }
   if (smile > 0.3) {
@@ -128,9 +138,9 @@ function traceExpressionLines(head: Frame, { browLift, smile }: BodyPose): strin
       const x = (2.6 + 1.25 * smile) * sign;
       const y = -4.85 + 0.95 * smile;
       path += traceSpline([
-        projectPoint(head, x - 0.6 * smile * sign, y + 0.7 * smile, 6.8),
-        projectPoint(head, x + 0.15 * sign, y + 0.3 * smile, 6.7),
-        projectPoint(head, x + 0.25 * sign, y - 0.5 * smile, 6.6),
+        projectFlatPoint(head, x - 0.6 * smile * sign, y + 0.7 * smile, 6.8),
+        projectFlatPoint(head, x + 0.15 * sign, y + 0.3 * smile, 6.7),
+        projectFlatPoint(head, x + 0.25 * sign, y - 0.5 * smile, 6.6),
       ]);
     }
   }
@@ -138,8 +148,7 @@ function traceExpressionLines(head: Frame, { browLift, smile }: BodyPose): strin
 }
 
 export function traceFace(
-  head: Frame,
-  toCamera: Vector,
+  { head, toCamera }: ProjectedHead,
   pose: BodyPose,
   isDetailed: boolean,
 ): FacePaths {

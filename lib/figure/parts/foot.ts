@@ -2,8 +2,8 @@
 
 import { traceHull, traceLoft } from '../geometry/outline';
 import { traceClosedSpline, traceSpline } from '../geometry/path';
-import { projectEllipsoid, projectPoint, projectSphere, type Point } from '../geometry/projection';
-import { dot, moveFrame, subtract, transformPoint, type Frame } from '../geometry/vector';
+import { projectEllipsoid, projectPoint, projectSphere } from '../geometry/projection';
+import { projectOntoFloor, transformPoint, type Frame } from '../geometry/vector';
 import type { Side } from '../rig/skeleton';
 import { traceDigits, type Digit, type DigitPaths } from './digits';
 
@@ -85,17 +85,13 @@ export function traceBareFoot({ sign, shin, foot, toes, pose }: Side): BareFootP
 
 /** The foot's outline on the floor of `world`. A lifted foot visibly leaves it. */
 export function traceFootShadow({ foot }: Side, world: Frame): string {
-  const projectOnFloor = (x: number, z: number): Point => {
-    const point = transformPoint(foot, x, -7, z);
-    const height = dot(subtract(point, world.origin), world.y);
-    return projectPoint(moveFrame(world, point), 0, -height, 0);
-  };
+  const floor = projectOntoFloor(foot, world);
   return traceClosedSpline([
-    projectOnFloor(-6, -8),
-    projectOnFloor(-8, 8),
-    projectOnFloor(-6, 22),
-    projectOnFloor(6, 22),
-    projectOnFloor(8, 8),
-    projectOnFloor(6, -8),
+    projectPoint(floor, -6, -7, -8),
+    projectPoint(floor, -8, -7, 8),
+    projectPoint(floor, -6, -7, 22),
+    projectPoint(floor, 6, -7, 22),
+    projectPoint(floor, 8, -7, 8),
+    projectPoint(floor, 6, -7, -8),
   ]);
 }

@@ -1,7 +1,12 @@
 'worklet';
 
 import { traceClosedSpline, continueSpline, traceEllipse, traceSpline } from '../geometry/path';
-import { projectEllipsoid, projectPoint, projectSphere, type Point } from '../geometry/projection';
+import {
+  projectEllipsoid,
+  projectFlatPoint,
+  projectSphere,
+  type Point,
+} from '../geometry/projection';
 import {
   addScaled,
   combine,
@@ -14,6 +19,7 @@ import {
   type Vector,
 } from '../geometry/vector';
 import type { HairShape } from './hair-styles';
+import type { ProjectedHead } from './head';
 
 const CROWN_STEP_COUNT = 6;
 const CURL_COUNT = 13;
@@ -70,44 +76,55 @@ function traceCurls(head: Frame): string {
   return traceClosedSpline(points);
 }
 
-/** Everything behind the face. The whole shell fills the gap between the skull and the hairline. */
-export function traceBackHair(head: Frame, { style, center, radii }: HairShape): string {
+/** Everything behind the face. It fills the gap between the skull and the hairline. */
+function traceBackHair(head: Frame, { style, center, radii }: HairShape): string {
+  if (style === 'curls') return traceCurls(head);
   const shell = traceEllipse(
     projectEllipsoid(head, center[0], center[1], center[2], radii[0], radii[1], radii[2]),
   );
-  if (style === 'curls') return shell + traceCurls(head);
   if (style === 'bun')
     return shell + traceEllipse(projectEllipsoid(head, 0, 11.4, -6.2, 4.6, 4.1, 4.4));
   return shell + traceEllipse(projectEllipsoid(head, 0, 8.6, 1.6, 6.5, 4.1, 7));
 }
 
-/** `head` is flattened; `toCamera` is the direction of the camera in the head's frame. */
-export function traceFrontHair(
-  head: Frame,
-  toCamera: Vector,
-  shape: HairShape,
-): Record<'hair' | 'strands', string> {
-  const { center, radii } = shape;
-  const shell = {
-    origin: transformPoint(head, center[0], center[1], center[2]),
-    x: scale(head.x, radii[0]),
-    y: scale(head.y, radii[1]),
-    z: scale(head.z, radii[2]),
+/** The frame in which the hair's ellipsoid is a unit sphere, and the camera's direction in it. */
+function getShell(
+  { head, toCamera }: ProjectedHead,
+  { center, radii }: HairShape,
+): { shell: Frame; view: Vector } {
+  return {
+    shell: {
+      origin: transformPoint(head, center[0], center[1], center[2]),
+      x: scale(head.x, radii[0]),
+      y: scale(head.y, radii[1]),
+      z: scale(head.z, radii[2]),
+    },
+    view: normalize([toCamera[0] / radii[0], toCamera[1] / radii[1], toCamera[2] / radii[2]]),
   };
-  const view = normalize([toCamera[0] / radii[0], toCamera[1] / radii[1], toCamera[2] / radii[2]]);
+}
+
+export function traceHair(
+  projectedHead: ProjectedHead,
+  shape: HairShape,
+): Record<'backHair' | 'hair', string> {
+  const { shell, view } = getShell(projectedHead, shape);
   const projectOnShell = (point: Vector): Point =>
-    projectPoint(shell, point[0], point[1], point[2]);
+    projectFlatPoint(shell, point[0], point[1], point[2]);
   const edge = clipHairline(shape.hairline, view);
   const crown = getCrownArc(edge[edge.length - 1]!, edge[0]!, view);
+  return {
+    backHair: traceBackHair(projectedHead.head, shape),
+    hair: traceSpline(edge.map(projectOnShell)) + continueSpline(crown.map(projectOnShell)) + 'Z',
+  };
+}
+
+export function traceStrands(projectedHead: ProjectedHead, shape: HairShape): string {
+  const { shell, view } = getShell(projectedHead, shape);
   // A point on the far side slides to the silhouette, so that a strand turns away without popping.
   const projectStrandPoint = (point: Vector): Point => {
     const depth = dot(point, view);
-    return projectOnShell(
-      scale(depth > 0 ? point : normalize(addScaled(point, view, -depth)), 0.96),
-    );
+    const visible = depth > 0 ? point : normalize(addScaled(point, view, -depth));
+    return projectFlatPoint(shell, visible[0] * 0.96, visible[1] * 0.96, visible[2] * 0.96);
   };
-  return {
-    hair: traceSpline(edge.map(projectOnShell)) + continueSpline(crown.map(projectOnShell)) + 'Z',
-    strands: shape.strands.map((strand) => traceSpline(strand.map(projectStrandPoint))).join(''),
-  };
+  return shape.strands.map((strand) => traceSpline(strand.map(projectStrandPoint))).join('');
 }

@@ -1,17 +1,19 @@
 'worklet';
 
-import type { Build } from '../appearance';
 import { traceHull } from '../geometry/outline';
 import { traceEllipse, traceSpline } from '../geometry/path';
-import { flattenFrame, projectEllipsoid, projectPoint } from '../geometry/projection';
+import { flattenFrame, projectEllipsoid, projectFlatPoint } from '../geometry/projection';
 import { clamp, type Frame, type Vector } from '../geometry/vector';
-import type { Skeleton } from '../rig/skeleton';
-import { traceFace, type FacePaths } from './face';
-import { traceBackHair, traceFrontHair } from './hair';
-import type { HairShape } from './hair-styles';
+
+/** `head` is the flattened head frame, and `toCamera` the direction of the camera in that frame. */
+export type ProjectedHead = { head: Frame; toCamera: Vector };
 
 /** A head slightly larger than life keeps the face legible on a phone. */
-export const HEAD_SCALE = 1.15;
+const HEAD_SCALE = 1.15;
+
+export function projectHead(bone: Frame): ProjectedHead {
+  return { head: flattenFrame(bone, HEAD_SCALE), toCamera: [bone.x[2], bone.y[2], bone.z[2]] };
+}
 
 function traceSkull(head: Frame, jawWidth: number, lipPurse: number): string {
   const masses = [
@@ -31,40 +33,32 @@ function traceSkull(head: Frame, jawWidth: number, lipPurse: number): string {
   return traceHull(masses, head.y, 16) + traceHull(nose, head.y, 8) + pursedLips;
 }
 
-type HeadPaths = FacePaths &
-  Record<'backHair' | 'skin' | 'hair' | 'strands' | 'ears' | 'earFolds', string>;
-
 export function traceHead(
-  skeleton: Skeleton,
-  build: Build,
-  hairShape: HairShape,
-  isDetailed: boolean,
-): HeadPaths {
-  const frame = skeleton.head;
-  const head = flattenFrame(frame, HEAD_SCALE);
-  const toCamera: Vector = [frame.x[2], frame.y[2], frame.z[2]];
-  let skin = traceSkull(head, build.jawWidth, skeleton.pose.lipPurse);
+  { head, toCamera }: ProjectedHead,
+  jawWidth: number,
+  lipPurse: number,
+): Record<'skin' | 'ears', string> {
+  let skin = traceSkull(head, jawWidth, lipPurse);
   let ears = '';
-  let earFolds = '';
   for (let sign = -1; sign <= 1; sign += 2) {
     const facing = toCamera[0] * sign;
+    // The skull hides an ear that has turned this far away.
+    if (facing < -0.7) continue;
     const ear = traceEllipse(projectEllipsoid(head, 7.6 * sign, -1, -0.6, 1.15, 2.05, 1.5));
     if (facing > -0.3) ears += ear;
     else skin += ear;
-    const foldSize = clamp((facing - 0.3) * 4, 0, 1);
-    if (foldSize === 0) continue;
-    earFolds += traceSpline([
-      projectPoint(head, 8 * sign, foldSize - 1, -0.3),
-      projectPoint(head, 8 * sign, foldSize - 1, -0.3 - 1.3 * foldSize),
-      projectPoint(head, 8 * sign, -1 - foldSize, -0.5),
-    ]);
   }
-  return {
-    ...traceFace(head, toCamera, skeleton.pose, isDetailed),
-    ...traceFrontHair(head, toCamera, hairShape),
-    backHair: traceBackHair(head, hairShape),
-    skin,
-    ears,
-    earFolds,
-  };
+  return { skin, ears };
+}
+
+/** The fold of the ear that faces the camera. */
+export function traceEarFolds({ head, toCamera }: ProjectedHead): string {
+  const size = clamp((Math.abs(toCamera[0]) - 0.3) * 4, 0, 1);
+  if (size === 0) return '';
+  const x = 8 * Math.sign(toCamera[0]);
+  return traceSpline([
+    projectFlatPoint(head, x, size - 1, -0.3),
+    projectFlatPoint(head, x, size - 1, -0.3 - 1.3 * size),
+    projectFlatPoint(head, x, -1 - size, -0.5),
+  ]);
 }

@@ -1,8 +1,8 @@
 'worklet';
 
 import type { Build } from '../appearance';
-import { traceBone, traceHull, traceLoft, type Profile } from '../geometry/outline';
-import { projectEllipsoid } from '../geometry/projection';
+import { traceBone, traceHull, traceLoft } from '../geometry/outline';
+import { projectEllipsoid, type Profile } from '../geometry/projection';
 import {
   moveFrame,
   scale,

@@ -2,16 +2,10 @@
 
 import type { Build } from '../appearance';
 import { traceCircle, traceSpline } from '../geometry/path';
-import {
-  flattenFrame,
-  projectPoint,
-  projectSphere,
-  type Circle,
-  type Point,
-} from '../geometry/projection';
+import { projectPoint, projectSphere, type Circle, type Point } from '../geometry/projection';
 import { clamp, type Vector } from '../geometry/vector';
 import { getBone, type BoneReference, type Skeleton } from '../rig/skeleton';
-import { HEAD_SCALE } from './head';
+import { projectHead } from './head';
 import { RIB_EXPANSION } from './torso';
 
 /** A working area, which moves with its bone. */
@@ -67,7 +61,7 @@ const AIR_DASH_RATE = 5;
 export function traceAir({ head: frame, pose }: Skeleton, phase: number): Record<'lines', string> {
   const strength = Math.abs(pose.airflow);
   if (strength < 0.05) return { lines: '' };
-  const head = flattenFrame(frame, HEAD_SCALE);
+  const { head } = projectHead(frame);
   const isExhaling = pose.airflow > 0;
   let lines = '';
   for (let line = 0; line < AIR_LINE_COUNT; line++) {

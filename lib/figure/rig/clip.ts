@@ -30,20 +30,26 @@ function computeSlopes(phases: number[], values: number[]): number[] {
   });
 }
 
-function createTracks(group: keyof Pose, poses: Pose[], phases: number[]): Track[] {
-  const samples = poses.map((pose): Channels => pose[group]);
-  return Object.entries(samples[0]!).flatMap(([channel, firstValue]) => {
-    // Unpatched channels share the base pose's value, so most are ruled out by identity.
-    if (samples.every((sample) => sample[channel] === firstValue)) return [];
-    const components = typeof firstValue === 'number' ? [undefined] : [0, 1, 2];
-    return components.flatMap((component) => {
-      const values = samples.map((sample) => {
-        const value = sample[channel]!;
-        return typeof value === 'number' ? value : value[component!]!;
-      });
-      if (values.every((value) => value === values[0])) return [];
-      return { group, channel, component, values, slopes: computeSlopes(phases, values) };
-    });
+/** The channels of `group` that some keyframe sets. */
+function listPatchedChannels(group: keyof Pose, keyframes: Keyframe[]): string[] {
+  const patches = keyframes.map((keyframe) =>
+    group === 'body' ? keyframe.body : { ...keyframe.both, ...keyframe[group] },
+  );
+  return Object.keys(Object.assign({}, ...patches));
+}
+
+function createTracks(
+  group: keyof Pose,
+  channel: string,
+  poses: Pose[],
+  phases: number[],
+): Track[] {
+  const samples = poses.map((pose) => (pose[group] as Channels)[channel]!);
+  const components = typeof samples[0] === 'number' ? [undefined] : [0, 1, 2];
+  return components.flatMap((component) => {
+    const values = samples.map((value) => (typeof value === 'number' ? value : value[component!]!));
+    if (values.every((value) => value === values[0])) return [];
+    return { group, channel, component, values, slopes: computeSlopes(phases, values) };
   });
 }
 
@@ -62,15 +68,16 @@ export function compileClip(base: Pose, keyframes: Keyframe[]): Clip {
   }
   const firstPose = stops[0]!.pose;
   const poses = [...stops.map(({ pose }) => pose), firstPose];
-  return {
-    firstPose,
-    phases,
-    tracks: POSE_GROUPS.flatMap((group) => createTracks(group, poses, phases)),
-  };
+  const tracks = POSE_GROUPS.flatMap((group) =>
+    listPatchedChannels(group, keyframes).flatMap((channel) =>
+      createTracks(group, channel, poses, phases),
+    ),
+  );
+  return { firstPose, phases, tracks };
 }
 
-/** `phase` counts cycles, and wraps. */
-export function samplePose({ firstPose, phases, tracks }: Clip, phase: number): Pose {
+/** The value of each track. `phase` counts cycles, and wraps. */
+export function sampleTracks({ phases, tracks }: Clip, phase: number): number[] {
   'worklet';
   const wrappedPhase = phase - Math.floor(phase);
   let segment = 0;
@@ -82,18 +89,30 @@ export function samplePose({ firstPose, phases, tracks }: Clip, phase: number): 
   const startSlopeWeight = span * fraction * (1 - fraction) ** 2;
   const endSlopeWeight = -span * fraction * fraction * (1 - fraction);
 
+  const trackValues: number[] = [];
+  for (let index = 0; index < tracks.length; index++) {
+    const { values, slopes } = tracks[index]!;
+    trackValues[index] =
+      values[segment]! +
+      (values[segment + 1]! - values[segment]!) * valueWeight +
+      slopes[segment]! * startSlopeWeight +
+      slopes[segment + 1]! * endSlopeWeight;
+  }
+  return trackValues;
+}
+
+export function samplePose(clip: Clip, phase: number): Pose {
+  'worklet';
+  const { firstPose, tracks } = clip;
+  const trackValues = sampleTracks(clip, phase);
   const pose = {
     body: { ...firstPose.body },
     left: { ...firstPose.left },
     right: { ...firstPose.right },
   };
   for (let index = 0; index < tracks.length; index++) {
-    const { group, channel, component, values, slopes } = tracks[index]!;
-    const value =
-      values[segment]! +
-      (values[segment + 1]! - values[segment]!) * valueWeight +
-      slopes[segment]! * startSlopeWeight +
-      slopes[segment + 1]! * endSlopeWeight;
+    const { group, channel, component } = tracks[index]!;
+    const value = trackValues[index]!;
     const channels: Record<string, number | number[]> = pose[group];
     if (component === undefined) {
       channels[channel] = value;

@@ -50,11 +50,12 @@ export type Skeleton = Spine & {
   pose: BodyPose;
 };
 
+export type SideName = 'left' | 'right';
 type SideBoneName = keyof Leg | keyof Arm;
 type BoneName = keyof Spine | 'head';
 /** A bone of the trunk, or a bone of one side. */
 export type BoneReference =
-  { bone: BoneName; side?: undefined } | { bone: SideBoneName; side: 'left' | 'right' };
+  { bone: BoneName; side?: undefined } | { bone: SideBoneName; side: SideName };
 
 /** Without it, a camera that looks down makes the figure seem to frown. */
 const CHIN_LIFT = 3;
@@ -101,7 +102,7 @@ function solveSide(
   build: Build,
 ): Side {
   const sidePose = sign === 1 ? pose.left : pose.right;
-  const leg = solveLeg(
+  const { thigh, shin, foot, toes } = solveLeg(
     space,
     transformPoint(spine.pelvis, HIP_HALF_WIDTH * sign, 0, 0),
     sidePose,
@@ -117,7 +118,7 @@ function solveSide(
 
   let anchor = space;
   if (anchorName === 'shoulder') anchor = moveFrame(space, shoulder);
-  if (anchorName === 'thigh') anchor = translateFrame(leg.thigh, 0, 7.6 * build.legGirth, 0);
+  if (anchorName === 'thigh') anchor = translateFrame(thigh, 0, 7.6 * build.legGirth, 0);
   if (anchorName === 'chest') anchor = translateFrame(spine.ribs, 0, 4, 10.2 + build.bust);
   if (anchorName === 'belly') {
     anchor = translateFrame(
@@ -127,8 +128,8 @@ function solveSide(
       9.4 + build.belly + BELLY_EXPANSION * pose.body.bellyBreath,
     );
   }
-  const arm = solveArm(anchor, spine.collar, shoulder, sidePose, sign);
-  return { ...leg, ...arm, sign, pose: sidePose };
+  const { upperArm, forearm, hand } = solveArm(anchor, spine.collar, shoulder, sidePose, sign);
+  return { thigh, shin, foot, toes, upperArm, forearm, hand, sign, pose: sidePose };
 }
 
 /** Solves in the space of `world`: a view frame for drawing, or the identity frame for measuring. */
@@ -142,8 +143,14 @@ export function solveSkeleton(world: Frame, pose: Pose, rig: Rig, build: Build):
   const roll = pose.body.head[2];
   const neck = rotateFrame(spine.collar, pitch * 0.5, yaw * 0.4, roll * 0.5);
   const skullBase = moveFrame(spine.collar, transformPoint(neck, 0, BONE_LENGTHS.neck, 0.6));
+  // No object spread, which is slow without a JIT compiler.
   return {
-    ...spine,
+    pelvis: spine.pelvis,
+    lowerBack: spine.lowerBack,
+    waist: spine.waist,
+    ribs: spine.ribs,
+    chest: spine.chest,
+    collar: spine.collar,
     neck,
     head: translateFrame(rotateFrame(skullBase, pitch - CHIN_LIFT, yaw, roll), 0, 6.8, 1.9),
     left: solveSide(space, spine, pose, 1, rig.leftHand, build),
