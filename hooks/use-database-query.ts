@@ -9,6 +9,7 @@ import {
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/use-services';
+import { createCoalescedTask } from '@/lib/coalesced-task';
 import type { Database, Reader } from '@/lib/database';
 
 /**
@@ -37,6 +38,13 @@ export function useDatabasePrefetch(
   usePrefetchQuery({ queryKey: key, queryFn: () => database.read(query) });
 }
 
+/** One at a time, so that a new screen's query or a user's write waits for one of them at most. */
+async function refetchActiveQueries(client: QueryClient): Promise<void> {
+  for (const { queryKey } of client.getQueryCache().findAll({ type: 'active' })) {
+    await client.refetchQueries({ queryKey, exact: true, type: 'active' });
+  }
+}
+
 /** The query cache behind `useDatabaseQuery`, invalidated by each commit of `database`. */
 export function useDatabaseQueryClient(database: Database): QueryClient {
   const [client] = useState(
@@ -48,14 +56,14 @@ export function useDatabaseQueryClient(database: Database): QueryClient {
         },
       }),
   );
-  useEffect(
-    () =>
-      database.subscribe(() => {
-        // A screen that mounts later must not start from a result older than this commit.
-        client.removeQueries({ type: 'inactive' });
-        void client.invalidateQueries();
-      }),
-    [client, database],
-  );
+  useEffect(() => {
+    const requestRefetch = createCoalescedTask(() => refetchActiveQueries(client));
+    return database.subscribe(() => {
+      // A screen that mounts later must not start from a result older than this commit.
+      client.removeQueries({ type: 'inactive' });
+      void client.invalidateQueries({ refetchType: 'none' });
+      requestRefetch();
+    });
+  }, [client, database]);
   return client;
 }

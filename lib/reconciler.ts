@@ -1,3 +1,4 @@
+import { createCoalescedTask } from '@/lib/coalesced-task';
 import type { Unsubscribe } from '@/lib/device';
 import type { Services } from '@/lib/services';
 
@@ -11,30 +12,22 @@ export function startReconciler(
   name: string,
   reconcile: () => Promise<void>,
 ): Unsubscribe {
-  let isRunning = false;
-  let isRequested = false;
-
-  async function requestRun(): Promise<void> {
-    isRequested = true;
-    if (isRunning) return;
-    isRunning = true;
-    while (isRequested) {
-      isRequested = false;
-      await reconcile().catch((error: unknown) =>
-        logger.logError(`Reconciliation of ${name} failed`, error),
-      );
-    }
-    isRunning = false;
-  }
-
-  const unsubscribeFromCommits = database.subscribe(() => void requestRun());
-  const unsubscribeFromLifecycle = appLifecycle.subscribe((isForeground) => {
-    if (isForeground) void requestRun();
+  let isStopped = false;
+  const requestRun = createCoalescedTask(async () => {
+    if (isStopped) return;
+    await reconcile().catch((error: unknown) =>
+      logger.logError(`Reconciliation of ${name} failed`, error),
+    );
   });
-  void requestRun();
+
+  const unsubscribeFromCommits = database.subscribe(requestRun);
+  const unsubscribeFromLifecycle = appLifecycle.subscribe((isForeground) => {
+    if (isForeground) requestRun();
+  });
+  requestRun();
 
   return () => {
-    isRequested = false;
+    isStopped = true;
     unsubscribeFromCommits();
     unsubscribeFromLifecycle();
   };

@@ -1,7 +1,7 @@
 import { startReconciler } from '@/lib/reconciler';
 import { createTestServices } from '@/test/test-services';
 
-const commit = (services) => services.database.write(async () => undefined);
+const commitEmptyWrite = (services) => services.database.write(async () => undefined);
 
 test('triggers during a run cause one more run', async () => {
   const services = await createTestServices();
@@ -10,7 +10,11 @@ test('triggers during a run cause one more run', async () => {
   );
   startReconciler(services, 'test', reconcile);
 
-  await Promise.all([commit(services), commit(services), commit(services)]);
+  await Promise.all([
+    commitEmptyWrite(services),
+    commitEmptyWrite(services),
+    commitEmptyWrite(services),
+  ]);
   await services.clock.advance(1000);
 
   expect(reconcile).toHaveBeenCalledTimes(2);
@@ -30,7 +34,7 @@ test('a stopped reconciler ignores commits', async () => {
   const reconcile = jest.fn(async () => undefined);
   startReconciler(services, 'test', reconcile)();
 
-  await commit(services);
+  await commitEmptyWrite(services);
 
   expect(reconcile).toHaveBeenCalledTimes(1);
 });
