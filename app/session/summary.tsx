@@ -15,10 +15,9 @@ import { useDeferSessionExpiry } from '@/hooks/use-account-status';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
 import { type RootScreenProps, useRootNavigation } from '@/hooks/use-root-navigation';
-import { loadWorkoutDetail } from '@/lib/progress/history';
-import type { Workout } from '@/lib/records';
+import { loadSessionResult, type SessionResult } from '@/lib/player/session-result';
 
-function SummaryForm({ workout }: { workout: Workout }): ReactElement {
+function SummaryForm({ workout, unlockedCodes }: SessionResult): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
   const navigation = useRootNavigation();
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -55,7 +54,7 @@ function SummaryForm({ workout }: { workout: Workout }): ReactElement {
         </>
       }
     >
-      <NewAchievements workoutId={workout.id} />
+      <NewAchievements codes={unlockedCodes} />
       <EffortNoteFields control={control} />
     </Screen>
   );
@@ -64,13 +63,13 @@ function SummaryForm({ workout }: { workout: Workout }): ReactElement {
 export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation(['summary', 'player']);
   const { workoutId } = route.params;
-  const query = useDatabaseQuery(['summary', workoutId], (reader) =>
-    loadWorkoutDetail(reader, workoutId),
+  const query = useDatabaseQuery(['sessionResult', workoutId], (reader) =>
+    loadSessionResult(reader, workoutId),
   );
   useDeferSessionExpiry();
 
   if (query.data === undefined) return <QueryFallback query={query} />;
-  if (query.data) return <SummaryForm workout={query.data.workout} />;
+  if (query.data) return <SummaryForm {...query.data} />;
   return (
     <Screen footer={<Button label={t('player:backToToday')} onPress={() => navigation.goBack()} />}>
       <EmptyState icon={Trash2} title={t('missingTitle')} message={t('missingMessage')} />

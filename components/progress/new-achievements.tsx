@@ -6,24 +6,20 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { DURATIONS_MS, SPACING } from '@/constants/design-tokens';
-import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useLayout } from '@/hooks/use-layout';
-import { listCodesUnlockedBy } from '@/lib/progress/achievements';
+import type { AchievementCode } from '@/lib/records';
 
 import { Badge } from './badge';
 
-type Props = { workoutId: string };
+type Props = { codes: AchievementCode[] };
 
 /** One card for each achievement that the workout unlocked. */
-export function NewAchievements({ workoutId }: Props): ReactElement {
+export function NewAchievements({ codes }: Props): ReactElement {
   const { t } = useTranslation('progress');
   const { isLargeText } = useLayout();
-  const { data: codes } = useDatabaseQuery(['newAchievements', workoutId], (reader) =>
-    listCodesUnlockedBy(reader, workoutId),
-  );
   return (
     <>
-      {codes?.map((code) => (
+      {codes.map((code) => (
         <Animated.View key={code} entering={FadeIn.duration(DURATIONS_MS.crossFade)}>
           <Card accessible style={!isLargeText && styles.horizontal}>
             <Badge code={code} size="medium" />
