@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useNow } from '@/hooks/use-now';
-import { toLocalDate } from '@/lib/dates';
+import { type LocalDate, toLocalDate } from '@/lib/dates';
 import { loadPlanRecords } from '@/lib/plan/load-plan';
 import { derivePlanView, type PlanRecords, type PlanView } from '@/lib/plan/plan-view';
 
@@ -15,11 +14,20 @@ export type PlanViewResult = {
   query: UseQueryResult<PlanRecords | null>;
 };
 
+/** The mounted screens share one query result, and so one derived view. */
+const viewsByRecords = new WeakMap<PlanRecords, PlanView>();
+
+function getPlanView(records: PlanRecords, today: LocalDate): PlanView {
+  const cachedView = viewsByRecords.get(records);
+  if (cachedView?.today === today) return cachedView;
+  const view = derivePlanView(records, today);
+  viewsByRecords.set(records, view);
+  return view;
+}
+
 /** The current plan's view, derived again after each commit and when the date changes. */
 export function usePlanView(): PlanViewResult {
   const query = useDatabaseQuery(PLAN_RECORDS_KEY, loadPlanRecords);
   const today = toLocalDate(useNow());
-  const records = query.data;
-  const view = useMemo(() => (records ? derivePlanView(records, today) : null), [records, today]);
-  return { view, query };
+  return { view: query.data ? getPlanView(query.data, today) : null, query };
 }
