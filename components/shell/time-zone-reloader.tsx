@@ -13,11 +13,13 @@ export function TimeZoneReloader(): null {
 
   useEffect(() => {
     const initialTimeZone = deviceLocale.getTimeZone();
+    let isReloading = false;
     function reloadIfTimeZoneChanged(): void {
-      const hasChanged = deviceLocale.getTimeZone() !== initialTimeZone;
       // The state is undefined until the first navigation.
       const isOnTabs = (navigation.getState()?.routes.length ?? 1) === 1;
-      if (hasChanged && isOnTabs && appLifecycle.isForeground()) systemUi.reloadApp();
+      if (isReloading || !isOnTabs || !appLifecycle.isForeground()) return;
+      isReloading = deviceLocale.getTimeZone() !== initialTimeZone;
+      if (isReloading) systemUi.reloadApp();
     }
     const unsubscribeFromLifecycle = appLifecycle.subscribe(reloadIfTimeZoneChanged);
     const unsubscribeFromNavigation = navigation.addListener('state', reloadIfTimeZoneChanged);
