@@ -74,7 +74,7 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'fade' }}>
-              <Stack.Screen name="Player" component={PlayerScreen} />
+              <Stack.Screen name="Player" getComponent={() => PlayerScreen} />
               <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
             </Stack.Group>
             <Stack.Screen name="Workout" getComponent={() => WorkoutScreen} />

@@ -4,6 +4,7 @@ import { type ReactElement, startTransition, useCallback, useState } from 'react
 
 import { TabBar } from '@/components/shell/tab-bar';
 import { useLayout } from '@/hooks/use-layout';
+import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useServices } from '@/hooks/use-services';
 import type { TabParams } from '@/lib/navigation';
 
@@ -17,6 +18,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 const PRELOADED_TABS: (keyof TabParams)[] = ['Exercises', 'Progress', 'Settings'];
 /** Leaves the thread to Today's first frames, then mounts one tab at a time. */
 const PRELOAD_INTERVAL_MS = 600;
+/** Before the first tab, since Start is the likeliest tap. */
+const PLAYER_PRELOAD_DELAY_MS = PRELOAD_INTERVAL_MS / 2;
 
 /** Counts up to the length of `PRELOADED_TABS`, while no other screen covers the tabs. */
 function usePreloadedCount(): number {
@@ -33,8 +36,21 @@ function usePreloadedCount(): number {
   return count;
 }
 
+/** Each session removes the player from the stack, so each return to the tabs preloads it. */
+function usePlayerPreload(): void {
+  const { clock } = useServices();
+  const navigation = useRootNavigation();
+  useFocusEffect(
+    useCallback(
+      () => clock.setTimeout(() => navigation.preload('Player'), PLAYER_PRELOAD_DELAY_MS),
+      [clock, navigation],
+    ),
+  );
+}
+
 export function TabNavigator(): ReactElement {
   const { isWide } = useLayout();
+  usePlayerPreload();
   const preloadedCount = usePreloadedCount();
   return (
     <Tab.Navigator

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { takeChallengeMail } from '@/dev/stack/inbox';
 import { createSeed, TEST_NOW } from '@/test/fixtures';
 
-import { findControl, skipTime, tap } from './device';
+import { findControl, skipTime, tap, waitUntilSessionRuns } from './device';
 import { expect, test } from './fixtures';
 import { pushSeed } from './server-records';
 import { acceptDisclaimer, fillField, logIn, signUp, submitCredentials } from './sign-in';
@@ -17,7 +17,7 @@ async function setOnline(page: Page, isOnline: boolean) {
 
 async function finishSession(page: Page) {
   await tap(page, 'Start session');
-  await expect(findControl(page, 'End session')).toBeVisible();
+  await waitUntilSessionRuns(page);
   await skipTime(page, 30 * 60_000);
   await tap(page, 'Save');
   await expect(findControl(page, 'Today', 'tab')).toBeVisible();

@@ -32,3 +32,8 @@ export async function tap(page: Page, name: string | RegExp, role: Role = 'butto
   await skipTime(page, TAP_INTERVAL_MS);
   await control.click();
 }
+
+/** The player shows a session's first exercise before the session has been stored and runs. */
+export async function waitUntilSessionRuns(page: Page): Promise<void> {
+  await page.waitForFunction(() => window.services.backgroundExecution.state.isRunning);
+}

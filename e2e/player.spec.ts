@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { TEST_NOW } from '@/test/fixtures';
 import { createPlayerSeed } from '@/test/session-builders';
 
-import { findControl, openApp, skipTime, tap } from './device';
+import { findControl, openApp, skipTime, tap, waitUntilSessionRuns } from './device';
 
 type PlayedClip = { url: string; isLocked: boolean };
 
@@ -21,7 +21,7 @@ async function startSession(page: Page) {
   await openApp(page, { seed: createPlayerSeed(), now: TEST_NOW.toISOString() });
   await page.getByText('Device panel').click();
   await tap(page, 'Start session');
-  await page.getByRole('timer').waitFor();
+  await waitUntilSessionRuns(page);
 }
 
 async function listClipNames(page: Page, isLocked: boolean) {
@@ -102,6 +102,7 @@ for (const viewport of [
     const seed = createPlayerSeed(undefined, { profile: { locale: 'pt-PT' } });
     await openApp(page, { seed, now: TEST_NOW.toISOString(), hidePanel: true });
     await tap(page, 'Começar treino');
+    await waitUntilSessionRuns(page);
     const names = [/^(Versão|Mais 15)/, 'Anterior', 'Pausa', 'Saltar', 'Terminar treino'];
     const measureControls = () =>
       Promise.all(names.map((name) => findControl(page, name).boundingBox()));

@@ -21,7 +21,8 @@ export type RootStackParams = {
   /** With `draft`, previews answers that are not stored yet; without it, shows the current plan. */
   PlanPreview: { draft: Questionnaire; mode: QuestionnaireMode } | undefined;
   Tabs: { screen: keyof TabParams } | undefined;
-  Player: SessionRequest;
+  /** Without a request, the player is preloaded and opens no session. */
+  Player: SessionRequest | undefined;
   Summary: { workoutId: string };
   /** With `draft`, eligibility follows answers that are not stored yet. */
   Exercise: { exerciseId: ExerciseId; draft?: Questionnaire };

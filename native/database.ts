@@ -32,9 +32,9 @@ function createSqliteDriver(prepareDirectory: () => void): SqliteDriver {
   }
 
   async function releaseStatement(sql: string, statement: SQLiteStatement): Promise<void> {
-    const hasRoom =
+    const canCache =
       !cachedStatements.has(sql) && cachedStatements.size < MAX_CACHED_STATEMENT_COUNT;
-    if (hasRoom && sql.startsWith('select')) cachedStatements.set(sql, statement);
+    if (canCache && sql.startsWith('select')) cachedStatements.set(sql, statement);
     else await statement.finalizeAsync();
   }
 

@@ -1,5 +1,6 @@
 const { notifyManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
+const { View } = require('react-native');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -9,6 +10,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native's mock of View lacks this method. Without a layout engine, a view has no size.
+View.prototype.getBoundingClientRect = () => ({ width: 0, height: 0 });
 
 // Query results then reach React inside the `act` scope of the step that caused them.
 notifyManager.setScheduler(queueMicrotask);

@@ -9,14 +9,19 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { useDeferSessionExpiry } from '@/hooks/use-account-status';
 import { useHasReadWarningSigns } from '@/hooks/use-has-read-warning-signs';
 import { usePlayerState, useSessionController } from '@/hooks/use-player';
-import type { RootScreenProps } from '@/hooks/use-root-navigation';
+import { type RootScreenProps, useRootNavigation } from '@/hooks/use-root-navigation';
+import { useSessionPreview } from '@/hooks/use-session-preview';
+import { useWakeLock } from '@/hooks/use-wake-lock';
+import type { SessionRequest } from '@/lib/navigation';
 
-type Props = RootScreenProps<'Player'>;
-
-function OpenPlayer({ navigation, route: { params: request } }: Props): ReactElement | null {
+/** Keeps the session of `request` open while it is mounted, and navigates away at its end. */
+function SessionLifecycle({ request }: { request: SessionRequest }): null {
+  const navigation = useRootNavigation();
   const controller = useSessionController();
   const { status, session } = usePlayerState();
   const workoutId = session?.workoutId;
+  useDeferSessionExpiry();
+  useWakeLock();
 
   useEffect(() => {
     controller.open(request);
@@ -30,36 +35,53 @@ function OpenPlayer({ navigation, route: { params: request } }: Props): ReactEle
     if (status === 'saved' && workoutId) navigation.replace('Summary', { workoutId });
     if (status === 'discarded') navigation.goBack();
   }, [navigation, status, workoutId]);
+  return null;
+}
 
+function PlayerContent({ request }: { request?: SessionRequest }): ReactElement | null {
+  const navigation = useRootNavigation();
+  const controller = useSessionController();
+  const state = usePlayerState();
+  const preview = useSessionPreview(request);
   const leavePlayer = (): void => navigation.goBack();
-  switch (status) {
+
+  switch (state.status) {
     case 'openFailed':
       return (
         <PlayerNotice
-          kind={status}
+          kind={state.status}
           onLeave={leavePlayer}
-          onRetry={() => controller.open(request)}
+          onRetry={request && (() => controller.open(request))}
         />
       );
     case 'saveFailed':
-      return <PlayerNotice kind={status} onLeave={leavePlayer} onRetry={controller.end} />;
+      return <PlayerNotice kind={state.status} onLeave={leavePlayer} onRetry={controller.end} />;
     case 'outdated':
     case 'tooShort':
     case 'unavailable':
-      return <PlayerNotice kind={status} onLeave={leavePlayer} />;
-    default:
+      return <PlayerNotice kind={state.status} onLeave={leavePlayer} />;
+    default: {
+      const session = state.session ?? preview;
       if (!session) return null;
       return (
         <LowEnergyTheme enabled={session.lowEnergy}>
-          <SessionPlayer session={session} status={status} />
+          <SessionPlayer session={session} status={state.session ? state.status : 'preview'} />
         </LowEnergyTheme>
       );
+    }
   }
 }
 
-export function PlayerScreen(props: Props): ReactElement | null {
+export function PlayerScreen({
+  route: { params: request },
+}: RootScreenProps<'Player'>): ReactElement | null {
   const query = useHasReadWarningSigns();
-  useDeferSessionExpiry();
   if (query.data === undefined) return query.isError ? <QueryFallback query={query} /> : null;
-  return query.data ? <OpenPlayer {...props} /> : <FirstSessionNotice />;
+  if (!query.data) return <FirstSessionNotice />;
+  return (
+    <>
+      <PlayerContent request={request} />
+      {request && <SessionLifecycle request={request} />}
+    </>
+  );
 }

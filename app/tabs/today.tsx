@@ -19,7 +19,6 @@ import { WorseSheet } from '@/components/today/worse-sheet';
 import { HeadingRow } from '@/components/ui/heading-row';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
 import { QueryFallback } from '@/components/ui/query-fallback';
-import { useHasReadWarningSigns } from '@/hooks/use-has-read-warning-signs';
 import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
@@ -130,7 +129,5 @@ const TodayContent = memo(function TodayContent({ today }: ContentProps): ReactE
 
 export function TodayScreen(): ReactElement {
   const { today, query } = useToday();
-  // Keeps the player's first query cached, so that Start does not wait for it.
-  useHasReadWarningSigns();
   return today ? <TodayContent today={today} /> : <QueryFallback query={query} />;
 }

@@ -1,12 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  View,
-  type LayoutRectangle,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   FadeIn,
   FadeOut,
@@ -16,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { DURATIONS_MS } from '@/constants/design-tokens';
+import { type Size, useMeasuredSize } from '@/hooks/use-measured-size';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useTheme } from '@/hooks/use-theme';
 import type { AnimationId, AppearanceName } from '@/lib/figure/types';
@@ -45,6 +40,8 @@ type FigureViewportProps = {
   align?: 'center' | 'right';
   /** Height at the top to keep clear for overlaid content. */
   insetTop?: number;
+  /** Used until the viewport has been measured. Without it, the figure mounts only then. */
+  initialSize?: Size;
   plant?: boolean;
   plantSide?: 'left' | 'right';
   /** Defaults to the appearance chosen in Settings. */
@@ -83,6 +80,7 @@ export function FigureViewport({
   tone = 'default',
   align = 'center',
   insetTop = 0,
+  initialSize,
   plant = false,
   plantSide = 'right',
   appearance,
@@ -94,7 +92,7 @@ export function FigureViewport({
   const { figureAppearance } = usePreferences();
   const isMotionReduced = useReducedMotion();
   const restartCount = useRestartCount(motion?.elapsedMs ?? 0);
-  const [size, setSize] = useState<LayoutRectangle>();
+  const [size = initialSize, measuredViewProps] = useMeasuredSize();
 
   const appearanceName = appearance ?? figureAppearance;
   const guideColor = showGuides ? colors.accentGraphic : undefined;
@@ -132,10 +130,10 @@ export function FigureViewport({
   return (
     <View
       {...accessibilityProps}
+      {...measuredViewProps}
       style={[styles.viewport, { backgroundColor: stageColors.background }, style]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      {size && size.width > 0 && size.height > insetTop && (
+      {size && size.height > insetTop && (
         <LayoutAnimationConfig skipEntering skipExiting>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
             <Animated.View

@@ -32,7 +32,7 @@ export function PauseSheet({ session }: Props): ReactElement {
     applyControl(switchToLowEnergy);
   }
 
-  // One guard for both: a repeated tap on Back lands on the scrim of the shorter sheet.
+  // One guard for both: a repeated tap on Back hits the scrim of the shorter sheet.
   const dismiss = useRepeatGuard(showsWarningSigns ? () => setShowsWarningSigns(false) : resume);
 
   if (showsWarningSigns) {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,19 +7,22 @@ import { FigureViewport } from '@/components/figure/figure-viewport';
 import { Text } from '@/components/ui/text';
 import { LARGE_TEXT_SCALE, RADII, SPACING } from '@/constants/design-tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
+import { useMeasuredSize } from '@/hooks/use-measured-size';
 import type { PlayerView } from '@/lib/player/player-view';
 
 import { PlayerHeader } from './player-header';
 import { usePlayerLayout } from './use-player-layout';
 
-type Props = { view: PlayerView; isRunning: boolean; onOpenSound: () => void };
+type Props = { view: PlayerView; isRunning: boolean; isPreview: boolean; onOpenSound: () => void };
 
 /** The figure, under the header and the exercise's name. */
-export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactElement {
+export function PlayerStage({ view, isRunning, isPreview, onOpenSound }: Props): ReactElement {
   const { t } = useTranslation(['player', 'exercises']);
   const { isCompact, isSideBySide, isTablet, titleVariant } = usePlayerLayout();
   const insets = useSafeAreaInsets();
-  const [overlayHeight, setOverlayHeight] = useState(0);
+  const { width, height } = useLayout();
+  const [overlaySize, overlayProps] = useMeasuredSize();
   const { exerciseId, isEasier, phase, side, elapsedMs, tempoMultiplier } = view;
   const isRest = phase === 'rest';
   const restTitle = t(view.isOnFloor ? 'floorRestTitle' : 'restTitle');
@@ -27,12 +30,13 @@ export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactEleme
   const topMargin = insets.top + (isTablet ? SPACING.lg : SPACING.xs);
   const margin = isTablet ? SPACING.xxl : SPACING.md;
 
-  useAnnouncement(isRest ? title : `${t(`phases.${phase}`)}. ${title}`);
+  const announcement = isRest ? title : `${t(`phases.${phase}`)}. ${title}`;
+  useAnnouncement(isPreview ? undefined : announcement);
 
   return (
     <View style={[styles.stage, isSideBySide ? styles.leftStage : styles.topStage]}>
       <View
-        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+        {...overlayProps}
         style={[
           styles.overlay,
           {
@@ -68,7 +72,8 @@ export function PlayerStage({ view, isRunning, onOpenSound }: Props): ReactEleme
         motion={{ elapsedMs, running: isRunning, tempoMultiplier, secondSide: side === 'second' }}
         showGuides={!isRest}
         tone={isRest ? 'rest' : 'default'}
-        insetTop={topMargin + overlayHeight}
+        insetTop={topMargin + (overlaySize?.height ?? 0)}
+        initialSize={{ width, height }}
         style={StyleSheet.absoluteFill}
       />
     </View>

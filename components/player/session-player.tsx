@@ -1,11 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { createStylesHook } from '@/hooks/use-theme';
-import { useWakeLock } from '@/hooks/use-wake-lock';
 import { getPlayerView } from '@/lib/player/player-view';
 import type { Session } from '@/lib/player/session';
 import type { SessionStatus } from '@/lib/player/session-controller';
@@ -16,9 +15,10 @@ import { PlayerStage } from './player-stage';
 import { SoundSettings } from './sound-settings';
 import { usePlayerLayout } from './use-player-layout';
 
-type Props = { session: Session; status: SessionStatus };
+type Props = { session: Session; status: SessionStatus | 'preview' };
 
-export function SessionPlayer({ session, status }: Props): ReactElement {
+/** Memoized, so that navigating to a preloaded player does not render it again. */
+export const SessionPlayer = memo(function SessionPlayer({ session, status }: Props): ReactElement {
   const { t } = useTranslation(['player', 'common']);
   const { isSideBySide } = usePlayerLayout();
   const styles = useStyles();
@@ -26,11 +26,15 @@ export function SessionPlayer({ session, status }: Props): ReactElement {
   const view = getPlayerView(session);
   const isRunning = status === 'running';
   const closeSound = (): void => setIsSoundOpen(false);
-  useWakeLock();
 
   return (
     <View style={[styles.player, isSideBySide && styles.sideBySide]}>
-      <PlayerStage view={view} isRunning={isRunning} onOpenSound={() => setIsSoundOpen(true)} />
+      <PlayerStage
+        view={view}
+        isRunning={isRunning}
+        isPreview={status === 'preview'}
+        onOpenSound={() => setIsSoundOpen(true)}
+      />
       <PlayerPanel view={view} isRunning={isRunning} />
       {status === 'paused' && <PauseSheet session={session} />}
       {isRunning && isSoundOpen && (
@@ -41,7 +45,7 @@ export function SessionPlayer({ session, status }: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   player: { flex: 1, backgroundColor: colors.background },

@@ -4,12 +4,12 @@ import { createSeed } from '@/test/fixtures';
 import { withAchievements } from '@/test/progress-fixtures';
 import { createInterruptedSeed, createPlayerSeed, createStructure } from '@/test/session-builders';
 
-import { findControl, tap } from '../device';
+import { findControl, skipTime, tap, waitUntilSessionRuns } from '../device';
 import { defineScenario } from './scenario';
 
 /** Moves the session forward, then holds its timers so that every screenshot shows one moment. */
 async function showMoment(page: Page, skippedSec: number) {
-  await page.getByRole('timer').waitFor();
+  await waitUntilSessionRuns(page);
   await page.evaluate((skippedMs) => {
     const { appLifecycle, clock } = window.services;
     clock.setSuspended(true);
@@ -96,4 +96,22 @@ defineScenario('player: outdated session', async ({ page, texts, open, capture }
   await tap(page, texts.player.interrupted.resume);
   await expect(page.getByText(texts.player.outdated.title)).toBeVisible();
   await capture('player-outdated');
+});
+
+defineScenario('player: failed writes', async ({ page, texts, open, capture }) => {
+  const { common, player, today } = texts;
+  await open({ seed: createPlayerSeed() });
+  await tap(page, today.start);
+  await waitUntilSessionRuns(page);
+  await page.evaluate(() => {
+    window.services.database.write = () => Promise.reject(new Error('expected failure'));
+  });
+  await skipTime(page, 600_000);
+  await expect(page.getByText(player.saveFailed.title)).toBeVisible();
+  await capture('player-save-failed');
+
+  await tap(page, player.saveFailed.later);
+  await tap(page, player.interrupted.resume);
+  await findControl(page, common.tryAgain).waitFor();
+  await capture('player-open-failed');
 });
