@@ -12,22 +12,42 @@ function findScaleLimit(element: HTMLElement): number {
   return Infinity;
 }
 
+const TEXT_SELECTOR = ':is([dir=auto], [dir=auto] span, input, textarea)';
+
+function scaleNewTexts(fontScale: number): void {
+  for (const element of document.querySelectorAll<HTMLElement>(
+    `${TEXT_SELECTOR}:not([data-scaled])`,
+  )) {
+    const scale = Math.min(fontScale, findScaleLimit(element));
+    if (scale === 1) continue;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.scaled = 'true';
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+function resetScaledTexts(): void {
+  for (const element of document.querySelectorAll<HTMLElement>('[data-scaled]')) {
+    delete element.dataset.scaled;
+    element.style.fontSize = '';
+    element.style.lineHeight = '';
+  }
+}
+
 /** Imitates a phone's text size setting, which browsers lack. */
 export function applyFontScale(fontScale: number): void {
-  const setDimensions = (): void => {
+  Dimensions.get('window').fontScale = fontScale;
+  Dimensions.addEventListener('change', () => {
     Dimensions.get('window').fontScale = fontScale;
-  };
-  setDimensions();
-  Dimensions.addEventListener('change', setDimensions);
-
-  new MutationObserver(() => {
-    const selector = ':is([dir=auto], [dir=auto] span, input, textarea):not([data-scaled])';
-    for (const element of document.body.querySelectorAll<HTMLElement>(selector)) {
-      const scale = Math.min(fontScale, findScaleLimit(element));
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.dataset.scaled = 'true';
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-  }).observe(document.body, { childList: true, subtree: true });
+    // Another window size can select other text styles and limits, once React has rendered it.
+    requestIdleCallback(() => {
+      resetScaledTexts();
+      scaleNewTexts(fontScale);
+    });
+  });
+  new MutationObserver(() => scaleNewTexts(fontScale)).observe(document.body, {
+    childList: true,
+    subtree: true,
+  });
 }
