@@ -96,14 +96,17 @@ func (s *Service) DeleteAccount(ctx context.Context, identity Identity) error {
 		if err := tx.DeleteRateCounters(ctx, s.Secrets.hashRateSubject(user.Email)); err != nil {
 			return err
 		}
-		return tx.DeleteUser(ctx, user.ID)
+		if err := tx.DeleteUser(ctx, user.ID); err != nil {
+			return err
+		}
+		// Operators replay deletions from this line after a restore: see docs/deployment.md.
+		// It precedes the commit, because a crash or a lost connection can hide a commit's success.
+		s.Logger.InfoContext(ctx, "account deleted", "user_id_hash", hex.EncodeToString(store.HashUserID(user.ID)))
+		return nil
 	})
 	if err != nil {
 		return s.MapSessionError(ctx, identity, err)
 	}
-
-	// Operators replay deletions from this line after a restore: see docs/deployment.md.
-	s.Logger.InfoContext(ctx, "account deleted", "user_id_hash", hex.EncodeToString(store.HashUserID(user.ID)))
 	s.OnSessionsRevoked(user.ID)
 	return nil
 }

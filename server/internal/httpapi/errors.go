@@ -8,6 +8,8 @@ import (
 	"net/http"
 	"strconv"
 
+	"github.com/go-chi/chi/v5"
+
 	"brando/server/internal/api"
 	"brando/server/internal/auth"
 	"brando/server/internal/store"
@@ -85,6 +87,21 @@ func (h *handler) writeRequestError(w http.ResponseWriter, r *http.Request, err 
 		return
 	}
 	h.writeError(w, r, errInvalidRequest)
+}
+
+// writeMethodNotAllowed lists the route's methods in Allow, which chi does only in its default handler.
+func (h *handler) writeMethodNotAllowed(w http.ResponseWriter, r *http.Request) {
+	routes := chi.RouteContext(r.Context()).Routes
+	for _, method := range routedMethods {
+		if !routes.Match(chi.NewRouteContext(), method, r.URL.Path) {
+			continue
+		}
+		w.Header().Add("Allow", method)
+		if method == http.MethodGet {
+			w.Header().Add("Allow", http.MethodHead)
+		}
+	}
+	h.writeError(w, r, errMethodNotAllowed)
 }
 
 func (h *handler) newErrorHandler(err error) http.HandlerFunc {

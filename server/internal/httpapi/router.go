@@ -25,6 +25,9 @@ const (
 	requestTimeout   = 20 * time.Second
 )
 
+// routedMethods omits HEAD, which middleware.GetHead routes as GET.
+var routedMethods = []string{http.MethodGet, http.MethodPost, http.MethodDelete}
+
 // Options holds the dependencies and settings of the handler.
 type Options struct {
 	Store     *store.Store
@@ -110,13 +113,13 @@ func (h *handler) newRouter() chi.Router {
 	if len(h.CORSOrigins) > 0 {
 		router.Use(cors.Handler(cors.Options{
 			AllowedOrigins: h.CORSOrigins,
-			AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodDelete},
+			AllowedMethods: routedMethods,
 			AllowedHeaders: []string{"*"},
 			ExposedHeaders: []string{"Retry-After"},
 			MaxAge:         int(time.Hour.Seconds()),
 		}))
 	}
 	router.NotFound(h.newErrorHandler(errNotFound))
-	router.MethodNotAllowed(h.newErrorHandler(errMethodNotAllowed))
+	router.MethodNotAllowed(h.writeMethodNotAllowed)
 	return router
 }

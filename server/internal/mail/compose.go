@@ -6,7 +6,6 @@ import (
 	"fmt"
 	htmltemplate "html/template"
 	"net/url"
-	"strings"
 	texttemplate "text/template"
 
 	gomail "github.com/wneessen/go-mail"
@@ -51,8 +50,7 @@ func (s *Sender) composeMessage(message Message) (*gomail.Msg, error) {
 		return nil, ErrRecipientRefused // go-mail's error quotes the address.
 	}
 	// go-mail's default would disclose the replica's host name.
-	_, senderDomain, _ := strings.Cut(s.config.From.Address, "@")
-	msg.SetMessageIDWithValue(rand.Text() + "@" + senderDomain)
+	msg.SetMessageIDWithValue(rand.Text() + "@" + s.config.getSenderDomain())
 	msg.Subject(wording.Subject)
 	msg.SetGenHeader("Auto-Submitted", "auto-generated")
 	if err := msg.SetBodyTextTemplate(textTemplate, data); err != nil {

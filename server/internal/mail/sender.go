@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"net/mail"
 	"net/url"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -40,6 +41,11 @@ type Config struct {
 	PublicURL url.URL
 }
 
+func (c Config) getSenderDomain() string {
+	_, domain, _ := strings.Cut(c.From.Address, "@")
+	return domain
+}
+
 // Sender sends each Message over its own connection. It is safe for concurrent use.
 type Sender struct {
 	config Config
@@ -48,7 +54,8 @@ type Sender struct {
 
 // NewSender validates config. It opens no connection.
 func NewSender(config Config) (*Sender, error) {
-	options := []gomail.Option{gomail.WithTimeout(smtpTimeout)}
+	// go-mail's default EHLO name is the replica's host name, which the relay copies into a Received header.
+	options := []gomail.Option{gomail.WithTimeout(smtpTimeout), gomail.WithHELO(config.getSenderDomain())}
 	switch config.TLSMode {
 	case TLSModeStartTLS:
 		options = append(options, gomail.WithTLSPortPolicy(gomail.TLSMandatory))

@@ -102,13 +102,15 @@ func TestIconIsEmbedded(t *testing.T) {
 	assert.Contains(t, received.HTML, `src="cid:icon.png"`)
 }
 
-func TestMessageIDHasTheSendersDomainInsteadOfTheHostName(t *testing.T) {
+func TestHeadersHaveTheSendersDomainInsteadOfTheHostName(t *testing.T) {
 	t.Parallel()
 	server := testsmtp.Start(t, testsmtp.Options{})
 
 	require.NoError(t, sendMessage(t, server, mail.TLSModeNone, magicMessage))
 
-	assert.Regexp(t, `^<\w+@brando\.example>$`, server.ReceiveMessage().ID)
+	received := server.ReceiveMessage()
+	assert.Regexp(t, `^<\w+@brando\.example>$`, received.ID)
+	assert.Equal(t, "from brando.example", received.Received)
 }
 
 func TestSendAuthenticatesOverTLS(t *testing.T) {

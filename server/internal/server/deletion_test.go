@@ -60,6 +60,22 @@ func TestDeletionLeavesOnlyTheHashOfTheUserID(t *testing.T) {
 	assert.Equal(t, 1, env.db.CountRows(`deleted_users WHERE id_hash = sha256(uuid_send($1))`, session.UserID))
 }
 
+func TestDeletionIsLoggedBeforeItsCommit(t *testing.T) {
+	t.Parallel()
+	env := startEnvironment(t)
+	device := env.seedDevice(ownerEmail)
+	// The deferred trigger ends the connection during the commit.
+	env.db.Exec(`
+		CREATE FUNCTION terminate_connection() RETURNS trigger LANGUAGE plpgsql
+			AS 'BEGIN PERFORM pg_terminate_backend(pg_backend_pid()); PERFORM pg_sleep(10); RETURN NULL; END';
+		CREATE CONSTRAINT TRIGGER interrupt_commit AFTER DELETE ON users INITIALLY DEFERRED
+			FOR EACH ROW EXECUTE FUNCTION terminate_connection()`)
+
+	device.Send(http.MethodDelete, "/account", nil).RequireError(http.StatusServiceUnavailable, api.ErrorCodeServiceUnavailable)
+
+	assert.Contains(t, env.logs.String(), `"msg":"account deleted"`)
+}
+
 func TestDeletionKeepsTheDataOfOtherUsers(t *testing.T) {
 	t.Parallel()
 	env := startEnvironment(t)

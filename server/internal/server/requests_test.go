@@ -28,7 +28,7 @@ func TestEveryOperationOfTheSpecificationIsRouted(t *testing.T) {
 	}
 }
 
-func TestUnknownRouteAndMethodGetAnErrorCode(t *testing.T) {
+func TestUnknownRouteGetsAnErrorCode(t *testing.T) {
 	t.Parallel()
 	env := startEnvironment(t)
 
@@ -36,7 +36,18 @@ func TestUnknownRouteAndMethodGetAnErrorCode(t *testing.T) {
 	for _, path := range []string{"/assets/missing.css", "/assets/.", "/assets/..", "/assets/index.html", "/assets/%00"} {
 		env.client.Get(path).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 	}
-	env.client.Get(loginPath).RequireError(http.StatusMethodNotAllowed, api.ErrorCodeMethodNotAllowed)
+}
+
+func TestUnsupportedMethodGetsTheAllowedMethods(t *testing.T) {
+	t.Parallel()
+	env := startEnvironment(t)
+
+	for path, expectedMethods := range map[string][]string{loginPath: {"POST"}, "/account": {"DELETE"}, pullPath: {"GET", "HEAD", "POST"}} {
+		response := env.client.Send(http.MethodPut, path, nil)
+
+		response.RequireError(http.StatusMethodNotAllowed, api.ErrorCodeMethodNotAllowed)
+		assert.Equal(t, expectedMethods, response.Header.Values("Allow"), path)
+	}
 }
 
 // Uptime monitors and the link scanners of mail services send HEAD.

@@ -21,7 +21,7 @@ var (
 
 // Message is a decoded mail. Code, Link and Token come from Text and may be empty.
 type Message struct {
-	ID                      string
+	ID, Received            string
 	To, Subject, Text, HTML string
 	Code, Link, Token       string
 	// ContentIDs lists the embedded parts.
@@ -37,7 +37,7 @@ func parseMessage(t *testing.T, source []byte) Message {
 	subject, err := new(mime.WordDecoder).DecodeHeader(parsed.Header.Get("Subject"))
 	require.NoError(t, err)
 
-	message := Message{ID: parsed.Header.Get("Message-Id"), To: recipient.Address, Subject: subject}
+	message := Message{ID: parsed.Header.Get("Message-Id"), Received: parsed.Header.Get("Received"), To: recipient.Address, Subject: subject}
 	message.readPart(t, parsed.Header, parsed.Body)
 	message.Code, message.Link = codePattern.FindString(message.Text), linkPattern.FindString(message.Text)
 	_, message.Token, _ = strings.Cut(message.Link, "#token=")

@@ -50,8 +50,8 @@ func Start(t *testing.T, options Options) *Server {
 	require.NoError(t, err)
 	server := &Server{Address: tcpListener.Addr().(*net.TCPAddr), t: t, unread: make(chan []byte, maxUnreadCount)}
 
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{unread: server.unread, password: options.Password}, nil
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(conn *smtp.Conn) (smtp.Session, error) {
+		return &session{clientName: conn.Hostname(), unread: server.unread, password: options.Password}, nil
 	}))
 	smtpServer.TLSConfig = options.TLSConfig
 	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
@@ -82,6 +82,7 @@ func (s *Server) CountUnread() int {
 }
 
 type session struct {
+	clientName      string
 	unread          chan<- []byte
 	password        string
 	isAuthenticated bool
@@ -118,7 +119,7 @@ func (*session) Rcpt(to string, _ *smtp.RcptOptions) error {
 func (s *session) Data(reader io.Reader) error {
 	source, err := io.ReadAll(reader)
 	if err == nil {
-		s.unread <- source
+		s.unread <- append([]byte("Received: from "+s.clientName+"\r\n"), source...)
 	}
 	return err
 }
