@@ -8,7 +8,7 @@ export type FakeDocumentSharer = DocumentSharer & {
 export function createFakeDocumentSharer(): FakeDocumentSharer {
   const state: FakeDocumentSharer['state'] = { documents: [], isFailing: false };
 
-  async function share(document: SharedDocument, mimeType: string): Promise<void> {
+  async function shareDocument(document: SharedDocument, mimeType: string): Promise<void> {
     if (state.isFailing) throw new Error(`Sharing ${document.fileName} failed`);
     state.documents.push(document);
     if (typeof globalThis.open !== 'function') return;
@@ -18,7 +18,7 @@ export function createFakeDocumentSharer(): FakeDocumentSharer {
 
   return {
     state,
-    sharePdf: (document) => share(document, 'text/html'),
-    shareJson: (document) => share(document, 'application/json'),
+    sharePdf: (document) => shareDocument(document, 'text/html'),
+    shareJson: (document) => shareDocument(document, 'application/json'),
   };
 }

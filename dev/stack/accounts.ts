@@ -8,19 +8,19 @@ export async function ensureAccount(
   login: Login,
   headers: Record<string, string> = {},
 ): Promise<void> {
-  const post = (route: string, body: object): Promise<Response> =>
+  const postJson = (route: string, body: object): Promise<Response> =>
     fetch(apiUrl + route, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', ...headers },
       body: JSON.stringify(body),
     });
 
-  if ((await post('/auth/login', login)).ok) return;
-  const signup = await post('/auth/signup', { ...login, locale: 'en' });
+  if ((await postJson('/auth/login', login)).ok) return;
+  const signup = await postJson('/auth/signup', { ...login, locale: 'en' });
   if (!signup.ok) throw new Error(`Sign-up of ${login.email} returned ${signup.status}.`);
   const { requestId } = await signup.json();
   const { code } = await takeChallengeMail(inboxUrl, login.email);
-  const verification = await post('/auth/magic/verify', { code, requestId });
+  const verification = await postJson('/auth/magic/verify', { code, requestId });
   if (!verification.ok)
     throw new Error(`Verification of ${login.email} returned ${verification.status}.`);
 }

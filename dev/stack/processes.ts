@@ -16,13 +16,13 @@ export function startProcess(
   options: SpawnOptions,
 ): RunningProcess {
   const child = spawn(command, args, { cwd: REPOSITORY_ROOT, ...options });
-  const kill = (): boolean => child.kill();
-  process.once('exit', kill);
-  const exited = once(child, 'exit').finally(() => process.off('exit', kill));
+  const killChild = (): boolean => child.kill();
+  process.once('exit', killChild);
+  const exited = once(child, 'exit').finally(() => process.off('exit', killChild));
   return {
     exited,
     async stop() {
-      kill();
+      killChild();
       await exited;
     },
   };
