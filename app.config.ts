@@ -7,9 +7,11 @@ import { COLORS } from './constants/design-tokens';
 import englishTexts from './constants/locales/en/native.json';
 import portugueseTexts from './constants/locales/pt-PT/native.json';
 import { UNUSED_PERMISSIONS } from './plugins/unused-permissions';
+import { withAccentColor } from './plugins/with-accent-color';
 import { withPlaybackService } from './plugins/with-playback-service';
 import { withTranslatedWidgetDescription } from './plugins/with-translated-widget-description';
 import { withWidgetMidnightUpdate } from './plugins/with-widget-midnight-update';
+import { withWidgetPrivacyManifest } from './plugins/with-widget-privacy-manifest';
 import { withoutPushEntitlement } from './plugins/without-push-entitlement';
 
 const APP_ID = 'app.brando';
@@ -42,6 +44,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  primaryColor: COLORS.light.accent,
   extra: { apiUrl },
   locales: {
     en: './constants/locales/en/native.json',
@@ -171,7 +174,7 @@ const config: ExpoConfig = {
 };
 
 const configWithWidgets = withTranslatedWidgetDescription(
-  withWidgetMidnightUpdate(config, { widgetName: WIDGET_NAME }),
+  withWidgetMidnightUpdate(withWidgetPrivacyManifest(config), { widgetName: WIDGET_NAME }),
   {
     widgetName: WIDGET_NAME,
     english: WIDGET_DESCRIPTION,
@@ -179,4 +182,7 @@ const configWithWidgets = withTranslatedWidgetDescription(
   },
 );
 
-export default withPlaybackService(withoutPushEntitlement(configWithWidgets));
+export default withAccentColor(withPlaybackService(withoutPushEntitlement(configWithWidgets)), {
+  light: COLORS.light.accent,
+  dark: COLORS.dark.accentGraphic,
+});

@@ -4,9 +4,9 @@ import { cpSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 
-import { FONT_FAMILIES } from '@/constants/design-tokens';
+import { COLORS, FONT_FAMILIES } from '@/constants/design-tokens';
 
 // A copy, so that a developer's own android/ and ios/ directories stay as they are.
 const PROJECT = path.resolve('build/prebuild');
@@ -118,6 +118,20 @@ describe('Android', () => {
     expect(application.$['android:usesCleartextTraffic']).toBe('false');
   });
 
+  test('opens brando:// links only', () => {
+    expect(AndroidConfig.Scheme.getSchemesFromManifest({ manifest })).toEqual(['brando']);
+  });
+
+  test('gives system dialogs the app’s accent colour in both themes', () => {
+    const readResource = (file) => readOutput(`android/app/src/main/res/${file}`);
+
+    expect(readResource('values/styles.xml')).toContain('"colorAccent">@color/colorAccent<');
+    expect(readResource('values/colors.xml')).toContain(`"colorAccent">${COLORS.light.accent}<`);
+    expect(readResource('values-night/colors.xml')).toContain(
+      `"colorAccent">${COLORS.dark.accentGraphic}<`,
+    );
+  });
+
   test('has the minimum SDK that Health Connect needs', () => {
     expect(readOutput('android/gradle.properties')).toContain('android.minSdkVersion=26');
   });
@@ -225,6 +239,20 @@ describe('iOS', () => {
     );
   });
 
+  test('gives the widget extension a privacy manifest of its own', () => {
+    const project = IOSConfig.XcodeUtils.getPbxproj(PROJECT);
+    const { files } = project.pbxResourcesBuildPhaseObj(project.findTargetKey('ExpoWidgetsTarget'));
+
+    expect(files.map(({ comment }) => comment)).toEqual(['PrivacyInfo.xcprivacy in Resources']);
+    expect(
+      plist.parse(readOutput('ios/ExpoWidgetsTarget/PrivacyInfo.xcprivacy'))
+        .NSPrivacyAccessedAPITypes,
+    ).toContainEqual({
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+      NSPrivacyAccessedAPITypeReasons: expect.arrayContaining(['1C8F.1']),
+    });
+  });
+
   test('links the local module', () => {
     expect(listLinkedPackages('apple')).toContain('brando-device');
   });
@@ -238,6 +266,22 @@ test('a release build refuses a plain HTTP server address', () => {
 
   expect(status).not.toBe(0);
   expect(stderr).toContain('A release build needs API_URL=https://');
+});
+
+test('a development build allows plain HTTP and needs no server address', () => {
+  const output = execFileSync(
+    path.resolve('node_modules/.bin/expo'),
+    ['config', '--type', 'introspect', '--json'],
+    {
+      cwd: PROJECT,
+      env: { ...environment, API_URL: '', APP_VARIANT: 'development' },
+      encoding: 'utf8',
+    },
+  );
+  const { android, ios } = JSON.parse(output)._internal.modResults;
+
+  expect(android.manifest.manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
+  expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);
 });
 
 test('the installed packages have the versions that the Expo SDK expects', () => {
