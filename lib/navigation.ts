@@ -1,8 +1,11 @@
 import type { ExerciseId } from '@/lib/catalog/types';
-import type { Questionnaire } from '@/lib/records';
+import type { AchievementCode, Questionnaire, Workout } from '@/lib/records';
 
 export type SessionRequest =
   { kind: 'planned'; lowEnergy: boolean } | { kind: 'routine' } | { kind: 'resume' };
+
+/** A stored session. */
+export type SessionResult = { workout: Workout; unlockedCodes: AchievementCode[] };
 
 /** `create` builds a new plan; `edit` rebuilds the remaining sessions of the current one. */
 export type QuestionnaireMode = 'create' | 'edit';
@@ -23,7 +26,7 @@ export type RootStackParams = {
   Tabs: { screen: keyof TabParams } | undefined;
   /** Without a request, the player is preloaded and opens no session. */
   Player: SessionRequest | undefined;
-  Summary: { workoutId: string };
+  Summary: SessionResult;
   /** With `draft`, eligibility follows answers that are not stored yet. */
   Exercise: { exerciseId: ExerciseId; draft?: Questionnaire };
   Workout: { workoutId: string };

@@ -18,8 +18,7 @@ import type { SessionRequest } from '@/lib/navigation';
 function SessionLifecycle({ request }: { request: SessionRequest }): null {
   const navigation = useRootNavigation();
   const controller = useSessionController();
-  const { status, session } = usePlayerState();
-  const workoutId = session?.workoutId;
+  const state = usePlayerState();
   useDeferSessionExpiry();
   useWakeLock();
 
@@ -29,12 +28,12 @@ function SessionLifecycle({ request }: { request: SessionRequest }): null {
   }, [controller, request]);
 
   // Android's Back opens the pause sheet.
-  usePreventRemove(['running', 'paused', 'saving'].includes(status), controller.pause);
+  usePreventRemove(['running', 'paused', 'saving'].includes(state.status), controller.pause);
 
   useEffect(() => {
-    if (status === 'saved' && workoutId) navigation.replace('Summary', { workoutId });
-    if (status === 'discarded') navigation.goBack();
-  }, [navigation, status, workoutId]);
+    if (state.status === 'saved') navigation.replace('Summary', state.result);
+    if (state.status === 'discarded') navigation.goBack();
+  }, [navigation, state]);
   return null;
 }
 

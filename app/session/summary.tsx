@@ -9,13 +9,13 @@ import { NewAchievements } from '@/components/progress/new-achievements';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
-import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { useDeferSessionExpiry } from '@/hooks/use-account-status';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
 import { type RootScreenProps, useRootNavigation } from '@/hooks/use-root-navigation';
-import { loadSessionResult, type SessionResult } from '@/lib/player/session-result';
+import type { SessionResult } from '@/lib/navigation';
+import { findWorkout } from '@/lib/progress/history';
 
 function SummaryForm({ workout, unlockedCodes }: SessionResult): ReactElement {
   const { t } = useTranslation(['summary', 'common']);
@@ -62,14 +62,15 @@ function SummaryForm({ workout, unlockedCodes }: SessionResult): ReactElement {
 
 export function SummaryScreen({ navigation, route }: RootScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation(['summary', 'player']);
-  const { workoutId } = route.params;
-  const query = useDatabaseQuery(['sessionResult', workoutId], (reader) =>
-    loadSessionResult(reader, workoutId),
+  const { workout: savedWorkout, unlockedCodes } = route.params;
+  // Another device can edit or delete the workout while its summary is open.
+  const { data: workout = savedWorkout } = useDatabaseQuery(
+    ['workout', savedWorkout.id],
+    (reader) => findWorkout(reader, savedWorkout.id),
   );
   useDeferSessionExpiry();
 
-  if (query.data === undefined) return <QueryFallback query={query} />;
-  if (query.data) return <SummaryForm {...query.data} />;
+  if (workout) return <SummaryForm workout={workout} unlockedCodes={unlockedCodes} />;
   return (
     <Screen footer={<Button label={t('player:backToToday')} onPress={() => navigation.goBack()} />}>
       <EmptyState icon={Trash2} title={t('missingTitle')} message={t('missingMessage')} />

@@ -134,7 +134,8 @@ export function FigureViewport({
       style={[styles.viewport, { backgroundColor: stageColors.background }, style]}
     >
       {size && size.height > insetTop && (
-        <LayoutAnimationConfig skipEntering skipExiting>
+        // A change of scheme is instant everywhere else, so it replaces the stage without a fade.
+        <LayoutAnimationConfig key={scheme} skipEntering skipExiting>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
             <Animated.View
               key={stageKey}

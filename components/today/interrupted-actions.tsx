@@ -19,8 +19,8 @@ export function InterruptedActions({ session }: Props): ReactElement {
   const count = roundToMinutes(session.activeMs / 1000);
 
   const endSession = useAction(async () => {
-    const isStored = await database.write((transaction) => storeSession(transaction, session));
-    if (isStored) navigation.navigate('Summary', { workoutId: session.workoutId });
+    const result = await database.write((transaction) => storeSession(transaction, session));
+    if (result) navigation.navigate('Summary', result);
   });
 
   return (

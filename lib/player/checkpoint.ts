@@ -3,10 +3,10 @@ import { saveRecord } from '@/db/records';
 import { getExercise } from '@/lib/catalog/exercises';
 import type { Reader, Transaction } from '@/lib/database';
 import { queueHealthExport } from '@/lib/health/export';
-import type { SessionRequest } from '@/lib/navigation';
+import type { SessionRequest, SessionResult } from '@/lib/navigation';
 import { isEligible } from '@/lib/plan/eligibility';
 import { prepareSession } from '@/lib/plan/prepare-session';
-import { unlockAchievements } from '@/lib/progress/achievements';
+import { listCodesUnlockedBy, unlockAchievements } from '@/lib/progress/achievements';
 
 import { replaceContent } from './controls';
 import {
@@ -37,16 +37,19 @@ export async function updateCheckpoint(transaction: Transaction, session: Sessio
   }
 }
 
-/** Replaces the checkpoint with a workout. Returns whether a workout was stored. */
-export async function storeSession(transaction: Transaction, session: Session): Promise<boolean> {
-  if (!(await hasCheckpoint(transaction, session))) return false;
+/** Replaces the checkpoint with a workout. Null when no workout was stored. */
+export async function storeSession(
+  transaction: Transaction,
+  session: Session,
+): Promise<SessionResult | null> {
+  if (!(await hasCheckpoint(transaction, session))) return null;
   await writeDeviceValue(transaction, CHECKPOINT, null);
-  if (!isLongEnoughToSave(session)) return false;
+  if (!isLongEnoughToSave(session)) return null;
   const workout = convertSessionToWorkout(session);
   await saveRecord(transaction, 'workout', workout);
   await unlockAchievements(transaction, workout);
   await queueHealthExport(transaction, workout.id);
-  return true;
+  return { workout, unlockedCodes: await listCodesUnlockedBy(transaction, workout.id) };
 }
 
 /** Starting the planned session again must not end the part that was already done. */

@@ -3,7 +3,7 @@ import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { WriteOptions } from '@/db/database';
 import type { Unsubscribe } from '@/lib/device';
 import { createEmitter } from '@/lib/emitter';
-import type { SessionRequest } from '@/lib/navigation';
+import type { SessionRequest, SessionResult } from '@/lib/navigation';
 import type { Services } from '@/lib/services';
 
 import { type OpenResult, openSession, storeSession, updateCheckpoint } from './checkpoint';
@@ -19,7 +19,8 @@ export type SessionStatus =
 
 export type PlayerState =
   | { status: 'idle' | 'opening' | 'openFailed' | 'outdated' | 'unavailable'; session?: undefined }
-  | { status: SessionStatus; session: Session };
+  | { status: Exclude<SessionStatus, 'saved'>; session: Session }
+  | { status: 'saved'; session: Session; result: SessionResult };
 
 export type SessionController = {
   getState(): PlayerState;
@@ -86,7 +87,10 @@ export function createSessionController(services: Services): SessionController {
     awaitOutcome(
       { status: 'saving', session },
       database.write((transaction) => storeSession(transaction, session)),
-      (isStored) => setState({ status: isStored ? 'saved' : unsavedStatus, session }),
+      (result) =>
+        setState(
+          result ? { status: 'saved', session, result } : { status: unsavedStatus, session },
+        ),
       { status: 'saveFailed', session },
     );
   }

@@ -27,11 +27,16 @@ async function isOnlyLatestSession(reader: Reader, workoutId: string): Promise<b
 }
 
 /** Null when the workout is deleted. */
+export function findWorkout(reader: Reader, workoutId: string): Promise<Workout | null> {
+  return findRecord(reader, 'workout', workoutId);
+}
+
+/** Null when the workout is deleted. */
 export async function loadWorkoutDetail(
   reader: Reader,
   workoutId: string,
 ): Promise<WorkoutDetail | null> {
-  const workout = await findRecord(reader, 'workout', workoutId);
+  const workout = await findWorkout(reader, workoutId);
   return workout && { workout, reopensSession: await isOnlyLatestSession(reader, workoutId) };
 }
 
