@@ -29,8 +29,9 @@ export function createHealthStore(): HealthStore {
       return getAccess();
     },
     async saveWorkout({ id, version, start, end }) {
-      // The library passes a workout's metadata keys unchanged, so these are HealthKit's raw keys.
-      const metadata = { HKSyncIdentifier: id, HKSyncVersion: version };
+      // The library passes these keys unchanged. Their raw values keep the `HKMetadataKey` prefix:
+      // its generated `HKSyncIdentifier` does not deduplicate (kingstinct/react-native-healthkit#38).
+      const metadata = { HKMetadataKeySyncIdentifier: id, HKMetadataKeySyncVersion: version };
       await saveWorkoutSample(WorkoutActivityType.flexibility, [], start, end, undefined, metadata);
     },
     async openSettings() {

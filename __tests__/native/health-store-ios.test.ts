@@ -60,7 +60,14 @@ test('saveWorkout writes a flexibility workout with the raw sync keys', async ()
   await createHealthStore().saveWorkout({ id: 'workout-1', version: 2, start, end });
 
   expect(library.saveWorkoutSample.mock.calls).toEqual([
-    [62, [], start, end, undefined, { HKSyncIdentifier: 'workout-1', HKSyncVersion: 2 }],
+    [
+      62,
+      [],
+      start,
+      end,
+      undefined,
+      { HKMetadataKeySyncIdentifier: 'workout-1', HKMetadataKeySyncVersion: 2 },
+    ],
   ]);
 });
 
