@@ -44,7 +44,7 @@ export const about = {
         title: 'What leaves Brando',
         paragraphs: [
           'If you turn on saving to your health app, Brando adds the type, start and end of each session to Apple Health or Health Connect. It reads nothing from them.',
-          'The widget and reminders can show a session’s name and length to anyone who sees your screen. They show no health answers.',
+          'The widget shows a session’s name and length to anyone who sees your screen. Neither the widget nor reminders show your health answers.',
           'A summary or an export is made on your device and goes only where you send it.',
         ],
       },

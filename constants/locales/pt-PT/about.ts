@@ -46,7 +46,7 @@ export const about: typeof english = {
         title: 'O que sai da aplicação',
         paragraphs: [
           'Se ativar a opção de guardar na aplicação de saúde, o tipo, o início e o fim de cada treino são adicionados à Saúde da Apple ou à Saúde Connect. Nada é lido de lá.',
-          'O widget e os lembretes podem mostrar o nome e a duração de um treino a quem vir o seu ecrã. Não mostram respostas de saúde.',
+          'O widget mostra o nome e a duração de um treino a quem vir o seu ecrã. Nem o widget nem os lembretes mostram as suas respostas de saúde.',
           'Os resumos e as exportações são criados no seu dispositivo e só vão para onde os enviar.',
         ],
       },
