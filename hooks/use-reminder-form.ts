@@ -15,7 +15,7 @@ import { useApplyReminderChoices } from './use-reminders';
 export type ReminderForm = {
   choices: ReminderChoices;
   /** Turns reminders on unless `changes` says otherwise: choosing a day or a time implies that. */
-  edit: (changes: Partial<ReminderChoices>) => void;
+  editChoices: (changes: Partial<ReminderChoices>) => void;
   isValid: boolean;
   isDirty: boolean;
   areWeekdaysEdited: boolean;
@@ -47,7 +47,7 @@ export function useReminderForm(records: ReminderRecords, onCompleted: () => voi
 
   return {
     choices,
-    edit(changes) {
+    editChoices(changes) {
       setEdits((previous) => ({ ...previous, enabled: true, ...changes }));
       setIsSavedWithProblem(false);
     },

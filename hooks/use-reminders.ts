@@ -47,6 +47,6 @@ export function useApplyReminderChoices(): (
     if (choices.enabled && (await notifier.getPermission()) === 'undetermined') {
       await notifier.requestPermission();
     }
-    return scheduler.reconcile();
+    return scheduler.reconcileReminders();
   };
 }

@@ -44,7 +44,7 @@ function isReminder({ request }: Notifications.Notification): boolean {
   return request.content.data?.kind === 'reminder';
 }
 
-async function configure({ actions, channels }: NotificationLabels): Promise<void> {
+async function configureNotifications({ actions, channels }: NotificationLabels): Promise<void> {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL_IDS.reminder, {
       name: channels.reminder,
@@ -118,7 +118,7 @@ export function createNotifier(): Notifier {
   }
 
   return {
-    configure,
+    configure: configureNotifications,
     getPermission,
     async requestPermission() {
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
@@ -141,6 +141,12 @@ export function createNotifier(): Notifier {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
       Notifications.clearLastNotificationResponse();
+    },
+    async dismissReminders() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      for (const { request } of notifications.filter(isReminder)) {
+        await Notifications.dismissNotificationAsync(request.identifier);
+      }
     },
     async listPendingIds() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();

@@ -82,6 +82,10 @@ export function createFakeNotifier(): FakeNotifier {
       delivered.length = 0;
       lastResponse = null;
     },
+    async dismissReminders() {
+      const remaining = delivered.filter(({ kind }) => kind !== 'reminder');
+      delivered.splice(0, delivered.length, ...remaining);
+    },
     listPendingIds: async () => [...pending.keys()],
     setRemindersSuppressed(isSuppressed) {
       state.areRemindersSuppressed = isSuppressed;

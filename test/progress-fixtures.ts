@@ -34,7 +34,7 @@ const NOTES = [
 ];
 
 /** Adds the achievement records that the seed's sessions would have stored. */
-export function withAchievements<Base extends Seed>(seed: Base): Base {
+export function addAchievements<Base extends Seed>(seed: Base): Base {
   const achievements = Object.entries(UNLOCKING_SESSION_COUNTS).flatMap(([code, sessionCount]) => {
     const workout = seed.workouts?.[sessionCount - 1];
     if (!workout) return [];
@@ -71,5 +71,5 @@ export function createVariedSeed(options: SeedOptions): HistorySeed {
   const workouts = seed.workouts.map((workout, index) =>
     varyWorkout(workout, seed.workouts.length - 1 - index),
   );
-  return withAchievements({ ...seed, workouts });
+  return addAchievements({ ...seed, workouts });
 }

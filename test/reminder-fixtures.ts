@@ -5,6 +5,15 @@ import type { ReminderSettings } from '@/lib/records';
 import { createQuestionnaire, createSeed, type SeedOptions, TEST_NOW } from './fixtures';
 import { changePlan } from './today-seeds';
 
+/** A session's notification, which reminders must leave pending. */
+export const TRANSITION = {
+  kind: 'transition',
+  id: 'transition-1',
+  title: 'Rest',
+  body: '30 s',
+  trigger: { kind: 'interval', delaySec: 30 },
+} as const;
+
 /** Monday and Thursday at 18:00, chosen under the plan of `createQuestionnaire()`. */
 function createReminderSettings(overrides: Partial<ReminderSettings> = {}): ReminderSettings {
   return {

@@ -19,6 +19,7 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
@@ -32,8 +33,8 @@ const TEXT = { title: 'Title', body: 'Body' };
 const DEFAULT_ACTION = 'expo.modules.notifications.actions.DEFAULT';
 const removeListener = jest.fn();
 
-function createNotification(kind: string) {
-  return { request: { identifier: 'id-1', content: { data: { kind } } } } as never;
+function createNotification(kind: string, identifier = 'id-1') {
+  return { request: { identifier, content: { data: { kind } } } } as never;
 }
 
 function createResponse(actionIdentifier: string, kind = 'reminder') {
@@ -203,6 +204,18 @@ test('cancelAll removes pending and delivered notifications, and an unhandled ta
   expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
   expect(library.dismissAllNotificationsAsync).toHaveBeenCalled();
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('dismissReminders removes only delivered reminders', async () => {
+  library.getPresentedNotificationsAsync.mockResolvedValue([
+    createNotification('transition', 'transition-1'),
+    createNotification('reminder', 'reminder-weekday-1'),
+  ]);
+
+  await createNotifier().dismissReminders();
+
+  expect(library.dismissNotificationAsync.mock.calls).toEqual([['reminder-weekday-1']]);
+  expect(library.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
 });
 
 test('listPendingIds returns the identifiers of the scheduled requests', async () => {

@@ -18,7 +18,7 @@ async function openWorkout(sessionIndex: number, overrides: Partial<Workout> = {
     app,
     workout,
     readWorkout: () => database.read((reader) => findRecord(reader, 'workout', workout.id)),
-    async commit(mutation: (transaction: Transaction) => Promise<unknown>) {
+    async commitChange(mutation: (transaction: Transaction) => Promise<unknown>) {
       await act(() => database.write(mutation));
       await app.advance(0);
     },
@@ -96,9 +96,11 @@ test('a write error is shown and keeps the note', async () => {
 });
 
 test('an effort synced during typing is kept with the typed note', async () => {
-  const { app, workout, commit, readWorkout, typeNote } = await openWorkout(3);
+  const { app, workout, commitChange, readWorkout, typeNote } = await openWorkout(3);
   await typeNote('Tired legs');
-  await commit((transaction) => saveRecord(transaction, 'workout', { ...workout, effort: 5 }));
+  await commitChange((transaction) =>
+    saveRecord(transaction, 'workout', { ...workout, effort: 5 }),
+  );
   await app.press('Save changes');
   expect(await readWorkout()).toMatchObject({ effort: 5, note: 'Tired legs' });
 });
@@ -160,8 +162,8 @@ describe('deleting', () => {
   });
 
   test('an exported workout says that the health app keeps its copy', async () => {
-    const { app, workout, commit } = await openWorkout(3);
-    await commit((transaction) =>
+    const { app, workout, commitChange } = await openWorkout(3);
+    await commitChange((transaction) =>
       transaction.insert(healthExports).values({ workoutId: workout.id, exported: true }),
     );
     expect(screen.getByText('Saved to health app')).toBeOnTheScreen();
@@ -170,8 +172,8 @@ describe('deleting', () => {
   });
 
   test('on another device replaces the open detail with a notice', async () => {
-    const { workout, commit } = await openWorkout(3);
-    await commit((transaction) => deleteWorkout(transaction, workout.id));
+    const { workout, commitChange } = await openWorkout(3);
+    await commitChange((transaction) => deleteWorkout(transaction, workout.id));
     expect(screen.getByText('This entry was deleted')).toBeOnTheScreen();
   });
 });

@@ -1,16 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
-import { readCheckpoint } from '@/lib/player/checkpoint';
-import { chooseLowEnergy, pausePlan } from '@/lib/plan/plan-actions';
 import { saveRecord } from '@/db/records';
+import type { Transaction } from '@/lib/database';
+import { chooseLowEnergy, pausePlan } from '@/lib/plan/plan-actions';
+import { readCheckpoint } from '@/lib/player/checkpoint';
 import type { ReminderResponse } from '@/lib/reminders/notifier';
 import { createWorkout } from '@/test/fixtures';
 import { createReminderDevice, listReminderTimes } from '@/test/reminder-device';
 import { createReminderSeed } from '@/test/reminder-fixtures';
 import { openRemindersScreen } from '@/test/reminder-screens';
 import { renderApp, type TestApp } from '@/test/render-app';
-import type { Transaction } from '@/lib/database';
 
 const WEEKLY_TIMES = ['1 18:00', '4 18:00'];
 
@@ -26,7 +26,7 @@ async function startApp(options?: AppOptions) {
   return renderApp(await createDevice(options));
 }
 
-async function respond(app: TestApp, action: ReminderResponse['action']) {
+async function sendResponse(app: TestApp, action: ReminderResponse['action']) {
   act(() => app.services.notifier.respond(action));
   // One step for the response, and one for the screen that it opens.
   await app.advance(0);
@@ -40,7 +40,7 @@ function findSession({ services }: TestApp) {
 test('a tap opens Today from another screen', async () => {
   const app = await openRemindersScreen(await startApp());
 
-  await respond(app, 'open');
+  await sendResponse(app, 'open');
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   expect(await findSession(app)).toBeNull();
@@ -52,7 +52,7 @@ test.each([
 ] as const)('the action %s starts the session with lowEnergy %s', async (action, lowEnergy) => {
   const app = await startApp();
 
-  await respond(app, action);
+  await sendResponse(app, action);
 
   expect(screen.getByRole('button', { name: 'End session' })).toBeOnTheScreen();
   expect(await findSession(app)).toMatchObject({ plannedSessionId: '1:4', lowEnergy });
@@ -61,7 +61,7 @@ test.each([
 test('Start keeps the low-energy mode that Today has selected', async () => {
   const app = await startApp({ prepare: (transaction) => chooseLowEnergy(transaction, true) });
 
-  await respond(app, 'start');
+  await sendResponse(app, 'start');
 
   expect(await findSession(app)).toMatchObject({ lowEnergy: true });
 });
@@ -95,7 +95,7 @@ test.each<[string, AppOptions]>([
   const app = await startApp(options);
   await app.press('Settings', 'tab');
 
-  await respond(app, 'start');
+  await sendResponse(app, 'start');
 
   expect(screen.getByText(title)).toBeOnTheScreen();
   expect(await findSession(app)).toBeNull();
@@ -105,7 +105,7 @@ test('Start asks about an unsaved edit instead of discarding it', async () => {
   const app = await openRemindersScreen(await startApp());
   await app.press('Friday', 'checkbox');
 
-  await respond(app, 'start');
+  await sendResponse(app, 'start');
 
   expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
   expect(await findSession(app)).toBeNull();
@@ -116,7 +116,7 @@ test('a sheet that was left open does not cover the session that Start opens', a
   await app.press('Sore today?');
   expect(screen.getByText(/Choose the joints to leave out/)).toBeOnTheScreen();
 
-  await respond(app, 'start');
+  await sendResponse(app, 'start');
 
   expect(
     screen.queryByText(/Choose the joints to leave out/, { includeHiddenElements: true }),
@@ -127,7 +127,7 @@ describe('Remind me in an hour', () => {
   test('adds one reminder and confirms its time', async () => {
     const app = await startApp();
 
-    await respond(app, 'snooze');
+    await sendResponse(app, 'snooze');
 
     expect(listReminderTimes(app.services)).toEqual([
       ...WEEKLY_TIMES,
@@ -138,7 +138,7 @@ describe('Remind me in an hour', () => {
 
   test('is cancelled by starting a session', async () => {
     const app = await startApp();
-    await respond(app, 'snooze');
+    await sendResponse(app, 'snooze');
 
     await app.press('Start session');
 
@@ -148,7 +148,7 @@ describe('Remind me in an hour', () => {
 
   test('OK closes the confirmation', async () => {
     const app = await startApp();
-    await respond(app, 'snooze');
+    await sendResponse(app, 'snooze');
 
     await app.press('OK');
 
@@ -157,7 +157,7 @@ describe('Remind me in an hour', () => {
 
   test('leaving the app closes the confirmation, whose time would be outdated', async () => {
     const app = await startApp();
-    await respond(app, 'snooze');
+    await sendResponse(app, 'snooze');
 
     act(() => app.services.appLifecycle.setForeground(false));
 
@@ -168,7 +168,7 @@ describe('Remind me in an hour', () => {
     const app = await startApp();
     await app.press('Sore today?');
 
-    await respond(app, 'snooze');
+    await sendResponse(app, 'snooze');
 
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
@@ -177,7 +177,7 @@ describe('Remind me in an hour', () => {
     const app = await startApp();
     app.services.notifier.state.permission = 'denied';
 
-    await respond(app, 'snooze');
+    await sendResponse(app, 'snooze');
 
     expect(screen.queryByText('No rush')).toBeNull();
     expect(screen.getByText('Notifications are turned off')).toBeOnTheScreen();
@@ -186,7 +186,7 @@ describe('Remind me in an hour', () => {
   test('promises nothing while the plan is paused', async () => {
     const app = await startApp({ prepare: pausePlan });
 
-    await respond(app, 'snooze');
+    await sendResponse(app, 'snooze');
 
     expect(screen.queryByText('No rush')).toBeNull();
     expect(listReminderTimes(app.services)).toEqual([]);
@@ -196,7 +196,7 @@ describe('Remind me in an hour', () => {
     const app = await startApp();
     app.services.notifier.state.isFailing = true;
 
-    await respond(app, 'snooze');
+    await sendResponse(app, 'snooze');
 
     expect(await screen.findByText('Reminders could not be set')).toBeOnTheScreen();
   });
@@ -214,7 +214,7 @@ describe('during a session', () => {
     async (action) => {
       const app = await startSession();
 
-      await respond(app, action);
+      await sendResponse(app, action);
 
       expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
       expect(await findSession(app)).toMatchObject({ lowEnergy: false });

@@ -6,16 +6,10 @@ import type { NotificationPermission } from '@/lib/reminders/notifier';
 import { createReminderScheduler } from '@/lib/reminders/scheduler';
 import { saveReminderChoices, snoozeReminder } from '@/lib/reminders/settings';
 import { createReminderDevice, listReminderTimes } from '@/test/reminder-device';
+import { TRANSITION } from '@/test/reminder-fixtures';
 
 const HOUR_MS = 3_600_000;
 const TITLES = { en: 'A moment for you', 'pt-PT': 'Um momento para si' };
-const TRANSITION = {
-  kind: 'transition',
-  id: 'transition-1',
-  title: 'Rest',
-  body: '30 s',
-  trigger: { kind: 'interval', delaySec: 30 },
-} as const;
 
 const editArbitrary = fc.record({
   kind: fc.constant('edit'),
@@ -147,7 +141,12 @@ async function createSimulation() {
     expect(notifier.listPending('transition')).toEqual([TRANSITION]);
   }
 
-  return { applyEvent, expectModelState, notifier, reconcile: () => scheduler.reconcile() };
+  return {
+    applyEvent,
+    expectModelState,
+    notifier,
+    reconcileReminders: () => scheduler.reconcileReminders(),
+  };
 }
 
 test('after any sequence of events, the pending set equals the expected set', async () => {
@@ -167,13 +166,14 @@ test('after any sequence of events, the pending set equals the expected set', as
 test('reconciling an unchanged state twice keeps the identifiers and schedules nothing', async () => {
   await fc.assert(
     fc.asyncProperty(stepsArbitrary, async (steps) => {
-      const { applyEvent, expectModelState, notifier, reconcile } = await createSimulation();
+      const { applyEvent, expectModelState, notifier, reconcileReminders } =
+        await createSimulation();
       for (const { event } of steps) await applyEvent(event);
       await expectModelState();
       const pendingIds = await notifier.listPendingIds();
       notifier.calls.length = 0;
 
-      await Promise.all([reconcile(), reconcile()]);
+      await Promise.all([reconcileReminders(), reconcileReminders()]);
 
       expect(await notifier.listPendingIds()).toEqual(pendingIds);
       expect(notifier.calls).toEqual([]);

@@ -1,5 +1,6 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
+import type { Transaction } from '@/lib/database';
 import { pausePlan, resumePlan } from '@/lib/plan/plan-actions';
 import { savePreferences } from '@/lib/preferences';
 import { createReminderScheduler } from '@/lib/reminders/scheduler';
@@ -9,17 +10,9 @@ import {
   listReminderTimes,
   type ReminderDeviceOptions,
 } from '@/test/reminder-device';
-import { createReminderSeed } from '@/test/reminder-fixtures';
-import type { Transaction } from '@/lib/database';
+import { createReminderSeed, TRANSITION } from '@/test/reminder-fixtures';
 
 const WEEKLY_TIMES = ['1 18:00', '4 18:00'];
-const TRANSITION = {
-  kind: 'transition',
-  id: 'transition-1',
-  title: 'Rest',
-  body: '30 s',
-  trigger: { kind: 'interval', delaySec: 30 },
-} as const;
 
 async function startScheduler(options?: ReminderDeviceOptions) {
   const services = await createReminderDevice(options);
@@ -31,7 +24,7 @@ async function startScheduler(options?: ReminderDeviceOptions) {
     scheduler,
     stop,
     notifier: services.notifier,
-    async write(mutation: (transaction: Transaction) => Promise<unknown>) {
+    async commitChange(mutation: (transaction: Transaction) => Promise<unknown>) {
       await services.database.write(mutation);
       await services.clock.advance(0);
     },
@@ -70,9 +63,9 @@ test('reconciliation never shows the permission prompt', async () => {
 });
 
 test('an edit replaces the times and cancels the days that were removed', async () => {
-  const { services, write } = await startScheduler();
+  const { services, commitChange } = await startScheduler();
 
-  await write((transaction) =>
+  await commitChange((transaction) =>
     saveReminderChoices(transaction, { weekdays: [0, 4], time: '07:05' }),
   );
 
@@ -80,18 +73,18 @@ test('an edit replaces the times and cancels the days that were removed', async 
 });
 
 test('an unrelated commit schedules and cancels nothing', async () => {
-  const { notifier, write } = await startScheduler();
+  const { notifier, commitChange } = await startScheduler();
   notifier.calls.length = 0;
 
-  await write((transaction) => savePreferences(transaction, { theme: 'dark' }));
+  await commitChange((transaction) => savePreferences(transaction, { theme: 'dark' }));
 
   expect(notifier.calls).toEqual([]);
 });
 
 test('a language change translates the reminders, their actions and the channels', async () => {
-  const { notifier, write } = await startScheduler();
+  const { notifier, commitChange } = await startScheduler();
 
-  await write((transaction) => savePreferences(transaction, { locale: 'pt-PT' }));
+  await commitChange((transaction) => savePreferences(transaction, { locale: 'pt-PT' }));
 
   expect(notifier.listPending().map(({ title }) => title)).toEqual([
     'Um momento para si',
@@ -143,28 +136,28 @@ test.each([
 });
 
 test('pausing the plan stops every reminder, the snoozed one included', async () => {
-  const { services, write } = await startScheduler();
-  await write(snoozeReminder);
+  const { services, commitChange } = await startScheduler();
+  await commitChange(snoozeReminder);
 
-  await write(pausePlan);
+  await commitChange(pausePlan);
 
   expect(listReminderTimes(services)).toEqual([]);
 });
 
 test('resuming the plan restores the reminders', async () => {
-  const { services, write } = await startScheduler();
-  await write(pausePlan);
+  const { services, commitChange } = await startScheduler();
+  await commitChange(pausePlan);
 
-  await write(resumePlan);
+  await commitChange(resumePlan);
 
   expect(listReminderTimes(services)).toEqual(WEEKLY_TIMES);
 });
 
 test('turning reminders off leaves a session’s notifications pending', async () => {
-  const { notifier, write } = await startScheduler();
+  const { notifier, commitChange } = await startScheduler();
   await notifier.schedule(TRANSITION);
 
-  await write((transaction) => saveReminderChoices(transaction, { enabled: false }));
+  await commitChange((transaction) => saveReminderChoices(transaction, { enabled: false }));
 
   expect(notifier.listPending()).toEqual([TRANSITION]);
 });
@@ -194,21 +187,32 @@ describe('a session that runs from 17:50 on Thursday', () => {
   });
 
   test('restores it at the first commit after its time', async () => {
-    const { services, write } = await startSession();
+    const { services, commitChange } = await startSession();
     services.clock.suspend(11 * 60_000);
 
-    await write((transaction) => savePreferences(transaction, { theme: 'dark' }));
+    await commitChange((transaction) => savePreferences(transaction, { theme: 'dark' }));
 
     expect(listReminderTimes(services)).toEqual(WEEKLY_TIMES);
   });
 });
 
+test('starting a session removes a delivered reminder and keeps the weekly ones', async () => {
+  const { services, scheduler, notifier } = await startScheduler();
+  notifier.fire('reminder-weekday-1');
+
+  scheduler.setSessionActivity('running');
+  await services.clock.advance(0);
+
+  expect(notifier.delivered).toEqual([]);
+  expect(listReminderTimes(services)).toEqual(WEEKLY_TIMES);
+});
+
 test('a second snooze replaces the first', async () => {
-  const { services, write } = await startScheduler();
-  await write(snoozeReminder);
+  const { services, commitChange } = await startScheduler();
+  await commitChange(snoozeReminder);
   await services.clock.advance(60_000);
 
-  await write(snoozeReminder);
+  await commitChange(snoozeReminder);
 
   expect(listReminderTimes(services)).toEqual([
     ...WEEKLY_TIMES,
@@ -217,17 +221,17 @@ test('a second snooze replaces the first', async () => {
 });
 
 test('a snooze lasts 60 minutes across a daylight-saving change', async () => {
-  const { services, write } = await startScheduler();
+  const { services, commitChange } = await startScheduler();
   services.clock.setNow(new Date('2027-10-31T00:30:00Z'));
 
-  await write(snoozeReminder);
+  await commitChange(snoozeReminder);
 
   expect(listReminderTimes(services)).toContain('snoozed 2027-10-31T01:30:00.000Z');
 });
 
 test('a snoozed reminder that has fired is not scheduled again', async () => {
-  const { services, notifier, write, setForeground } = await startScheduler();
-  await write(snoozeReminder);
+  const { services, notifier, commitChange, setForeground } = await startScheduler();
+  await commitChange(snoozeReminder);
   services.clock.suspend(hoursToMilliseconds(1));
   notifier.fire('reminder-snoozed');
 
@@ -237,9 +241,9 @@ test('a snoozed reminder that has fired is not scheduled again', async () => {
 });
 
 test('a failure is reported, and the next foreground retries', async () => {
-  const { services, scheduler, notifier, write, setForeground } = await startScheduler();
+  const { services, scheduler, notifier, commitChange, setForeground } = await startScheduler();
   notifier.state.isFailing = true;
-  await write((transaction) => saveReminderChoices(transaction, { time: '08:00' }));
+  await commitChange((transaction) => saveReminderChoices(transaction, { time: '08:00' }));
   expect(scheduler.getStatus().hasFailed).toBe(true);
 
   notifier.state.isFailing = false;
@@ -250,25 +254,25 @@ test('a failure is reported, and the next foreground retries', async () => {
 });
 
 test('an edit during slow scheduling wins over the run in flight', async () => {
-  const { services, notifier, write } = await startScheduler();
+  const { services, notifier, commitChange } = await startScheduler();
   const schedule = notifier.schedule;
   notifier.schedule = async (notification) => {
     await new Promise<void>((resolve) => services.clock.setTimeout(resolve, 1000));
     await schedule(notification);
   };
-  await write((transaction) => saveReminderChoices(transaction, { weekdays: [2, 3] }));
+  await commitChange((transaction) => saveReminderChoices(transaction, { weekdays: [2, 3] }));
 
-  await write((transaction) => saveReminderChoices(transaction, { weekdays: [5] }));
+  await commitChange((transaction) => saveReminderChoices(transaction, { weekdays: [5] }));
   await services.clock.advance(10_000);
 
   expect(listReminderTimes(services)).toEqual(['5 18:00']);
 });
 
 test('a stopped scheduler ignores later commits', async () => {
-  const { services, stop, write } = await startScheduler();
+  const { services, stop, commitChange } = await startScheduler();
   stop();
 
-  await write(pausePlan);
+  await commitChange(pausePlan);
 
   expect(listReminderTimes(services)).toEqual(WEEKLY_TIMES);
 });

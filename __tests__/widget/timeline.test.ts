@@ -9,13 +9,13 @@ async function startWidget(options) {
   const services = await createTestServices(options);
   startWidgetRefresh(services);
   await services.clock.advance(0);
-  const write = async (mutation) => {
+  const commitChange = async (mutation) => {
     await services.database.write(mutation);
     await services.clock.advance(0);
   };
   const getRecord = (date = '2027-01-28') =>
     selectWidgetRecord(services.widgetStore.timeline, date);
-  return { ...services, write, getRecord };
+  return { ...services, commitChange, getRecord };
 }
 
 test('without a plan, the widget asks to build one', async () => {
@@ -38,9 +38,9 @@ test('on a plan day, the widget shows the date, minutes and seated mark', async 
 });
 
 test('after a workout, the widget shows that today is done', async () => {
-  const { getRecord, write } = await startWidget({ seed: createSeed() });
+  const { getRecord, commitChange } = await startWidget({ seed: createSeed() });
 
-  await write((transaction) =>
+  await commitChange((transaction) =>
     saveRecord(transaction, 'workout', createWorkout('2027-01-28', { plannedSessionId: '1:1' })),
   );
 
@@ -91,9 +91,11 @@ test('a finished plan shows as finished', async () => {
 });
 
 test('the widget follows the language and the theme', async () => {
-  const { getRecord, widgetStore, write } = await startWidget({ seed: createSeed() });
+  const { getRecord, widgetStore, commitChange } = await startWidget({ seed: createSeed() });
 
-  await write((transaction) => savePreferences(transaction, { locale: 'pt-PT', theme: 'dark' }));
+  await commitChange((transaction) =>
+    savePreferences(transaction, { locale: 'pt-PT', theme: 'dark' }),
+  );
 
   expect(getRecord().session.longStatus).toBe('Hoje, 28 de janeiro');
   expect(widgetStore.timeline.theme).toBe('dark');
@@ -107,19 +109,19 @@ test('the timeline holds no health answers', async () => {
 });
 
 test('an unrelated commit publishes nothing', async () => {
-  const { widgetStore, write } = await startWidget({ seed: createSeed() });
+  const { widgetStore, commitChange } = await startWidget({ seed: createSeed() });
 
-  await write((transaction) => savePreferences(transaction, { streakHidden: true }));
+  await commitChange((transaction) => savePreferences(transaction, { streakHidden: true }));
 
   expect(widgetStore.publishCount).toBe(1);
 });
 
 test('a failed publication is retried on foreground', async () => {
-  const { appLifecycle, clock, getRecord, widgetStore, write } = await startWidget({
+  const { appLifecycle, clock, getRecord, widgetStore, commitChange } = await startWidget({
     seed: createSeed(),
   });
   jest.spyOn(widgetStore, 'publish').mockRejectedValueOnce(new Error('disk full'));
-  await write((transaction) => savePreferences(transaction, { locale: 'pt-PT' }));
+  await commitChange((transaction) => savePreferences(transaction, { locale: 'pt-PT' }));
 
   appLifecycle.setForeground(true);
   await clock.advance(0);
@@ -128,11 +130,11 @@ test('a failed publication is retried on foreground', async () => {
 });
 
 test('undoing a change whose publication failed publishes the earlier timeline again', async () => {
-  const { widgetStore, write } = await startWidget({ seed: createSeed() });
+  const { widgetStore, commitChange } = await startWidget({ seed: createSeed() });
   jest.spyOn(widgetStore, 'publish').mockRejectedValueOnce(new Error('drawing failed'));
-  await write((transaction) => savePreferences(transaction, { locale: 'pt-PT' }));
+  await commitChange((transaction) => savePreferences(transaction, { locale: 'pt-PT' }));
 
-  await write((transaction) => savePreferences(transaction, { locale: 'en' }));
+  await commitChange((transaction) => savePreferences(transaction, { locale: 'en' }));
 
   expect(widgetStore.publishCount).toBe(2);
 });

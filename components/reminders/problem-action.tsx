@@ -26,7 +26,7 @@ export function ProblemAction({ problem, placement }: Props): ReactElement {
   const resolveProblem = useAction(async () => {
     if (opensSettings) return systemUi.openSettings();
     if (problem === 'undetermined') await notifier.requestPermission();
-    await scheduler.reconcile();
+    await scheduler.reconcileReminders();
   });
   return (
     <Button

@@ -33,8 +33,8 @@ export function ReminderEditor({ records }: Props): ReactElement {
   const navigation = useRootNavigation();
   const closeScreen = (): void => navigation.goBack();
   const form = useReminderForm(records, closeScreen);
-  const { choices, edit, save } = form;
-  const setTime = (time: TimeOfDay): void => edit({ time });
+  const { choices, editChoices, save } = form;
+  const setTime = (time: TimeOfDay): void => editChoices({ time });
   const timePicker = useTimePicker(choices.time, setTime);
 
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -65,12 +65,15 @@ export function ReminderEditor({ records }: Props): ReactElement {
         <ListRow
           title={t('remindMe')}
           checked={choices.enabled}
-          onPress={() => edit({ enabled: !choices.enabled })}
+          onPress={() => editChoices({ enabled: !choices.enabled })}
         />
       </ListGroup>
 
       <HeadingRow title={t('days')} />
-      <WeekdayChips weekdays={choices.weekdays} onChange={(weekdays) => edit({ weekdays })} />
+      <WeekdayChips
+        weekdays={choices.weekdays}
+        onChange={(weekdays) => editChoices({ weekdays })}
+      />
       <FieldError message={form.isValid ? undefined : t('noDays')} />
 
       <HeadingRow title={t('time')} />

@@ -22,17 +22,17 @@ export function ReminderResponseRouter(): ReactElement | null {
   const isSessionActive = useIsSessionActive();
   const [snoozedUntil, setSnoozedUntil] = useState<Date | null>(null);
 
-  async function snooze(): Promise<void> {
+  async function scheduleSnooze(): Promise<void> {
     const date = await database.write(snoozeReminder);
     if (!date) openToday();
-    else if (findReminderProblem(await scheduler.reconcile(), true))
+    else if (findReminderProblem(await scheduler.reconcileReminders(), true))
       navigation.navigate('Reminders');
     else setSnoozedUntil(date);
   }
 
-  const respond = useAction(async ({ action }: ReminderResponse) => {
+  const routeResponse = useAction(async ({ action }: ReminderResponse) => {
     setSnoozedUntil(null);
-    if (action === 'snooze') return snooze();
+    if (action === 'snooze') return scheduleSnooze();
     const request =
       action === 'open'
         ? null
@@ -40,7 +40,7 @@ export function ReminderResponseRouter(): ReactElement | null {
     if (openToday() && request) navigation.navigate('Player', request);
   });
   const handleResponse = useEffectEvent((response: ReminderResponse) => {
-    if (!isSessionActive) respond.run(response);
+    if (!isSessionActive) routeResponse.run(response);
   });
   useEffect(
     () => notifier.subscribeToResponses((response) => handleResponse(response)),

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createSeed } from '@/test/fixtures';
-import { withAchievements } from '@/test/progress-fixtures';
+import { addAchievements } from '@/test/progress-fixtures';
 import { createInterruptedSeed, createPlayerSeed, createStructure } from '@/test/session-builders';
 
 import { findControl, skipTime, tap, waitUntilSessionRuns } from '../device';
@@ -36,7 +36,7 @@ defineScenario('player: phases, sheets and summary', async ({ page, texts, open,
     'standing-heel-raises',
     'belly-breathing',
   ]);
-  await open({ seed: withAchievements(createPlayerSeed(structure, { doneCount: 9 })) });
+  await open({ seed: addAchievements(createPlayerSeed(structure, { doneCount: 9 })) });
   await freezeClock(page);
   await tap(page, texts.today.start);
   await showMoment(page, 1);

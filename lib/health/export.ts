@@ -85,17 +85,17 @@ export function startHealthExport(services: ExportServices): Unsubscribe {
   }
 
   const enqueue = createSerialQueue();
-  const reconcile = (): Promise<void> => enqueue(exportPendingWorkouts);
+  const runExport = (): Promise<void> => enqueue(exportPendingWorkouts);
 
   function retryFailedExports(): void {
     failedIds.clear();
-    reconcile().catch((error: unknown) => logger.logError('Health store retry failed', error));
+    runExport().catch((error: unknown) => logger.logError('Health store retry failed', error));
   }
 
   const unsubscribeFromLifecycle = appLifecycle.subscribe((isForeground) => {
     if (isForeground) failedIds.clear();
   });
-  const stopReconciler = startReconciler(services, 'health store exports', reconcile);
+  const stopReconciler = startReconciler(services, 'health store exports', runExport);
   return () => {
     cancelRetry?.();
     unsubscribeFromLifecycle();

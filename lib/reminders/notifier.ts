@@ -50,6 +50,8 @@ export type Notifier = {
   cancel(id: string): Promise<void>;
   /** Removes every pending and delivered notification, of both kinds. */
   cancelAll(): Promise<void>;
+  /** Removes the delivered reminders, and leaves the pending ones. */
+  dismissReminders(): Promise<void>;
   listPendingIds(): Promise<string[]>;
   /** While true, a reminder that arrives in the foreground is neither shown nor heard. */
   setRemindersSuppressed(isSuppressed: boolean): void;

@@ -30,8 +30,8 @@ export type ReminderScheduler = {
   /** Reconciles now, after each commit, and when the app enters or leaves the foreground. */
   start(): Unsubscribe;
   /** Makes the pending reminders equal the expected ones. A failure is logged, never thrown. */
-  reconcile(): Promise<ReminderStatus>;
-  /** Any session cancels the snoozed reminder, and suppresses reminders in the foreground. */
+  reconcileReminders(): Promise<ReminderStatus>;
+  /** A session cancels the snooze, dismisses delivered reminders and suppresses new ones. */
   setSessionActivity(activity: SessionActivity): void;
   getStatus(): ReminderStatus;
   subscribe(listener: () => void): Unsubscribe;
@@ -94,7 +94,7 @@ export function createReminderScheduler(services: SchedulerServices): ReminderSc
     );
   }
 
-  function reconcile(): Promise<ReminderStatus> {
+  function reconcileReminders(): Promise<ReminderStatus> {
     return enqueue(async () => {
       try {
         await applyCurrentState();
@@ -113,21 +113,27 @@ export function createReminderScheduler(services: SchedulerServices): ReminderSc
         // Android keeps an alarm at its old instant after a change of the clock or the time zone.
         if (isForeground) signaturesById.clear();
         // Nothing reports a time zone that changed while the app was open.
-        else void reconcile();
+        else void reconcileReminders();
       });
       const stopReconciler = startReconciler(services, 'reminders', async () => {
-        await reconcile();
+        await reconcileReminders();
       });
       return () => {
         unsubscribeFromLifecycle();
         stopReconciler();
       };
     },
-    reconcile,
+    reconcileReminders,
     setSessionActivity(activity) {
+      if (activity === sessionActivity) return;
+      if (sessionActivity === 'none') {
+        notifier
+          .dismissReminders()
+          .catch((error: unknown) => logger.logError('Dismissal of reminders failed', error));
+      }
       sessionActivity = activity;
       notifier.setRemindersSuppressed(activity !== 'none');
-      void reconcile();
+      void reconcileReminders();
     },
     getStatus: () => status,
     subscribe: statusChanges.subscribe,

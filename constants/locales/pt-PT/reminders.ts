@@ -71,8 +71,8 @@ export const reminders: typeof english = {
     channels: { reminder: 'Lembretes', transition: 'Orientação do treino' },
     actions: {
       start: 'Começar',
-      startLowEnergy: 'Treino de pouca energia',
-      snooze: 'Lembrar daqui a uma hora',
+      startLowEnergy: 'Pouca energia',
+      snooze: 'Daqui a uma hora',
     },
   },
 };
