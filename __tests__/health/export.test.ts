@@ -1,10 +1,6 @@
+import { isWorkoutExported } from '@/db/health-exports';
 import { deleteWorkout, saveRecord } from '@/db/records';
-import {
-  isWorkoutExported,
-  queueHealthExport,
-  RETRY_DELAY_MS,
-  startHealthExport,
-} from '@/lib/health/export';
+import { queueHealthExport, RETRY_DELAY_MS, startHealthExport } from '@/lib/health/export';
 import { disableHealthExport, enableHealthExport, readHealthSettings } from '@/lib/health/settings';
 import { createSeed, createWorkout } from '@/test/fixtures';
 import { createTestServices } from '@/test/test-services';

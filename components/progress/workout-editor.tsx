@@ -9,7 +9,6 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
 import { UnsavedChangesSheet } from '@/components/ui/unsaved-changes-sheet';
 import { useEffortNoteForm } from '@/hooks/use-effort-note-form';
-import { useIsWorkoutExported } from '@/hooks/use-health-export';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useWriteAction } from '@/hooks/use-write-action';
@@ -20,11 +19,11 @@ import { WorkoutFacts } from './workout-facts';
 
 type Props = { detail: WorkoutDetail };
 
-export function WorkoutEditor({ detail: { workout, reopensSession } }: Props): ReactElement {
+export function WorkoutEditor({ detail }: Props): ReactElement {
+  const { workout, reopensSession, isExported } = detail;
   const { t } = useTranslation('progress');
   const { locale } = usePreferences();
   const navigation = useRootNavigation();
-  const isExported = useIsWorkoutExported(workout.id);
   const [sheet, setSheet] = useState<'delete' | 'unsavedChanges' | null>(null);
   const isLeavingConfirmed = useRef(false);
 

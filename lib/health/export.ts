@@ -17,8 +17,6 @@ import type { Services } from '@/lib/services';
 
 import { HEALTH_PERMISSION, isExportActive, readHealthSettings } from './settings';
 
-export { isWorkoutExported } from '@/db/health-exports';
-
 type ExportServices = Pick<
   Services,
   'appLifecycle' | 'clock' | 'database' | 'healthStore' | 'logger'

@@ -1,3 +1,4 @@
+import { isWorkoutExported } from '@/db/health-exports';
 import { findCurrentPlan, listPlanWorkouts } from '@/db/plans';
 import { findRecord } from '@/db/records';
 import type { Reader } from '@/lib/database';
@@ -16,6 +17,8 @@ export type WorkoutDetail = {
   workout: Workout;
   /** True when deleting the workout makes its session pending again. */
   reopensSession: boolean;
+  /** True when this device has written the workout to its health store. */
+  isExported: boolean;
 };
 
 async function isOnlyLatestSession(reader: Reader, workoutId: string): Promise<boolean> {
@@ -37,7 +40,12 @@ export async function loadWorkoutDetail(
   workoutId: string,
 ): Promise<WorkoutDetail | null> {
   const workout = await findWorkout(reader, workoutId);
-  return workout && { workout, reopensSession: await isOnlyLatestSession(reader, workoutId) };
+  if (!workout) return null;
+  return {
+    workout,
+    reopensSession: await isOnlyLatestSession(reader, workoutId),
+    isExported: await isWorkoutExported(reader, workoutId),
+  };
 }
 
 /** "Session 16", or the routine's name. */
