@@ -229,6 +229,7 @@ describe('delivery problems', () => {
     await increaseHour(app, 1);
     await app.press('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/Reminders could not be set/);
+    expect(screen.getByText('Your next reminder is not set yet.')).toBeOnTheScreen();
 
     app.services.notifier.state.isFailing = false;
     await app.press('Try again');

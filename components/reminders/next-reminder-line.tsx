@@ -21,7 +21,7 @@ export function NextReminderLine({ choices, records }: Props): ReactElement | nu
   function getText(): string | null {
     if (!choices.enabled) return t('next.off');
     if (records.isPlanPaused) return t('next.paused');
-    if (problem) return problem === 'failed' ? null : t('next.blocked');
+    if (problem) return t(problem === 'failed' ? 'next.failed' : 'next.blocked');
     const date = findNextReminder(choices, records.snoozedUntilMs, now);
     return date && formatNextReminder(date, now, timeFormat);
   }

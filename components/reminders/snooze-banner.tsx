@@ -48,6 +48,6 @@ const useStyles = createStylesHook((colors) => ({
   // The banner has the colour of Today's card, which it overlaps.
   outline: {
     borderRadius: RADII.button,
-    boxShadow: `0 0 0 2px ${colors.accent}, 0 8px 24px ${colors.scrim}`,
+    boxShadow: `0 0 0 2px ${colors.accent}`,
   },
 }));

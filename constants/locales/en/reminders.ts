@@ -15,6 +15,7 @@ export const reminders = {
     tomorrow: 'tomorrow',
     paused: 'No reminders while your plan is paused. They come back when you resume it.',
     blocked: 'Reminders begin once you allow notifications.',
+    failed: 'Your next reminder is not set yet.',
   },
   row: {
     off: 'Off',

@@ -17,6 +17,7 @@ export const reminders: typeof english = {
     tomorrow: 'amanhã',
     paused: 'Não há lembretes enquanto o seu plano estiver em pausa. Voltam quando o retomar.',
     blocked: 'Os lembretes começam assim que permitir as notificações.',
+    failed: 'O próximo lembrete ainda não está agendado.',
   },
   row: {
     off: 'Desativados',
