@@ -24,6 +24,8 @@ type SessionProps = { session: WidgetSession; colors: Colors; isSmall: boolean }
 /** The launcher resizes one widget freely; from this width it has the medium layout. */
 const MEDIUM_WIDTH_DP = 260;
 const LOGO_SIZE = 34;
+/** The library has no baseline alignment. This is the difference between two labels' descents. */
+const BASELINE_OFFSET = 5;
 const FILL = { width: 'match_parent', height: 'match_parent' } as const;
 
 // The library calls these components as plain functions: no hooks, fragments or null results.
@@ -53,9 +55,11 @@ function SessionTexts({ session, colors, isSmall }: SessionProps): ReactElement 
         <Label text={title} fontSize={20} color={colors.text} maxLines={nextDay === '' ? 2 : 1} />
       )}
       {!isSmall && spacer}
-      <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: SPACING.xxs }}>
+      <FlexWidget style={{ flexDirection: 'row', alignItems: 'flex-end', flexGap: SPACING.xxs }}>
         <Label text={String(estMinutes)} fontSize={34} color={colors.text} />
-        <Label text={minutesUnit} fontSize={15} color={colors.text} />
+        <FlexWidget style={{ marginBottom: BASELINE_OFFSET }}>
+          <Label text={minutesUnit} fontSize={15} color={colors.text} />
+        </FlexWidget>
         {!isSmall && seated && (
           <FlexWidget
             style={{

@@ -81,13 +81,13 @@ test('a paused plan stays paused on the widget', async () => {
   seed.plans[0].pauseIntervals = [{ startDate: '2027-01-28' }];
   const { getRecord } = await startWidget({ seed });
 
-  expect(getRecord('2027-06-01').message).toBe('Your plan is paused. Take your time.');
+  expect(getRecord('2027-06-01').message).toBe('Your plan is paused.\nTake your time.');
 });
 
 test('a finished plan shows as finished', async () => {
   const { getRecord } = await startWidget({ seed: createSeed({ doneCount: 28 }) });
 
-  expect(getRecord().message).toBe('Plan finished. Begin again when you like.');
+  expect(getRecord().message).toBe('Plan finished.\nBegin again when you like.');
 });
 
 test('the widget follows the language and the theme', async () => {

@@ -5,7 +5,7 @@ export const widget = {
   doneToday: 'Done for today',
   next: 'Next: {{day}}',
   noPlan: 'Open the app to build your plan',
-  paused: 'Your plan is paused. Take your time.',
-  finished: 'Plan finished. Begin again when you like.',
+  paused: 'Your plan is paused.\nTake your time.',
+  finished: 'Plan finished.\nBegin again when you like.',
   outdated: 'Open the app to see your next session',
 };
