@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deleteWorkout, findSingleton } from '@/db/records';
 import { TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
+import { createSeed } from '@/test/fixtures';
 import { createVariedSeed } from '@/test/progress-fixtures';
 import { renderApp } from '@/test/render-app';
 import { PHONE_WINDOW, setWindow } from '@/test/window';
@@ -65,6 +66,14 @@ test('See your plan opens the current plan', async () => {
   const app = await openSettings();
   await app.press('See your plan');
   expect(await screen.findByText(/Week 7/)).toBeOnTheScreen();
+});
+
+test('a summary before the first workout explains itself, and offers no PDF', async () => {
+  const app = await renderApp({ seed: createSeed() });
+  await app.press('Settings', 'tab');
+  await app.press(/Share a summary/);
+  expect(screen.getByText('Nothing to share yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Share PDF' })).toBeNull();
 });
 
 test('a tablet shows every section', async () => {

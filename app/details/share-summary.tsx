@@ -1,9 +1,11 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryPreview } from '@/components/progress/summary-preview';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { HeadingRow } from '@/components/ui/heading-row';
 import { OptionRow } from '@/components/ui/option-row';
 import { QueryFallback } from '@/components/ui/query-fallback';
@@ -41,9 +43,28 @@ export function ShareSummaryScreen(): ReactElement {
     await documentSharer.sharePdf(createSummaryDocument(summary, locale));
   });
 
+  const header = <ScreenHeader title={t('share.title')} />;
+  if (!query.data) {
+    return (
+      <Screen header={header}>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+  if (query.data.allTime.minutes === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={FileText}
+          title={t('share.emptyTitle')}
+          message={t('share.emptyMessage')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      header={<ScreenHeader title={t('share.title')} />}
+      header={header}
       footer={
         <Button icon={Share} label={t('share.action')} busy={share.isPending} onPress={share.run} />
       }
@@ -57,7 +78,7 @@ export function ShareSummaryScreen(): ReactElement {
         value={options.weekCount}
         onChange={(weekCount) => setOptions({ ...options, weekCount })}
       />
-      {query.data ? <SummaryPreview summary={query.data} /> : <QueryFallback query={query} />}
+      <SummaryPreview summary={query.data} />
       <HeadingRow variant="label" title={t('share.extras')} />
       {(['includesNotes', 'includesConditions'] as const).map((name) => (
         <OptionRow

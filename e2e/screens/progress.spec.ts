@@ -1,4 +1,4 @@
-import { createSeed } from '@/test/fixtures';
+import { createSeed, createWorkout } from '@/test/fixtures';
 import { createVariedSeed, TEN_YEAR_WORKOUT_COUNT } from '@/test/progress-fixtures';
 
 import { tap } from '../device';
@@ -13,6 +13,10 @@ defineScenario('progress without workouts', async ({ page, texts, open, capture 
   await capture('progress-empty');
   await tap(page, `${achievements['10-sessions'].title}, ${achievements.notReached}`);
   await capture('progress-achievement-locked');
+  await tap(page, texts.common.close);
+  await tap(page, texts.common.tabs.Settings, 'tab');
+  await tap(page, new RegExp(texts.progress.share.title));
+  await capture('share-summary-empty');
 });
 
 defineScenario('progress in the first week', async ({ page, texts, open, capture }) => {
@@ -55,10 +59,31 @@ defineScenario('progress, workout detail and summary', async ({ page, texts, ope
   await capture('workout-deleted');
 });
 
+defineScenario('an exported routine', async ({ page, texts, open, capture }) => {
+  const routine = createWorkout('2026-12-30', {
+    activeSec: 120,
+    rounds: 1,
+    exerciseIds: ['belly-breathing', 'shoulder-rolls', 'toe-lifts'],
+  });
+  await open({ seed: { ...createSeed(), workouts: [routine] } });
+  await page.evaluate(
+    (workoutId) =>
+      window.services.database.write((transaction) =>
+        transaction.run(`INSERT INTO health_exports VALUES ('${workoutId}', 1, 1)`),
+      ),
+    routine.id,
+  );
+  await tap(page, texts.common.tabs.Progress, 'tab');
+  await tap(page, new RegExp(texts.plan.titles.twoMinuteRoutine));
+  await page.getByText(texts.progress.detail.exported).waitFor();
+  await capture('workout-routine');
+});
+
 defineScenario('progress after ten years', async ({ page, texts, open, capture }) => {
   await open({ seed: createVariedSeed({ doneCount: TEN_YEAR_WORKOUT_COUNT }) });
   await tap(page, texts.common.tabs.Progress, 'tab');
-  await page.getByText(texts.progress.chart.title).waitFor();
+  const historyRowName = new RegExp(texts.progress.history.session.replace('{{index}}', '\\d'));
+  await page.getByRole('button', { name: historyRowName }).first().waitFor({ timeout: 60_000 });
   await capture('progress-ten-years');
 });
 

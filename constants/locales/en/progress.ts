@@ -113,6 +113,8 @@ export const progress = {
     },
     privacy: 'The page is made on this device. Only you choose who receives it.',
     action: 'Share PDF',
+    emptyTitle: 'Nothing to share yet',
+    emptyMessage: 'After your first session, you can make a one-page summary here.',
   },
   document: {
     title: 'Exercise summary',

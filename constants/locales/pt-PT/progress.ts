@@ -120,6 +120,8 @@ export const progress: typeof english = {
     },
     privacy: 'A página é criada neste dispositivo e só a recebe quem escolher.',
     action: 'Partilhar PDF',
+    emptyTitle: 'Ainda não há nada para partilhar',
+    emptyMessage: 'Depois do seu primeiro treino, pode criar aqui um resumo de uma página.',
   },
   document: {
     title: 'Resumo de exercício',
