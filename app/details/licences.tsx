@@ -51,12 +51,13 @@ export function LicencesScreen(): ReactElement {
       />
       {selected && (
         <Sheet title={selected.name} message={selected.licence} onClose={() => setSelected(null)}>
+          {/* First, because a licence can be several screens long. */}
+          <Button variant="neutral" label={t('common:close')} onPress={() => setSelected(null)} />
           {selected.paragraphIndexes.map((paragraphIndex, index) => (
             <Text key={index} variant="footnote" accessibilityLanguage="en">
               {paragraphs[paragraphIndex]}
             </Text>
           ))}
-          <Button variant="neutral" label={t('common:close')} onPress={() => setSelected(null)} />
         </Sheet>
       )}
     </Screen>

@@ -25,6 +25,9 @@ defineScenario('settings and about', async ({ page, texts, open, capture }) => {
 
   await tap(page, new RegExp(about.title));
   await capture('about');
+  await tap(page, player.warningSigns.title);
+  await capture('warning-signs');
+  await tap(page, common.back);
   await tap(page, about.privacy.title);
   await capture('privacy');
   await tap(page, common.back);
