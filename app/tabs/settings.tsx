@@ -16,15 +16,19 @@ import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 
+/** The window width that fits two columns as wide as a phone's one. */
+const TWO_COLUMN_WIDTH = 740;
+
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'about', 'common']);
   const navigation = useRootNavigation();
-  const { isWide } = useLayout();
-  const columnStyle = [styles.sections, isWide && styles.column];
+  const { width, isLargeText } = useLayout();
+  const hasTwoColumns = width >= TWO_COLUMN_WIDTH && !isLargeText;
+  const columnStyle = [styles.sections, hasTwoColumns && styles.column];
   return (
     <Screen isTab>
       <HeadingRow variant="largeTitle" title={t('common:tabs.Settings')} />
-      <View style={isWide ? styles.columns : styles.sections}>
+      <View style={hasTwoColumns ? styles.columns : styles.sections}>
         <View style={columnStyle}>
           <PlanSection />
           <AppSection />

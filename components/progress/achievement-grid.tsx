@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeadingRow } from '@/components/ui/heading-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/design-tokens';
+import { SIZES, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import type { AchievementStatus } from '@/lib/progress/achievements';
 
@@ -18,7 +18,8 @@ type Props = {
 
 export function AchievementGrid({ achievements, onSelect }: Props): ReactElement {
   const { t } = useTranslation('progress');
-  const { isLargeText } = useLayout();
+  const { width, isLargeText, isWide } = useLayout();
+  const isSingleRow = width > SIZES.formWidth && !isWide;
   const unlockedCount = achievements.filter(({ isUnlocked }) => isUnlocked).length;
   const count = t('achievements.count', { unlocked: unlockedCount, total: achievements.length });
   return (
@@ -33,7 +34,7 @@ export function AchievementGrid({ achievements, onSelect }: Props): ReactElement
               key={code}
               aria-label={`${title}, ${t(isUnlocked ? 'achievements.reached' : 'achievements.notReached')}`}
               onPress={() => onSelect(achievement)}
-              style={isLargeText ? styles.row : styles.cell}
+              style={isLargeText ? styles.row : [styles.cell, isSingleRow && styles.singleRowCell]}
             >
               <Badge code={code} locked={!isUnlocked} />
               <Text
@@ -55,6 +56,7 @@ export function AchievementGrid({ achievements, onSelect }: Props): ReactElement
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, paddingTop: SPACING.sm },
   cell: { width: '33.33%', alignItems: 'center', gap: SPACING.xxs },
+  singleRowCell: { width: '16.66%' },
   row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flexShrink: 1 },
 });

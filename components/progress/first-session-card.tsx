@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FigureViewport } from '@/components/figure/figure-viewport';
+import { useIsTablet } from '@/components/today/use-is-tablet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
@@ -15,8 +16,9 @@ const MIN_FIGURE_HEIGHT = 150;
 export function FirstSessionCard(): ReactElement {
   const { t } = useTranslation('progress');
   const navigation = useRootNavigation();
-  const { height, isLargeText, isWide } = useLayout();
-  const figureHeight = Math.max(MIN_FIGURE_HEIGHT, height * (isWide ? 0.45 : 0.25));
+  const { height, isLargeText } = useLayout();
+  const isTablet = useIsTablet();
+  const figureHeight = Math.max(MIN_FIGURE_HEIGHT, height * (isTablet ? 0.45 : 0.25));
   return (
     <Card flush>
       <FigureViewport

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsTablet } from '@/components/today/use-is-tablet';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
@@ -13,7 +14,7 @@ import type { ChartWeek } from '@/lib/progress/weeks';
 
 type Props = { week: ChartWeek; maxMinutes: number };
 
-const MAX_BAR_HEIGHT = { regular: 68, wide: 140 };
+const MAX_BAR_HEIGHT = { phone: 68, tablet: 140 };
 const BAR_WIDTH = 34;
 const SEGMENT_GAP = 2;
 
@@ -22,7 +23,8 @@ export function WeekBar({ week, maxMinutes }: Props): ReactElement | null {
   const { t } = useTranslation(['progress', 'common']);
   const styles = useStyles();
   const { locale } = usePreferences();
-  const { isLargeText, isWide } = useLayout();
+  const { isLargeText } = useLayout();
+  const isTablet = useIsTablet();
   const { minutes, lowEnergyMinutes, timing } = week;
   const isCurrent = timing === 'current';
   const isFuture = timing === 'future';
@@ -38,7 +40,7 @@ export function WeekBar({ week, maxMinutes }: Props): ReactElement | null {
     ...(lowEnergyMinutes > 0 ? [t('chart.lowEnergyPart', { minutes: lowEnergyMinutes })] : []),
   ].join(', ');
   const fraction = minutes / maxMinutes;
-  const maxHeight = MAX_BAR_HEIGHT[isWide ? 'wide' : 'regular'];
+  const maxHeight = MAX_BAR_HEIGHT[isTablet ? 'tablet' : 'phone'];
 
   const value = (
     <Text variant="footnoteStrong" tabular color={isCurrent ? 'accentText' : 'textPrimary'}>

@@ -14,7 +14,7 @@ import type { Workout } from '@/lib/records';
 
 type Props = { workout: Workout };
 
-const MAX_THUMBNAIL_SIZE = 72;
+const MAX_THUMBNAIL_SIZE = 96;
 const THUMBNAIL_GAP = SPACING.xxs;
 /** The screen's margins, and the card's border and padding. */
 const RESERVED_WIDTH = 2 * (SPACING.lg + 1 + SPACING.xs);

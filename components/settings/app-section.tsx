@@ -13,7 +13,7 @@ import { SoundSettings } from '@/components/player/sound-settings';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
-import { useLayout } from '@/hooks/use-layout';
+import { type Layout, useLayout } from '@/hooks/use-layout';
 import { usePreferences, useSavePreferences } from '@/hooks/use-preferences';
 
 import { LanguageOptions } from './language-options';
@@ -23,14 +23,18 @@ import { SheetRow } from './sheet-row';
 const THEMES = ['system', 'light', 'dark'] as const;
 const THEME_ICONS = { system: SunMoon, light: Sun, dark: Moon };
 const APPEARANCES = ['medium', 'full', 'senior'] as const;
-const FIGURE_SIZES = { regular: 112, compact: 72 };
+
+/** The figure leaves its label room for the longest word. */
+function getFigureSize({ isLargeText, isNarrow }: Layout): number {
+  if (isLargeText && isNarrow) return 44;
+  return isLargeText || isNarrow ? 72 : 112;
+}
 
 export function AppSection(): ReactElement {
   const { t } = useTranslation(['settings', 'player']);
-  const { isLargeText, isNarrow } = useLayout();
   const { locale, theme, figureAppearance, streakHidden } = usePreferences();
   const savePreferences = useSavePreferences();
-  const figureSize = FIGURE_SIZES[isLargeText || isNarrow ? 'compact' : 'regular'];
+  const figureSize = getFigureSize(useLayout());
   return (
     <ListGroup title={t('sections.app')}>
       <SheetRow icon={Globe} title={t('language.title')} value={t(`language.${locale}`)}>
