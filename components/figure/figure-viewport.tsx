@@ -16,6 +16,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { AnimationId, AppearanceName } from '@/lib/figure/types';
 
 import { FigureStage, type Playback } from './figure-stage';
+import { type StageTone, useStageColors } from './use-stage-colors';
 
 type FigureMotion = {
   /** The session clock's time into the phase at this render. */
@@ -35,7 +36,7 @@ type FigureViewportProps = {
   loop?: 'playing' | 'paused';
   /** Adds the arrows and the highlight, and shows small movements in close-up. */
   showGuides?: boolean;
-  tone?: 'default' | 'rest';
+  tone?: StageTone;
   /** 'right' leaves the left of the viewport free for text. */
   align?: 'center' | 'right';
   /** Height at the top to keep clear for overlaid content. */
@@ -102,14 +103,11 @@ export function FigureViewport({
   );
   const playback = getPlayback(motion, decorative && isMotionReduced ? undefined : loop);
   const mirrored = motion?.secondSide ?? false;
-  const stageColors =
-    tone === 'rest'
-      ? { background: colors.surfaceSubtle, circle: colors.border, floor: colors.border }
-      : {
-          background: colors.figureBackground,
-          circle: colors.figureCircle,
-          floor: colors.figureFloor,
-        };
+  const stageColors = useStageColors(tone);
+  const viewport = useMemo(
+    () => size && { ...size, insetTop, align, lowEnergy, plantSide: plant ? plantSide : undefined },
+    [size, insetTop, align, lowEnergy, plant, plantSide],
+  );
   // A new key replaces the stage, which cross-fades it.
   const stageKey = [
     ...Object.values(figure),
@@ -133,7 +131,7 @@ export function FigureViewport({
       {...measuredViewProps}
       style={[styles.viewport, { backgroundColor: stageColors.background }, style]}
     >
-      {size && size.height > insetTop && (
+      {viewport && viewport.height > insetTop && (
         // A change of scheme is instant everywhere else, so it replaces the stage without a fade.
         <LayoutAnimationConfig key={scheme} skipEntering skipExiting>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
@@ -145,15 +143,8 @@ export function FigureViewport({
             >
               <FigureStage
                 figure={figure}
-                viewport={{
-                  width: size.width,
-                  height: size.height,
-                  insetTop,
-                  align,
-                  lowEnergy,
-                  plantSide: plant ? plantSide : undefined,
-                }}
-                colors={stageColors}
+                viewport={viewport}
+                tone={tone}
                 mirrored={mirrored}
                 playback={playback}
               />

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FigureViewport } from '@/components/figure/figure-viewport';
 import { Text } from '@/components/ui/text';
 import { LARGE_TEXT_SCALE, RADII, SPACING } from '@/constants/design-tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useLayout } from '@/hooks/use-layout';
 import { useMeasuredSize } from '@/hooks/use-measured-size';
 import type { PlayerView } from '@/lib/player/player-view';
 
@@ -21,7 +20,7 @@ export function PlayerStage({ view, isRunning, isPreview, onOpenSound }: Props):
   const { t } = useTranslation(['player', 'exercises']);
   const { isCompact, isSideBySide, isTablet, titleVariant } = usePlayerLayout();
   const insets = useSafeAreaInsets();
-  const { width, height } = useLayout();
+  const windowSize = useWindowDimensions();
   const [overlaySize, overlayProps] = useMeasuredSize();
   const { exerciseId, isEasier, phase, side, elapsedMs, tempoMultiplier } = view;
   const isRest = phase === 'rest';
@@ -73,7 +72,7 @@ export function PlayerStage({ view, isRunning, isPreview, onOpenSound }: Props):
         showGuides={!isRest}
         tone={isRest ? 'rest' : 'default'}
         insetTop={topMargin + (overlaySize?.height ?? 0)}
-        initialSize={{ width, height }}
+        initialSize={windowSize}
         style={StyleSheet.absoluteFill}
       />
     </View>
