@@ -5,6 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import { listRecords } from '@/db/records';
 import { signInTestUser } from '@/dev/sign-in-test-user';
 import { createSeed, TEST_NOW } from '@/test/fixtures';
+import { skipSessionTime } from '@/test/player-app';
 import { renderApp, type TestApp } from '@/test/render-app';
 import { createTestServices } from '@/test/test-services';
 
@@ -14,13 +15,13 @@ async function finishFirstSession() {
   const app = await renderApp({ seed: createSeed() });
   await app.press('Start session');
   await app.press('I understand, start');
-  await app.advance(SESSION_MS);
+  await skipSessionTime(app, SESSION_MS);
   return app;
 }
 
 async function finishAnotherSession(app: TestApp) {
   await app.press('Start session');
-  await app.advance(SESSION_MS);
+  await skipSessionTime(app, SESSION_MS);
   expect(screen.getByText('Nicely done')).toBeOnTheScreen();
 }
 
