@@ -2,6 +2,7 @@ import { type AxiosAdapter, type AxiosRequestConfig, create, isAxiosError } from
 
 import { ApiError, convertAxiosError } from './api-error';
 import { type ChangeListener, readChangeStream, type StreamingFetch } from './change-stream';
+import { sendWithIdleTimeout } from './idle-timeout';
 import type { components } from './openapi';
 import { RESPONSE_SCHEMAS, type ResponseKind } from './response-schemas';
 
@@ -74,7 +75,10 @@ export function createApiClient({ baseUrl, fetchStream, adapter }: ApiClientOpti
     logOut: (token) => postJson('noContent', '/auth/logout', { allDevices: false }, token),
     deleteAccount: (token) =>
       sendRequest('noContent', { method: 'DELETE', url: '/account' }, token),
-    pullRecords: (token, since) => sendRequest('pull', { url: '/sync', params: { since } }, token),
+    pullRecords: (token, since) =>
+      sendWithIdleTimeout(REQUEST_TIMEOUT_MS, (config) =>
+        sendRequest('pull', { ...config, url: '/sync', params: { since } }, token),
+      ),
     pushRecords: (token, records) => postJson('push', '/sync', { records }, token),
     async streamChanges(token, signal, listener) {
       const headers = { ...createAuthorization(token), Accept: 'text/event-stream' };

@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import { AxiosError, CanceledError } from 'axios';
 
 import { createApiClient } from '@/api/api-client';
 
@@ -31,11 +31,50 @@ function createStreamingClient(status, chunks) {
 test('a request carries the token and times out after 10 seconds', async () => {
   const { adapter, api } = createFailingClient(undefined, AxiosError.ECONNABORTED);
 
-  await expect(api.pullRecords('secret', 0)).rejects.toMatchObject({ code: 'no_response' });
+  await expect(api.pushRecords('secret', [])).rejects.toMatchObject({ code: 'no_response' });
 
   expect(adapter.mock.calls[0][0]).toMatchObject({
     timeout: 10_000,
     headers: { Authorization: 'Bearer secret' },
+  });
+});
+
+describe('a pull', () => {
+  const PAGE = { records: [], ts: 0, hasMore: false, serverTime: 0 };
+
+  /** The page arrives in chunks, at `chunkTimesMs` after the request. */
+  function createSlowClient(chunkTimesMs) {
+    const adapter = (config) =>
+      new Promise((resolve, reject) => {
+        const abortRequest = () => reject(new CanceledError());
+        if (config.timeout > 0) setTimeout(abortRequest, config.timeout);
+        config.signal?.addEventListener('abort', abortRequest);
+        for (const timeMs of chunkTimesMs) setTimeout(() => config.onDownloadProgress?.(), timeMs);
+        setTimeout(() => resolve({ status: 200, data: PAGE, config }), chunkTimesMs.at(-1));
+      });
+    return createApiClient({ baseUrl: BASE_URL, adapter, fetchStream: jest.fn() });
+  }
+
+  async function pullPage(chunkTimesMs) {
+    const outcome = createSlowClient(chunkTimesMs)
+      .pullRecords('token', 0)
+      .catch((error) => error);
+    await jest.advanceTimersByTimeAsync(chunkTimesMs.at(-1));
+    return outcome;
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('has no time limit while data arrives', async () => {
+    expect(await pullPage([9000, 18_000, 27_000, 36_000])).toEqual(PAGE);
+  });
+
+  test.each([
+    ['before the first chunk', [10_001]],
+    ['between two chunks', [9000, 19_001]],
+  ])('times out after 10 seconds without data %s', async (_case, chunkTimesMs) => {
+    expect(await pullPage(chunkTimesMs)).toMatchObject({ code: 'no_response' });
   });
 });
 

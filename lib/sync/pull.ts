@@ -25,7 +25,7 @@ async function updateServerOffset(
   serverTime: number,
   roundTripMs: number,
 ): Promise<void> {
-  // A longer round trip means that the process was suspended, and `serverTime` is stale.
+  // After a slow download or a suspension of the process, `serverTime` is stale.
   if (roundTripMs > REQUEST_TIMEOUT_MS) return;
   const offsetMs = serverTime - clock.getNow().getTime();
   const storedOffsetMs = await database.read((reader) => readDeviceValue(reader, SERVER_OFFSET_MS));
