@@ -72,7 +72,7 @@ function convertRecordToRow({ type, data, ...syncFields }: SyncRecord): Record<s
 }
 
 /**
- * The rows travel as one JSON parameter, so that a page costs one statement per table. `->>` yields
+ * The rows are bound as one JSON parameter, so that a page costs one statement per table. `->>` yields
  * 0 or 1 for a boolean and JSON text for an object, as the columns store them.
  */
 async function mergeRows(

@@ -10,13 +10,13 @@ export type Request<Arguments extends unknown[]> = Action<Arguments> & {
 
 /** An action that calls the server. The screen shows an `ApiError` itself, from `failure`. */
 export function useRequest<Arguments extends unknown[]>(
-  send: (...args: Arguments) => Promise<unknown>,
+  sendRequest: (...args: Arguments) => Promise<unknown>,
 ): Request<Arguments> {
   const [failure, setFailure] = useState<ApiError | null>(null);
   const { run, isPending } = useAction(async (...args: Arguments) => {
     setFailure(null);
     try {
-      await send(...args);
+      await sendRequest(...args);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       setFailure(error);

@@ -7,6 +7,7 @@ import { createStandInServer } from '@/dev/stand-in-server';
 import { TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
 import type { Login } from '@/dev/test-logins';
 import { type AccountController, createAccountController } from '@/lib/account/account-controller';
+import { type Owner, readOwner } from '@/lib/account/owner';
 import type { Transaction } from '@/lib/database';
 import { saveEffortNote } from '@/lib/progress/effort-note';
 import type { Workout } from '@/lib/records';
@@ -66,6 +67,10 @@ export async function setOnline(isOnline: boolean, ...devices: TestServices[]): 
   }
 }
 
+export function getOwner({ database }: TestServices): Promise<Owner | null> {
+  return database.read(readOwner);
+}
+
 export function listWorkouts({ database }: TestServices): Promise<Workout[]> {
   return database.read((reader) => listRecords(reader, 'workout'));
 }
@@ -98,8 +103,8 @@ export function holdNextResponse(
   method: 'pullRecords' | 'pushRecords',
 ): () => Promise<void> {
   const sendRequest = api[method] as (...args: unknown[]) => Promise<unknown>;
-  let deliver: () => void;
-  const delivery = new Promise<void>((resolve) => (deliver = resolve));
+  let deliverResponse: () => void;
+  const delivery = new Promise<void>((resolve) => (deliverResponse = resolve));
   Object.assign(api, {
     async [method](...args: unknown[]) {
       Object.assign(api, { [method]: sendRequest });
@@ -109,7 +114,7 @@ export function holdNextResponse(
     },
   });
   return () => {
-    deliver();
+    deliverResponse();
     return settleSync();
   };
 }

@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/api-error';
 import { OTHER_TEST_USER, TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
-import { readOwner } from '@/lib/account/owner';
 import {
+  getOwner,
   listServerWorkouts,
   listWorkouts,
   restoreServer,
@@ -12,8 +12,6 @@ import {
   startPollingDevice,
 } from '@/test/account-devices';
 import { createSeed } from '@/test/fixtures';
-
-const getOwner = ({ database }) => database.read(readOwner);
 
 /** Starts `change`, ends the process once the token store's `method` has run, and launches again. */
 async function restartAfterTokenCall(device, method, change) {

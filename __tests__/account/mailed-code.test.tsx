@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
-import { readOwner } from '@/lib/account/owner';
+import { getOwner } from '@/test/account-devices';
 import {
   enterMailedCode,
   fillField,
@@ -10,8 +10,6 @@ import {
   setAppOnline,
   submitCredentials,
 } from '@/test/account-screens';
-
-const getOwner = (app) => app.services.database.read(readOwner);
 
 async function renderCodeScreen() {
   const app = await renderSignIn();
@@ -40,7 +38,7 @@ test('a code signs in without a password', async () => {
   await requestCode(app, ' DEMO@example.com');
   await enterMailedCode(app, TEST_USER.email);
 
-  expect(await getOwner(app)).toMatchObject({ email: TEST_USER.email });
+  expect(await getOwner(app.services)).toMatchObject({ email: TEST_USER.email });
 });
 
 test('asking for a code needs only the address', async () => {
@@ -67,7 +65,7 @@ test('Continue sends the code again after a lost connection', async () => {
 
   await app.press('Continue');
 
-  expect(await getOwner(app)).toMatchObject({ email: NEW_USER.email });
+  expect(await getOwner(app.services)).toMatchObject({ email: NEW_USER.email });
 });
 
 test('the code screen returns after a restart, and still activates the password', async () => {
@@ -96,7 +94,7 @@ test('a user who went back can return to the code', async () => {
   await app.press('I already have a code');
   await enterMailedCode(app, NEW_USER.email);
 
-  expect(await getOwner(app)).toMatchObject({ email: NEW_USER.email });
+  expect(await getOwner(app.services)).toMatchObject({ email: NEW_USER.email });
 });
 
 test('a new code within a minute asks to wait', async () => {
@@ -119,7 +117,7 @@ test.each([
   expect(screen.getByText(/A new code is on its way/)).toBeOnTheScreen();
   await enterMailedCode(app, NEW_USER.email);
 
-  expect(await getOwner(app)).toMatchObject({ email: NEW_USER.email });
+  expect(await getOwner(app.services)).toMatchObject({ email: NEW_USER.email });
 });
 
 test('signing in before verification leads to the code, which completes the signup', async () => {
@@ -129,7 +127,7 @@ test('signing in before verification leads to the code, which completes the sign
   await submitCredentials(app, 'Sign in', NEW_USER);
   await enterMailedCode(app, NEW_USER.email);
 
-  expect(await getOwner(app)).toMatchObject({ email: NEW_USER.email });
+  expect(await getOwner(app.services)).toMatchObject({ email: NEW_USER.email });
 });
 
 describe('Forgot password', () => {
@@ -148,7 +146,7 @@ describe('Forgot password', () => {
 
     await enterMailedCode(app, TEST_USER.email);
 
-    expect(await getOwner(app)).toMatchObject({ email: TEST_USER.email });
+    expect(await getOwner(app.services)).toMatchObject({ email: TEST_USER.email });
     await expect(app.services.api.logIn(TEST_USER)).rejects.toMatchObject({
       code: 'invalid_credentials',
     });
@@ -168,7 +166,7 @@ describe('Forgot password', () => {
   });
 });
 
-test('a token that cannot be stored does not cost the code', async () => {
+test('a token that cannot be stored is retried without a new code', async () => {
   const app = await renderCodeScreen();
   app.services.tokenStore.isLocked = true;
   await enterMailedCode(app, NEW_USER.email);
@@ -177,5 +175,5 @@ test('a token that cannot be stored does not cost the code', async () => {
 
   await app.press('Yes, sign in');
 
-  expect(await getOwner(app)).toMatchObject({ email: NEW_USER.email });
+  expect(await getOwner(app.services)).toMatchObject({ email: NEW_USER.email });
 });

@@ -4,10 +4,10 @@ import * as schema from '@/db/schema';
 import { listSyncRecords } from '@/db/sync-records';
 import { OTHER_TEST_USER, TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
 import { acceptDisclaimer } from '@/lib/account/disclaimer';
-import { readOwner } from '@/lib/account/owner';
 import { savePreferences } from '@/lib/preferences';
 import {
   countDirtyRecords,
+  getOwner,
   holdNextResponse,
   listServerWorkouts,
   listWorkouts,
@@ -26,7 +26,6 @@ import { createTestServices } from '@/test/test-services';
 
 const workout = createWorkout('2027-01-27');
 
-const getOwner = ({ database }) => database.read(readOwner);
 const getProfile = ({ database }) => database.read((reader) => findSingleton(reader, 'profile'));
 
 async function expireWithUnsyncedWorkouts(workoutCount) {
@@ -69,7 +68,7 @@ test('choices made before sign-in do not overwrite an existing profile', async (
   expect(await getProfile(second)).toMatchObject({ theme: 'dark' });
 });
 
-test('scenario 13: unsynced workouts outlast a 401 and upload once when the user returns', async () => {
+test('scenario 13: unsynced workouts persist after a 401 and upload once when the user returns', async () => {
   const device = await expireWithUnsyncedWorkouts(3);
   expect(await getOwner(device)).toMatchObject({ isExpired: true });
   const pushRecords = jest.spyOn(device.api, 'pushRecords');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { OTHER_TEST_USER, TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
-import { readOwner } from '@/lib/account/owner';
+import { getOwner } from '@/test/account-devices';
 import {
   acceptDisclaimer,
   applyEvent,
@@ -14,7 +14,6 @@ import { createSeed } from '@/test/fixtures';
 import { renderApp } from '@/test/render-app';
 import { createTestServices } from '@/test/test-services';
 
-const getOwner = (app) => app.services.database.read(readOwner);
 const getLink = ({ server }, email) =>
   `brando://sign-in?token=${server.getLatestMail(email).token}`;
 const openLink = (app, url) => applyEvent(app, () => app.services.linkSource.openUrl(url));
@@ -44,10 +43,10 @@ test('on a new device, a link waits for the disclaimer, then for the address to 
 
   await acceptDisclaimer(app);
   expect(screen.getByText(TEST_USER.email)).toBeOnTheScreen();
-  expect(await getOwner(app)).toBeNull();
+  expect(await getOwner(app.services)).toBeNull();
   await app.press('Yes, sign in');
 
-  expect(await getOwner(app)).toMatchObject({ email: TEST_USER.email });
+  expect(await getOwner(app.services)).toMatchObject({ email: TEST_USER.email });
 });
 
 test('declining a link for another address revokes its session', async () => {
@@ -58,7 +57,7 @@ test('declining a link for another address revokes its session', async () => {
 
   await app.press('Cancel');
 
-  expect(await getOwner(app)).toBeNull();
+  expect(await getOwner(app.services)).toBeNull();
   expect(logOut).toHaveBeenCalledTimes(1);
 });
 

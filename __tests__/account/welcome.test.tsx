@@ -23,7 +23,7 @@ test('a small phone can pass Welcome', async () => {
   expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
 });
 
-test('the language chosen on Welcome outlasts a restart', async () => {
+test('the language chosen on Welcome persists across a restart', async () => {
   const app = await renderApp();
 
   await app.press('Language: English');

@@ -64,6 +64,17 @@ test('Back without a change leaves at once', async () => {
   expect(screen.getByRole('button', { name: 'Edit questionnaire' })).toBeOnTheScreen();
 });
 
+test.each([
+  ['Done', 'See my plan'],
+  ['Back', 'Back'],
+])('a repeated tap on a step’s "%s" does not press "%s" on the list', async (first, second) => {
+  const app = await openEditor();
+  await app.press(/^Days/);
+  await app.pressNow(first);
+  await app.pressNow(second);
+  expect(screen.getByRole('heading', { name: 'Your answers' })).toBeOnTheScreen();
+});
+
 test('"Keep editing" keeps a change', async () => {
   const app = await openEditor();
   await toggleJoint(app, 'Knees');

@@ -1,7 +1,7 @@
 import { questionnaireSchema, toQuestionnaireInput } from '@/lib/questionnaire/schema';
 import { createQuestionnaire } from '@/test/fixtures';
 
-const parse = (overrides: object) =>
+const parseAnswers = (overrides: object) =>
   questionnaireSchema.safeParse({ ...toQuestionnaireInput(createQuestionnaire()), ...overrides });
 
 test('stored answers pass through the form unchanged', () => {
@@ -26,16 +26,16 @@ test.each([
   ['painfulJoints', undefined],
   ['standing', 'sometimes'],
 ])('%s rejects %j', (field, value) => {
-  expect(parse({ [field]: value }).error?.issues[0]?.path[0]).toBe(field);
+  expect(parseAnswers({ [field]: value }).error?.issues[0]?.path[0]).toBe(field);
 });
 
 test('otherCondition is trimmed, and its limit counts code points', () => {
   const text = '🌿'.repeat(100);
-  expect(parse({ otherCondition: ` ${text} ` }).data?.otherCondition).toBe(text);
+  expect(parseAnswers({ otherCondition: ` ${text} ` }).data?.otherCondition).toBe(text);
 });
 
 test('a blank otherCondition is omitted', () => {
-  expect(parse({ otherCondition: '  ' }).data).toStrictEqual(createQuestionnaire());
+  expect(parseAnswers({ otherCondition: '  ' }).data).toStrictEqual(createQuestionnaire());
 });
 
 test.each([
@@ -47,10 +47,12 @@ test.each([
   [{ conditions: ['me-cfs'], fixedDuration: false }, false],
   [{ fixedDuration: true }, true],
 ])('%j gives fixedDuration %s', (overrides, expected) => {
-  expect(parse(overrides).data?.fixedDuration).toBe(expected);
+  expect(parseAnswers(overrides).data?.fixedDuration).toBe(expected);
 });
 
 test('a stored fixedDuration stays on when its reason is removed', () => {
   const stored = createQuestionnaire({ conditions: ['me-cfs'], fixedDuration: true });
-  expect(parse({ ...toQuestionnaireInput(stored), conditions: [] }).data?.fixedDuration).toBe(true);
+  expect(
+    parseAnswers({ ...toQuestionnaireInput(stored), conditions: [] }).data?.fixedDuration,
+  ).toBe(true);
 });

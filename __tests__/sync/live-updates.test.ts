@@ -67,7 +67,7 @@ test('only a lasting stream resets the reconnection delay', async () => {
   expect(streams.map(({ openedAtMs }) => openedAtMs)).toEqual([0, 1000, 3000, 7000, 8000]);
 });
 
-test('stopping closes the stream for good', async () => {
+test('stopping closes the stream and does not reconnect', async () => {
   const { clock, streams, stop } = startStreams();
 
   stop();

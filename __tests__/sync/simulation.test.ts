@@ -117,16 +117,16 @@ const faultsArbitrary = fc.array(
 
 /** Applies the next of `faults` to each sync request of `device`. */
 function injectFaults({ api, clock }, faults) {
-  const delay = () => new Promise((resolve) => clock.setTimeout(resolve, 5000));
+  const waitForDelay = () => new Promise((resolve) => clock.setTimeout(resolve, 5000));
   for (const method of ['pullRecords', 'pushRecords']) {
     const sendRequest = api[method];
     api[method] = async (...args) => {
       const fault = faults.shift();
       if (fault === 'dropRequest') throw new ApiError('no_response');
-      if (fault === 'delayRequest') await delay();
+      if (fault === 'delayRequest') await waitForDelay();
       const response = await sendRequest(...args);
       if (fault === 'dropResponse') throw new ApiError('no_response');
-      if (fault === 'delayResponse') await delay();
+      if (fault === 'delayResponse') await waitForDelay();
       return response;
     };
   }

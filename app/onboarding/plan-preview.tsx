@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +23,6 @@ export function PlanPreviewScreen({
 }: RootScreenProps<'PlanPreview'>): ReactElement {
   const { t } = useTranslation('preview');
   const { isWide, isLargeText } = useLayout();
-  const isFocused = useIsFocused();
   const { view, query } = usePlanPreview(params);
   const [openSession, setOpenSession] = useState<ScheduledSession | null>(null);
   const header = <ScreenHeader title={t('title')} />;
@@ -72,7 +70,7 @@ export function PlanPreviewScreen({
         </>
       )}
       {/* The sheet hides while an exercise's page is open, and returns with Back. */}
-      {openSession && isFocused && (
+      {openSession && (
         <SessionSheet
           session={openSession}
           onSelectExercise={(exerciseId) =>

@@ -29,7 +29,7 @@ export function WelcomeScreen({ navigation }: AuthenticationScreenProps<'Welcome
   const acceptance = useWriteAction(acceptDisclaimer, () => navigation.navigate('SignIn'));
   useAnnouncement(isDeleted ? t('welcome.deleted') : undefined);
 
-  function start(): void {
+  function submitDisclaimer(): void {
     setHasPressedStart(true);
     if (isAccepted) acceptance.run();
   }
@@ -37,7 +37,7 @@ export function WelcomeScreen({ navigation }: AuthenticationScreenProps<'Welcome
   const actions = (
     <>
       <FieldError message={hasPressedStart && !isAccepted ? t('welcome.tickFirst') : undefined} />
-      <Button label={t('welcome.start')} onPress={start} />
+      <Button label={t('welcome.start')} onPress={submitDisclaimer} />
     </>
   );
   // Where the screen scrolls, a fixed button would hide the checkbox that is still to be ticked.

@@ -10,7 +10,7 @@ import { CODE_LENGTH, parseCode } from '@/lib/account/credentials';
 
 type Props = { code: string; error: string | undefined; onChange: (code: string) => void };
 
-/** One input over six boxes, so that paste, autofill and screen readers meet a plain field. */
+/** One input over six boxes, so that paste, autofill and screen readers use a plain field. */
 export function CodeField({ code, error, onChange }: Props): ReactElement {
   const { t } = useTranslation('account');
   const styles = useStyles();

@@ -16,7 +16,7 @@ import { SignInSheet } from './sign-in-sheet';
 
 type Props = { state: SignInState; children: ReactNode };
 
-/** Ends every way of signing in, and verifies sign-in links once the disclaimer is accepted. */
+/** Completes every sign-in method, and verifies sign-in links once the disclaimer is accepted. */
 export function SignInProvider({ state, children }: Props): ReactElement {
   const services = useServices();
   const account = useAccount();

@@ -49,7 +49,7 @@ export function SignInSheet({
       if (unsyncedChanges.length === 0) return t('confirmation.otherRecords', { email });
       return t('confirmation.loss', { email, changes: formatChanges(unsyncedChanges) });
     };
-    const decline = (): void => {
+    const declineSession = (): void => {
       if (adoption.isPending || transfer.isPending) return;
       account.discardSession(session);
       onClose();
@@ -59,7 +59,7 @@ export function SignInSheet({
         icon={UserRound}
         title={t('confirmation.title')}
         message={<Text variant="label">{session.email}</Text>}
-        onClose={decline}
+        onClose={declineSession}
       >
         {session.passwordDiscarded && (
           <Banner tone="info" icon={KeyRound} message={t('confirmation.passwordDiscarded')} />
@@ -80,7 +80,7 @@ export function SignInSheet({
             onPress={() => adoption.run(session)}
           />
         )}
-        <Button variant="neutral" label={t('common:cancel')} onPress={decline} />
+        <Button variant="neutral" label={t('common:cancel')} onPress={declineSession} />
         {previousOwner && (
           <Button
             variant="danger"

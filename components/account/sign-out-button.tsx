@@ -7,7 +7,7 @@ import { useRootNavigation } from '@/hooks/use-root-navigation';
 
 import { SignOutSheet } from './sign-out-sheet';
 
-/** The way out of an account on the screens that come before Settings. */
+/** Offers sign-out and deletion on the screens from which Settings is unreachable. */
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useRootNavigation();

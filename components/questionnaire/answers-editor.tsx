@@ -35,7 +35,7 @@ export function AnswersEditor({ answers, mode }: Props): ReactElement {
     if (!openStep) await openPreview(setOpenStep);
     else if (await validateStep(openStep)) setOpenStep(null);
   });
-  // The list and a step mount their own buttons, so their guards do not see each other's taps.
+  // The list and a step mount new buttons, and the same-point guard covers only part of a wide one.
   const goForward = useRepeatGuard(advance.run);
   const goBack = useRepeatGuard(() => navigation.goBack());
 

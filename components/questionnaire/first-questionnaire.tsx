@@ -46,7 +46,7 @@ export function FirstQuestionnaire({ initialDraft }: Props): ReactElement {
     if (!nextStep) await openPreview(showStep);
     else if (await validateStep(step)) showStep(nextStep);
   });
-  // Each step mounts its own buttons, so their guards do not see the previous step's tap.
+  // Each step mounts new buttons, and the same-point guard covers only part of a wide one.
   const goForward = useRepeatGuard(advance.run);
   const goBack = useRepeatGuard(() => showStep(previousStep ?? step));
   const onBack = previousStep ? goBack : null;

@@ -40,7 +40,7 @@ export function startSyncEngine(
   let stopLiveUpdates: Unsubscribe | undefined;
 
   const database = guardDatabase(services.database, () => isStopped);
-  // `networkMonitor` never holds a cycle back: the system can report no network while one works.
+  // `networkMonitor` never blocks a cycle: the system can report no network while one works.
   const canPoll = (): boolean => !isStopped && !isExpired && appLifecycle.isForeground();
   const scheduler = createScheduler(services, runCycle, canPoll);
 

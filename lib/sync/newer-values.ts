@@ -85,7 +85,7 @@ function areEqual(first: unknown, second: unknown): boolean {
 }
 
 /**
- * Replaces the enumerated values of a newer release, so that no screen meets one. The originals
+ * Replaces the enumerated values of a newer release, so that no screen receives one. The originals
  * move to the field `newerValues`, which the database keeps as it keeps any unknown field.
  */
 export function replaceNewerValues(record: SyncRecord): SyncRecord {

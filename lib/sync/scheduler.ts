@@ -42,7 +42,7 @@ export function createScheduler(
     } catch (error) {
       failureCount += 1;
       const retryAfterSec = error instanceof ApiError ? error.details.retryAfterSec : undefined;
-      // A request made during the cycle must not cut the server's delay short.
+      // A request made during the cycle must not shorten the server's delay.
       if (retryAfterSec) isRequested = false;
       return Math.max(getBackoffDelayMs(failureCount), (retryAfterSec ?? 0) * 1000);
     }
