@@ -147,13 +147,23 @@ test('a token that cannot be stored leaves the user on Sign in with a message', 
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(TEST_USER.email);
 });
 
-test('Show reveals the password', async () => {
+test.each([1, 2])('Show reveals the password at font scale %i', async (fontScale) => {
+  setWindow({ ...PHONE_WINDOW, fontScale });
   const app = await renderSignIn();
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
   await app.press('Show password');
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test('in landscape, the main button precedes the alternative', async () => {
+  setWindow({ width: 844, height: 390 });
+
+  await renderSignIn();
+
+  const buttons = screen.getAllByRole('button', { name: /^(Create account|E-mail me a code)/ });
+  expect(buttons[0]).toHaveTextContent('Create account');
 });
 
 test('password managers are told whether the password is new', async () => {

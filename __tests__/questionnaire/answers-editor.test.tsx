@@ -118,7 +118,7 @@ test('the preview names a left-out exercise that the new answers restore', async
   });
   await toggleJoint(app, 'Neck');
   await app.press('See my plan');
-  expect(screen.getByText(/too few seated exercises without: Toe lifts\./)).toBeOnTheScreen();
+  expect(screen.getByText(/so your plan needs: Toe lifts\./)).toBeOnTheScreen();
 
   await app.press('Save changes');
   expect((await readPlanView(app)).questionnaire.excludedExerciseIds).toEqual(['finger-fans']);

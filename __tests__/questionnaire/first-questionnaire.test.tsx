@@ -7,6 +7,7 @@ import { EMPTY_ANSWERS } from '@/lib/questionnaire/schema';
 import { createQuestionnaire } from '@/test/fixtures';
 import { answerSteps, renderNewAccount } from '@/test/questionnaire-steps';
 import type { TestApp } from '@/test/render-app';
+import { PHONE_WINDOW, setWindow } from '@/test/window';
 
 const FIXED_DURATION = /^Keep my sessions the same length/;
 const ALL_JOINTS = ['Neck', 'Shoulders', 'Elbows', 'Back', 'Wrists', 'Hips', 'Knees', 'Ankles'];
@@ -23,6 +24,7 @@ async function typeOtherCondition(app: TestApp, text: string) {
   await app.advance(0);
 }
 
+beforeEach(() => setWindow(PHONE_WINDOW));
 afterEach(() => jest.restoreAllMocks());
 
 test('"Start plan" stores every answer and removes the draft', async () => {
@@ -120,6 +122,22 @@ test('an unanswered question shows its message until it is answered', async () =
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+test('the message of an unanswered question follows its options', async () => {
+  await answerSteps(await renderNewAccount(), { canUseFloor: [] }, 'painfulJoints');
+  expect(screen.getAllByText(/^(No|Choose one answer to continue\.)$/).at(-1)).toHaveTextContent(
+    /^Choose/,
+  );
+});
+
+test.each([
+  [320, 1],
+  [390, 0],
+])('at width %i, the number of conditions is shown %i times', async (width, count) => {
+  setWindow({ ...PHONE_WINDOW, width });
+  await renderNewAccount();
+  expect(screen.queryAllByText('Look through all 11 conditions')).toHaveLength(count);
+});
+
 test('the joints step needs a joint or "None"', async () => {
   const app = await renderNewAccount();
   await answerSteps(app, { painfulJoints: [] }, 'hasMat');
@@ -182,6 +200,14 @@ test.each([
     expect(screen.queryAllByText(/already leave out standing exercises/)).toHaveLength(count);
   },
 );
+
+test.each([
+  [['POTS'], 0],
+  [['Lupus'], 2],
+])('with %j, %i standing options promise standing exercises', async (conditions, count) => {
+  await answerSteps(await renderNewAccount(), { conditions }, 'standing');
+  expect(screen.queryAllByRole('radio', { name: /, .*standing/ })).toHaveLength(count);
+});
 
 test('long COVID preselects a fixed length, which the user can turn off', async () => {
   const app = await renderNewAccount();

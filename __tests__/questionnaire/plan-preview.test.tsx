@@ -84,6 +84,18 @@ test.each<[SeedOptions['answers'], number]>([
   expect(screen.queryAllByText(CAUTION)).toHaveLength(count);
 });
 
+test('the caution precedes the other notices', async () => {
+  const answers: SeedOptions['answers'] = {
+    conditions: ['me-cfs'],
+    painfulJoints: [...JOINTS],
+    excludedExerciseIds: ['finger-fans', 'toe-lifts'],
+  };
+  await openCurrentPlan(createSeed({ answers }));
+  const titles = screen.getAllByText(/^Please read|back in your plan$|^A relaxation routine$/);
+  expect(titles).toHaveLength(3);
+  expect(titles[0]).toHaveTextContent(CAUTION);
+});
+
 test('a plan without joint movement is called a relaxation routine', async () => {
   await openCurrentPlan(createSeed({ answers: { painfulJoints: [...JOINTS] } }));
   expect(screen.getByText('A relaxation routine')).toBeOnTheScreen();

@@ -43,10 +43,7 @@ export function WelcomeScreen({ navigation }: AuthenticationScreenProps<'Welcome
   // Where the screen scrolls, a fixed button would hide the checkbox that is still to be ticked.
   const isButtonInline = !isAccepted && (isLargeText || height < FIXED_BUTTON_MIN_HEIGHT);
   return (
-    <Screen
-      hero={<WelcomeHero isCompact={isLargeText || isDeleted} />}
-      footer={!isButtonInline && actions}
-    >
+    <Screen hero={<WelcomeHero hasBanner={isDeleted} />} footer={!isButtonInline && actions}>
       <View style={styles.heading}>
         {isDeleted && <Banner tone="info" icon={CircleCheck} message={t('welcome.deleted')} />}
         <Text role="heading" variant={isNarrow ? 'subtitle' : 'largeTitle'}>

@@ -1,13 +1,12 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
 import type { Credentials, FieldErrorKey } from '@/lib/account/credentials';
 import type { ApiError } from '@/lib/account/request-failure';
+
+import { PasswordToggle } from './password-toggle';
 
 type Props = {
   form: UseFormReturn<Credentials>;
@@ -88,15 +87,9 @@ export function CredentialFields({
         returnKeyType="go"
         secureTextEntry={!isPasswordVisible}
         trailing={
-          <Button
-            variant="text"
-            size="compact"
-            icon={isPasswordVisible ? EyeOff : Eye}
-            label={t(isPasswordVisible ? 'fields.hide' : 'fields.show')}
-            accessibilityLabel={t(
-              isPasswordVisible ? 'fields.hidePassword' : 'fields.showPassword',
-            )}
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+          <PasswordToggle
+            isVisible={isPasswordVisible}
+            onToggle={() => setIsPasswordVisible(!isPasswordVisible)}
           />
         }
       />

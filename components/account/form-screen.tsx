@@ -18,7 +18,8 @@ const COMPACT_HEIGHT = 740;
 
 /**
  * Where the form scrolls, the banner moves beside the button that caused it, and the secondary
- * button moves into the content. With large text, a fixed footer would cover a field's error.
+ * button moves into the content. With large text, a fixed footer would cover a field's error. In
+ * landscape the footer scrolls, and would follow the secondary button.
  */
 export function FormScreen({
   header,
@@ -28,8 +29,9 @@ export function FormScreen({
   primaryButton,
   secondaryButton,
 }: Props): ReactElement {
-  const { height, isLargeText } = useLayout();
+  const { height, isLandscape, isLargeText } = useLayout();
   const isCompact = isLargeText || height < COMPACT_HEIGHT;
+  const hasInlineActions = isLargeText || (isCompact && isLandscape);
   const mainActions = (
     <>
       {isCompact && banner}
@@ -38,10 +40,10 @@ export function FormScreen({
     </>
   );
   return (
-    <Screen header={header} footer={!isLargeText && mainActions}>
+    <Screen header={header} footer={!hasInlineActions && mainActions}>
       {children}
       {!isCompact && banner}
-      {isLargeText && mainActions}
+      {hasInlineActions && mainActions}
       {Boolean(links) && <View>{links}</View>}
       {isCompact && secondaryButton}
     </Screen>

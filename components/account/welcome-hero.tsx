@@ -10,21 +10,23 @@ import { useLayout } from '@/hooks/use-layout';
 import { LanguageButton } from './language-button';
 
 type Props = {
-  /** Takes the least height, for longer content below. */
-  isCompact: boolean;
+  /** Leaves room for a banner below. */
+  hasBanner: boolean;
 };
 
 /** The height that the texts, the disclaimer and the button need below the figure. */
 const CONTENT_HEIGHT = { phone: 450, tablet: 380 };
+const BANNER_HEIGHT = 80;
 const MIN_HEIGHT = 200;
 const MAX_HEIGHT = 720;
 
-export function WelcomeHero({ isCompact }: Props): ReactElement {
+export function WelcomeHero({ hasBanner }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width, height } = useLayout();
+  const { width, height, isLargeText } = useLayout();
   const minHeight = insets.top + MIN_HEIGHT;
   const contentHeight = CONTENT_HEIGHT[width < SIZES.formWidth ? 'phone' : 'tablet'];
-  const freeHeight = isCompact ? 0 : height - contentHeight - insets.bottom;
+  const bannerHeight = hasBanner ? BANNER_HEIGHT : 0;
+  const freeHeight = isLargeText ? 0 : height - contentHeight - bannerHeight - insets.bottom;
   return (
     <View style={{ height: Math.min(Math.max(freeHeight, minHeight), MAX_HEIGHT) }}>
       <FigureViewport

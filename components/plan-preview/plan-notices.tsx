@@ -16,18 +16,18 @@ export function PlanNotices({ answers }: Props): ReactElement {
   const restoredNames = getRestoredExerciseIds(answers).map((id) => t(`exercises:${id}.name`));
   return (
     <>
-      {restoredNames.length > 0 && (
-        <Banner
-          icon={Undo2}
-          title={t('restored.title', { count: restoredNames.length })}
-          message={t('restored.body', { exercises: restoredNames.join(', ') })}
-        />
-      )}
       {hasDelayedSymptomRisk(answers) && (
         <Banner
           icon={TriangleAlert}
           title={t('caution.title')}
           message={`${t('caution.body')}\n\n${t('caution.advice')}`}
+        />
+      )}
+      {restoredNames.length > 0 && (
+        <Banner
+          icon={Undo2}
+          title={t('restored.title', { count: restoredNames.length })}
+          message={t('restored.body', { exercises: restoredNames.join(', ') })}
         />
       )}
       <RelaxationNotice answers={answers} />

@@ -1,3 +1,4 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,10 @@ export function ConditionsStep(): ReactElement {
   const hasTwoColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
   return (
     <>
+      {/* One column scrolls, and can end at the footer as if it were complete. */}
+      {!hasTwoColumns && (
+        <StatusLine icon={ArrowDown} text={t('conditions.listHint', { total: OPTIONS.length })} />
+      )}
       <View style={styles.options}>
         {OPTIONS.map((condition) => (
           <OptionRow

@@ -1,10 +1,12 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { Button } from '@/components/ui/button';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { SIZES } from '@/constants/design-tokens';
 import { useAction } from '@/hooks/use-action';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useLayout } from '@/hooks/use-layout';
@@ -60,10 +62,12 @@ export function FirstQuestionnaire({ initialDraft }: Props): ReactElement {
         key={step}
         step={step}
         header={
-          <ScreenHeader onBack={onBack}>
-            <StepProgress number={stepIndex + 1} total={STEPS.length} />
-            {!isHeaderFull && signOutButton}
-          </ScreenHeader>
+          <View style={styles.header}>
+            <ScreenHeader onBack={onBack}>
+              <StepProgress number={stepIndex + 1} total={STEPS.length} />
+              {!isHeaderFull && signOutButton}
+            </ScreenHeader>
+          </View>
         }
         action={
           <Button label={t(nextStep ? 'continue' : 'questionnaire:seePlan')} onPress={goForward} />
@@ -74,3 +78,7 @@ export function FirstQuestionnaire({ initialDraft }: Props): ReactElement {
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { alignSelf: 'center', width: '100%', maxWidth: SIZES.formWidth },
+});

@@ -32,34 +32,37 @@ export function SingleChoice<Name extends Step>({ name, options }: Props<Name>):
   const step: Step = name;
   const figureSize = FIGURE_SIZES[isNarrow ? 'narrow' : 'regular'];
   return (
-    <>
-      <FieldError message={field.isInvalid ? t('chooseOne') : undefined} />
-      <View role="radiogroup" aria-label={t(`${step}.title`)} style={styles.options}>
-        {options.map(({ value, label, description, exerciseId, leading }) => (
-          <OptionRow
-            key={label}
-            kind="radio"
-            label={label}
-            description={description}
-            leading={
-              exerciseId && !isLargeText ? (
-                <FigureViewport
-                  decorative
-                  exerciseId={exerciseId}
-                  style={[styles.figure, { width: figureSize, height: figureSize }]}
-                />
-              ) : (
-                leading
-              )
-            }
-            selected={field.value === value}
-            onPress={() => field.setValue(value)}
-            style={exerciseId ? styles.pictureOption : styles.option}
-          />
-        ))}
-      </View>
-    </>
+    <View role="radiogroup" aria-label={t(`${step}.title`)} style={styles.options}>
+      {options.map(({ value, label, description, exerciseId, leading }) => (
+        <OptionRow
+          key={label}
+          kind="radio"
+          label={label}
+          description={description}
+          leading={
+            exerciseId && !isLargeText ? (
+              <FigureViewport
+                decorative
+                exerciseId={exerciseId}
+                style={[styles.figure, { width: figureSize, height: figureSize }]}
+              />
+            ) : (
+              leading
+            )
+          }
+          selected={field.value === value}
+          onPress={() => field.setValue(value)}
+          style={exerciseId ? styles.pictureOption : styles.option}
+        />
+      ))}
+    </View>
   );
+}
+
+export function SingleChoiceStatus({ step }: { step: Step }): ReactElement {
+  const { t } = useTranslation('questionnaire');
+  const { isInvalid } = useAnswerField(step);
+  return <FieldError message={isInvalid ? t('chooseOne') : undefined} />;
 }
 
 const styles = StyleSheet.create({

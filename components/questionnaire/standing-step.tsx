@@ -36,7 +36,10 @@ export function StandingStep(): ReactElement {
         options={STANDING_LEVELS.map((level) => ({
           value: level,
           label: t(`standing.options.${level}.label`),
-          description: t(`standing.options.${level}.hint`),
+          description:
+            isStandingExcluded && level !== 'seated'
+              ? undefined
+              : t(`standing.options.${level}.hint`),
           exerciseId: EXERCISE_BY_LEVEL[level],
         }))}
       />

@@ -1,12 +1,9 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import { FormHeading } from '@/components/account/form-heading';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
-import { SIZES, SPACING } from '@/constants/design-tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useLayout } from '@/hooks/use-layout';
 import type { Step } from '@/lib/questionnaire/steps';
 
 import { ConditionsStep } from './conditions-step';
@@ -15,51 +12,43 @@ import { EnergyStep } from './energy-step';
 import { FloorStep } from './floor-step';
 import { JointsStatus, JointsStep } from './joints-step';
 import { MatStep } from './mat-step';
+import { SingleChoiceStatus } from './single-choice';
 import { StandingStep } from './standing-step';
 import { WeekdaysStatus, WeekdaysStep } from './weekdays-step';
 
 /** `Status` is drawn in the footer, where it stays in view while a long step scrolls. */
-const STEP_COMPONENTS: Record<Step, { Fields: ComponentType; Status?: ComponentType }> = {
+type StepComponents = { Fields: ComponentType; Status?: ComponentType<{ step: Step }> };
+
+const STEP_COMPONENTS: Record<Step, StepComponents> = {
   conditions: { Fields: ConditionsStep },
-  canUseFloor: { Fields: FloorStep },
+  canUseFloor: { Fields: FloorStep, Status: SingleChoiceStatus },
   painfulJoints: { Fields: JointsStep, Status: JointsStatus },
-  hasMat: { Fields: MatStep },
-  standing: { Fields: StandingStep },
+  hasMat: { Fields: MatStep, Status: SingleChoiceStatus },
+  standing: { Fields: StandingStep, Status: SingleChoiceStatus },
   weekdays: { Fields: WeekdaysStep, Status: WeekdaysStatus },
-  energy: { Fields: EnergyStep },
-  delayedSymptoms: { Fields: DelayedSymptomsStep },
+  energy: { Fields: EnergyStep, Status: SingleChoiceStatus },
+  delayedSymptoms: { Fields: DelayedSymptomsStep, Status: SingleChoiceStatus },
 };
 
 type Props = { step: Step; header: ReactNode; action: ReactNode; children?: ReactNode };
 
 export function StepScreen({ step, header, action, children }: Props): ReactElement {
   const { t } = useTranslation('questionnaire');
-  const { isLargeText, isNarrow } = useLayout();
   const { Fields, Status } = STEP_COMPONENTS[step];
   useAnnouncement(t(`${step}.title`));
   return (
     <Screen
-      header={<View style={styles.header}>{header}</View>}
+      header={header}
       footer={
         <>
-          {Status && <Status />}
+          {Status && <Status step={step} />}
           {action}
         </>
       }
     >
-      <View style={styles.question}>
-        <Text role="heading" variant={isLargeText || isNarrow ? 'subtitle' : 'title'}>
-          {t(`${step}.title`)}
-        </Text>
-        <Text>{t(`${step}.body`)}</Text>
-      </View>
+      <FormHeading title={t(`${step}.title`)}>{t(`${step}.body`)}</FormHeading>
       <Fields />
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { alignSelf: 'center', width: '100%', maxWidth: SIZES.formWidth },
-  question: { gap: SPACING.xxs, paddingBottom: SPACING.xxs },
-});

@@ -4,7 +4,7 @@ import { FIRST_CODE } from '@/dev/stand-in-server/auth';
 import { ERROR_ADDRESSES, OTHER_TEST_USER, TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
 import { createSeed } from '@/test/fixtures';
 
-import { findControl, tap } from '../device';
+import { findControl, skipTime, tap } from '../device';
 import { acceptDisclaimer, fillField, submitCredentials } from '../sign-in';
 import { defineScenario } from './scenario';
 
@@ -52,6 +52,10 @@ defineScenario(
     await tap(page, checkEmail.resend);
     await expect(page.getByText(account.failure.waitTitle)).toBeVisible();
     await capture('check-email-wait');
+    await skipTime(page, 60_000);
+    await tap(page, checkEmail.resend);
+    await expect(page.getByText(checkEmail.resent)).toBeVisible();
+    await capture('check-email-resent');
 
     await tap(page, checkEmail.changeEmail);
     await tap(page, common.back);
@@ -64,7 +68,14 @@ defineScenario(
     await expect(page.getByText(checkEmail.unverifiedTitle)).toBeVisible();
     await capture('check-email-unverified');
 
-    await page.evaluate(() => window.services.linkSource.openUrl('brando://sign-in?token=used'));
+    await page.evaluate(() => {
+      window.services.networkMonitor.setOnline(false);
+      window.services.linkSource.openUrl('brando://sign-in?token=used');
+    });
+    await expect(findControl(page, common.tryAgain)).toBeVisible();
+    await capture('link-offline');
+    await page.evaluate(() => window.services.networkMonitor.setOnline(true));
+    await tap(page, common.tryAgain);
     await expect(page.getByText(account.link.expiredTitle)).toBeVisible();
     await capture('link-expired');
     await tap(page, common.close);
@@ -101,6 +112,7 @@ defineScenario('account deletion', async ({ page, texts: { account, common }, op
   await tap(page, common.tabs.Settings, 'tab');
   await expect(page.getByText(account.sync.justNow)).toBeVisible();
   await tap(page, signOut.action);
+  await expect(page.getByText(signOut.title)).toBeVisible();
   await capture('sign-out');
   await tap(page, signOut.cancel);
 
@@ -131,6 +143,7 @@ defineScenario('unsynced changes', async ({ page, texts: { account, common }, op
   await findControl(page, account.deletion.action).scrollIntoViewIfNeeded();
   await capture('settings-sync-waiting');
   await tap(page, signOut.action);
+  await expect(page.getByText(signOut.unsyncedTitle)).toBeVisible();
   await capture('sign-out-unsynced');
   await tap(page, signOut.keepChanges);
 
@@ -158,3 +171,21 @@ defineScenario('unsynced changes', async ({ page, texts: { account, common }, op
   await expect(findControl(page, account.confirmation.transferRecords)).toBeVisible();
   await capture('sign-in-after-restore');
 });
+
+defineScenario(
+  'sign-out after expiry',
+  async ({ page, texts: { account, common }, open, capture }) => {
+    await open({ seed: createSeed() });
+    await tap(page, common.tabs.Settings, 'tab');
+    await expect(page.getByText(account.sync.justNow)).toBeVisible();
+    await page.evaluate(async () => {
+      const { api, networkMonitor, tokenStore } = window.services;
+      await api.logOut((await tokenStore.readToken())!);
+      networkMonitor.setOnline(true);
+    });
+    await expect(page.getByText(account.expired.title)).toBeVisible();
+    await tap(page, account.signOut.action);
+    await expect(page.getByText(account.signOut.expiredMessage)).toBeVisible();
+    await capture('sign-out-expired');
+  },
+);

@@ -25,8 +25,10 @@ defineScenario('first questionnaire', async ({ page, locale, texts, open, captur
   await tap(page, startsWith(questionnaire.yes), 'radio');
   await tap(page, common.continue);
 
-  await tap(page, common.joints.neck, 'checkbox');
+  await tap(page, common.continue);
+  await capture('questionnaire-joints-error');
   await page.getByTestId('body-map-wrists').first().click();
+  await tap(page, common.joints.neck, 'checkbox');
   await capture('questionnaire-joints');
   await tap(page, common.continue);
 
@@ -68,7 +70,11 @@ defineScenario('edited questionnaire', async ({ page, texts, open, capture }) =>
   await open({
     seed: createSeed({
       doneCount: 9,
-      answers: { conditions: ['arthritis'], excludedExerciseIds: ['toe-lifts'] },
+      answers: {
+        conditions: ['arthritis'],
+        canUseFloor: false,
+        excludedExerciseIds: ['toe-lifts'],
+      },
     }),
   });
   await tap(page, common.tabs.Settings, 'tab');
@@ -79,6 +85,9 @@ defineScenario('edited questionnaire', async ({ page, texts, open, capture }) =>
   await tap(page, settings.editQuestionnaire);
   await capture('questionnaire-overview');
 
+  await tap(page, startsWith(questionnaire.hasMat.name));
+  await capture('questionnaire-mat-no-floor');
+  await tap(page, common.done);
   await tap(page, startsWith(questionnaire.painfulJoints.name));
   for (const joint of JOINTS) await tap(page, common.joints[joint], 'checkbox');
   await capture('questionnaire-relaxation');

@@ -80,7 +80,7 @@ export const account = {
     otherRecords:
       'This device holds the plan and history of {{email}}, which may be the only copy. Signing in deletes them from this device.',
     missingRecords:
-      'The plan and history on this device are not in this account. Keep them to add them to it.',
+      'The plan and history on this device are not in this account. If you keep them, they are added to it.',
     transferRecords: 'Keep them and sign in',
     discardChanges: 'Delete them and sign in',
   },

@@ -11,7 +11,7 @@ export const preview = {
   restored: {
     title_one: 'An exercise is back in your plan',
     title_other: 'Some exercises are back in your plan',
-    body: 'These answers leave too few seated exercises without: {{exercises}}.',
+    body: 'Your answers leave few seated exercises, so your plan needs: {{exercises}}.',
   },
   madeForYou: 'Made for you',
   effects: {

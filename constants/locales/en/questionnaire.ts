@@ -11,6 +11,7 @@ export const questionnaire = {
     name: 'Conditions',
     title: 'What are you living with?',
     body: 'Choose any that apply, or none.',
+    listHint: 'Look through all {{total}} conditions',
     other: 'Something else',
     otherTooLong: 'Shorten this to {{count}} characters or fewer.',
     none: 'None',

@@ -13,7 +13,7 @@ export const preview: typeof english = {
   restored: {
     title_one: 'Um exercício voltou ao seu plano',
     title_other: 'Alguns exercícios voltaram ao seu plano',
-    body: 'Com estas respostas, ficariam poucos exercícios na cadeira sem: {{exercises}}.',
+    body: 'Restam poucos exercícios na cadeira, por isso o seu plano precisa de: {{exercises}}.',
   },
   madeForYou: 'Feito para si',
   effects: {

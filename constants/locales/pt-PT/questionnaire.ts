@@ -13,8 +13,9 @@ export const questionnaire: typeof english = {
     name: 'Condições de saúde',
     title: 'Que condições de saúde tem?',
     body: 'Escolha as que se aplicam, ou nenhuma.',
+    listHint: 'Veja as {{total}} condições da lista',
     other: 'Outra',
-    otherTooLong: 'Encurte o texto para {{count}} caracteres ou menos.',
+    otherTooLong: 'Use no máximo {{count}} caracteres.',
     none: 'Nenhuma',
   },
   canUseFloor: {
