@@ -88,7 +88,7 @@ export function createWorkoutRecord({ id, ...data }: Workout, overrides: object 
 }
 
 /** Stores records on the server, as another device of the test user would. */
-export async function pushFromElsewhere(
+export async function pushFromOtherDevice(
   { api }: TestServices,
   records: SyncRecord[],
 ): Promise<void> {

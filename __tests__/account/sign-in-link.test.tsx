@@ -18,7 +18,7 @@ const getLink = ({ server }, email) =>
   `brando://sign-in?token=${server.getLatestMail(email).token}`;
 const openLink = (app, url) => applyEvent(app, () => app.services.linkSource.openUrl(url));
 
-async function requestLinkElsewhere(services, email = TEST_USER.email) {
+async function requestLinkOnOtherDevice(services, email = TEST_USER.email) {
   await services.api.requestMagicLink({ email, locale: 'en' });
   return getLink(services, email);
 }
@@ -36,7 +36,7 @@ test('a link that this device requested signs in from a cold start, with its pas
 
 test('on a new device, a link waits for the disclaimer, then for the address to be confirmed', async () => {
   const services = await createTestServices();
-  services.linkSource.initialUrl = await requestLinkElsewhere(services);
+  services.linkSource.initialUrl = await requestLinkOnOtherDevice(services);
   const verifyChallenge = jest.spyOn(services.api, 'verifyChallenge');
   const app = await renderApp(services);
   expect(verifyChallenge).not.toHaveBeenCalled();
@@ -53,7 +53,7 @@ test('declining a link for another address revokes its session', async () => {
   const app = await renderSignIn();
   await submitCredentials(app, 'Create account', NEW_USER);
   const logOut = jest.spyOn(app.services.api, 'logOut');
-  await openLink(app, await requestLinkElsewhere(app.services));
+  await openLink(app, await requestLinkOnOtherDevice(app.services));
 
   await app.press('Cancel');
 
@@ -72,7 +72,7 @@ test('scenario 20: the link of a signup made elsewhere says that its password wa
 
 test('an expired link says so', async () => {
   const app = await renderSignIn();
-  const link = await requestLinkElsewhere(app.services);
+  const link = await requestLinkOnOtherDevice(app.services);
   await app.advance(15 * 60_000);
 
   await openLink(app, link);
@@ -82,7 +82,7 @@ test('an expired link says so', async () => {
 
 test('a link opened offline can be tried again', async () => {
   const app = await renderSignIn();
-  const link = await requestLinkElsewhere(app.services);
+  const link = await requestLinkOnOtherDevice(app.services);
   await setAppOnline(app, false);
   await openLink(app, link);
   await setAppOnline(app, true);
@@ -96,7 +96,7 @@ test('a link is not used while a user is signed in', async () => {
   const app = await renderApp({ seed: createSeed() });
   const verifyChallenge = jest.spyOn(app.services.api, 'verifyChallenge');
 
-  await openLink(app, await requestLinkElsewhere(app.services, OTHER_TEST_USER.email));
+  await openLink(app, await requestLinkOnOtherDevice(app.services, OTHER_TEST_USER.email));
   await applyEvent(app, () => app.services.server.expireSessions(TEST_USER.email));
 
   expect(verifyChallenge).not.toHaveBeenCalled();

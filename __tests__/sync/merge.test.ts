@@ -12,7 +12,7 @@ import {
   holdNextResponse,
   listServerWorkouts,
   listWorkouts,
-  pushFromElsewhere,
+  pushFromOtherDevice,
   saveWorkout,
   setOnline,
   settleSync,
@@ -74,7 +74,7 @@ test('scenario 1: a workout of yesterday, uploaded after B pulled, reaches B', a
   const [first, second] = await startTwoDevices();
   await saveWorkout(second, createWorkout('2027-01-28'));
 
-  await pushFromElsewhere(first, [createWorkoutRecord(workout)]);
+  await pushFromOtherDevice(first, [createWorkoutRecord(workout)]);
 
   expect(await listWorkouts(second)).toContainEqual(workout);
 });
@@ -196,7 +196,7 @@ test('scenario 7: an edit during a push is uploaded next', async () => {
 
 test('scenario 17: fields of a newer release survive an edit', async () => {
   const device = await startDevice();
-  await pushFromElsewhere(device, [createWorkoutRecord({ ...workout, heartRate: { max: 98 } })]);
+  await pushFromOtherDevice(device, [createWorkoutRecord({ ...workout, heartRate: { max: 98 } })]);
 
   await editNote(device, workout.id, 'edited');
 

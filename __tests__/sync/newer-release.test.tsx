@@ -7,7 +7,7 @@ import { savePreferences } from '@/lib/preferences';
 import {
   createWorkoutRecord,
   listWorkouts,
-  pushFromElsewhere,
+  pushFromOtherDevice,
   settleSync,
   startDevice,
 } from '@/test/account-devices';
@@ -60,7 +60,7 @@ function createNewerSeed() {
 async function renderWithNewerRecords() {
   const newerDevice = await createTestServices({ seed: createNewerSeed() });
   const records = await newerDevice.database.read((reader) => listSyncRecords(reader, 'dirty'));
-  await pushFromElsewhere(newerDevice, records);
+  await pushFromOtherDevice(newerDevice, records);
   const device = await startDevice({ server: newerDevice.server });
   device.stop();
   return renderApp(device);

@@ -64,7 +64,7 @@ export function createAccountController(
     });
   }
 
-  /** Runs `change` with sync stopped, then syncs for whoever owns the database, even on failure. */
+  /** Runs `change` with sync stopped, then syncs for the database's owner, even on failure. */
   function changeSession(change?: () => Promise<void>): Promise<void> {
     return enqueue(async () => {
       engine?.stop();

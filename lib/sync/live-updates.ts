@@ -3,7 +3,7 @@ import type { Services } from '@/lib/services';
 
 import { getBackoffDelayMs } from './backoff';
 
-/** Two missed heartbeats mean that the connection is dead. */
+/** After two missed heartbeats, the connection counts as lost. */
 const HEARTBEAT_TIMEOUT_MS = 75_000;
 
 /**

@@ -28,7 +28,7 @@ const KNOWN_VALUES = {
   answer: listValues<CheckIn['answer']>({ better: true, same: true, worse: true }),
 };
 
-/** Differs in a release that knows more values, which must then pull every record again. */
+/** Differs in a release that declares more values, which must then pull every record again. */
 export const KNOWN_VALUE_COUNT = Object.values(KNOWN_VALUES).flat().length;
 
 function isKnownValue(field: keyof typeof KNOWN_VALUES, value: string): boolean {
