@@ -12,7 +12,11 @@ import (
 	"brando/server/internal/api"
 )
 
-const maxPushRecordCount = 100
+const (
+	maxPushRecordCount = 100
+	// A page of 1 MiB takes this long at 28 kbit/s. The server's WriteTimeout would end it sooner.
+	pullWriteTimeout = 5 * time.Minute
+)
 
 var pullBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
@@ -66,6 +70,8 @@ type pullResponse struct {
 
 func (r pullResponse) VisitPullRecordsResponse(w http.ResponseWriter) error {
 	defer pullBuffers.Put(r.body)
+	// It fails only when the client is gone.
+	_ = http.NewResponseController(w).SetWriteDeadline(time.Now().Add(pullWriteTimeout))
 	w.Header().Set("Content-Type", "application/json")
 	w.Header().Set("Content-Length", strconv.Itoa(r.body.Len()))
 	_, _ = w.Write(r.body.Bytes()) // It fails only when the client is gone.

@@ -39,7 +39,7 @@ type Config struct {
 	TrustedProxies       []string
 	BcryptCost           int
 	HeartbeatInterval    time.Duration
-	// TransferTimeout limits reading a request, and writing a response other than a stream.
+	// TransferTimeout limits reading a request, and writing a response other than a pull or a stream.
 	TransferTimeout time.Duration
 }
 

@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -88,6 +89,27 @@ func TestPageHoldsAtMostOneMebibyte(t *testing.T) {
 
 	assert.Len(t, device.PullPage(0).Records, 17)
 	assert.Len(t, device.PullAll(), 21)
+}
+
+// Loopback buffers would absorb a whole page, so a table lock delays the response instead of a slow reader.
+func TestPullResponseOutlastsTheTransferTimeout(t *testing.T) {
+	t.Parallel()
+	env := newEnvironment(t)
+	env.config.TransferTimeout = time.Second
+	env.startReplica()
+	device := env.seedDevice(ownerEmail)
+	tx, err := env.db.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { _ = tx.Rollback(t.Context()) }()
+	_, err = tx.Exec(t.Context(), `LOCK TABLE records`)
+	require.NoError(t, err)
+	response := make(chan testapi.Response, 1)
+	go func() { response <- device.Get(pullPath) }()
+
+	time.Sleep(2 * env.config.TransferTimeout)
+	require.NoError(t, tx.Commit(t.Context()))
+
+	(<-response).RequireStatus(http.StatusOK)
 }
 
 func TestScenario1OldRecordPushedAfterAPullIsReceived(t *testing.T) {
