@@ -57,7 +57,7 @@ describe('Exercises tab', () => {
   });
 
   test.each<[Partial<Questionnaire>, string]>([
-    [{ painfulJoints: ['knees', 'hips'] }, 'It loads your hips, knees.'],
+    [{ painfulJoints: ['knees', 'hips'] }, 'It loads your hips and knees.'],
     [{ conditions: ['me-cfs'] }, 'Left out for your answer “ME/CFS”.'],
     [{ delayedSymptoms: 'yes' }, 'Left out because small efforts make you worse later.'],
     [{ canUseFloor: false }, 'It means getting down to the floor.'],

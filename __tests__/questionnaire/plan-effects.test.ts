@@ -19,7 +19,7 @@ test.each<[Partial<Questionnaire>, string, string]>([
   ],
   [
     { painfulJoints: ['knees', 'neck'] },
-    'Painful joints: neck, knees',
+    'Painful joints: neck and knees',
     'No exercises that load them\nThat includes every standing exercise',
   ],
   [{ painfulJoints: ['neck'] }, 'Painful joints: neck', 'No exercises that load them'],

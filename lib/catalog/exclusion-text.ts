@@ -1,15 +1,20 @@
+import { formatList } from '@/lib/format';
 import { getTranslator } from '@/lib/i18n';
 import type { ExclusionReason } from '@/lib/plan/eligibility';
 import type { Locale } from '@/lib/records';
 
 import { type Joint, JOINTS } from './types';
 
-/** Lower case, head to foot, and joined by commas only: "wrists and hands" holds a conjunction. */
+/** Lower case, head to foot. The label of `wrists` contains a conjunction, so it ends the list. */
 export function formatJoints(joints: readonly Joint[], locale: Locale): string {
   const t = getTranslator(locale, 'common');
-  return JOINTS.filter((joint) => joints.includes(joint))
-    .map((joint) => t(`joints.${joint}`).toLowerCase())
-    .join(', ');
+  const formatJoint = (joint: Joint): string => t(`joints.${joint}`).toLowerCase();
+  const labels = JOINTS.filter((joint) => joint !== 'wrists' && joints.includes(joint)).map(
+    formatJoint,
+  );
+  return joints.includes('wrists')
+    ? [...labels, formatJoint('wrists')].join(', ')
+    : formatList(labels, locale);
 }
 
 export function formatExclusionReason(reason: ExclusionReason, locale: Locale): string {
