@@ -25,7 +25,7 @@ const BACKGROUNDS = [
   'dangerSurface',
 ];
 
-const combine = (foregrounds, backgrounds) =>
+const listColorPairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 
 describe.each([
@@ -42,13 +42,16 @@ describe.each([
 
   test('text has a contrast of 4.5 on every background', () => {
     expect(
-      listPairsBelow(4.5, [...combine(TEXT_COLORS, BACKGROUNDS), ['onAccent', 'accent']]),
+      listPairsBelow(4.5, [...listColorPairs(TEXT_COLORS, BACKGROUNDS), ['onAccent', 'accent']]),
     ).toEqual([]);
   });
 
   test('control borders and graphics have a contrast of 3', () => {
     expect(
-      listPairsBelow(3, combine(['controlBorder', 'accentGraphic'], ['background', 'surface'])),
+      listPairsBelow(
+        3,
+        listColorPairs(['controlBorder', 'accentGraphic'], ['background', 'surface']),
+      ),
     ).toEqual([]);
   });
 });

@@ -11,16 +11,18 @@ import { Text } from '@/components/ui/text';
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/design-tokens';
 import { createStylesHook } from '@/hooks/use-theme';
 import { listExerciseSteps } from '@/lib/catalog/exercise-texts';
+import { getExercise } from '@/lib/catalog/exercises';
 import type { Condition, ExerciseId } from '@/lib/catalog/types';
 
 type Props = { exerciseId: ExerciseId; conditions: Condition[] };
 
 export function ExerciseInstructions({ exerciseId, conditions }: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'exercises']);
   const { t: translateExercise } = useTranslation('exercises');
   const styles = useStyles();
   const numberSize = SIZES.icon * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const mistakes = translateExercise(`${exerciseId}.mistakes`, { returnObjects: true });
+  const { breathingKey, mistakesKey } = getExercise(exerciseId);
+  const mistakes = t(mistakesKey, { returnObjects: true });
   return (
     <>
       <HeadingRow title={t('detail.steps')} />
@@ -40,7 +42,7 @@ export function ExerciseInstructions({ exerciseId, conditions }: Props): ReactEl
         <ListRow
           icon={Wind}
           title={t('detail.breathing')}
-          description={<Text>{translateExercise(`${exerciseId}.breathing`)}</Text>}
+          description={<Text>{t(breathingKey)}</Text>}
         />
         <ListRow
           icon={Lightbulb}

@@ -30,9 +30,9 @@ export function ExerciseRow({ exerciseId, onPress, detail, note }: Props): React
   const { t } = useTranslation(['common', 'exercises', 'library']);
   const { isLargeText, isNarrow } = useLayout();
   const { nameKey, position, category, jointsLoaded } = getExercise(exerciseId);
-  const hasSpareWidth = !isNarrow && !isLargeText;
+  const isRegularWidth = !isNarrow && !isLargeText;
   const thumbnailSize =
-    THUMBNAIL_SIZES[detail === undefined && hasSpareWidth ? 'regular' : 'compact'];
+    THUMBNAIL_SIZES[detail === undefined && isRegularWidth ? 'regular' : 'compact'];
   // The thumbnail costs more than the rest of the row, so it follows in an interruptible render.
   const showsThumbnail = useDeferredValue(true, false);
 
@@ -67,7 +67,7 @@ export function ExerciseRow({ exerciseId, onPress, detail, note }: Props): React
           </View>
         )}
       </View>
-      {hasSpareWidth && <Icon glyph={ChevronRight} color="textSecondary" size={SIZES.smallIcon} />}
+      {isRegularWidth && <Icon glyph={ChevronRight} color="textSecondary" size={SIZES.smallIcon} />}
     </Touchable>
   );
 }

@@ -66,7 +66,7 @@ export type Condition = (typeof CONDITIONS)[number];
 export type Position = 'seated' | 'standing' | 'floor';
 export type Category =
   'breathing' | 'mobility' | 'stretch' | 'strength' | 'balance' | 'circulation';
-export type SideMode = 'none' | 'alternating' | 'switchHalfway';
+type SideMode = 'none' | 'alternating' | 'switchHalfway';
 export type ExerciseTag =
   | 'upright'
   | 'overhead'

@@ -3,7 +3,7 @@ import type { ExerciseId } from '@/lib/catalog/types';
 export type BodyRegion =
   'breath' | 'head' | 'shoulders' | 'arms' | 'trunk' | 'hips' | 'thighs' | 'feet';
 
-/** Where each exercise is felt most. `jointsLoaded` cannot tell: it lists every joint under load. */
+/** The primary region of each exercise. `jointsLoaded` differs: it lists every joint under load. */
 export const BODY_REGIONS: Record<ExerciseId, BodyRegion> = {
   'belly-breathing': 'breath',
   'rib-breathing': 'breath',

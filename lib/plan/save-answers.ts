@@ -12,12 +12,9 @@ import { requirePlanView } from './load-plan';
 import type { PlanView } from './plan-view';
 import { rebuildRemainingSessions } from './rebuild';
 
-/** `restoredExerciseIds` are left-out exercises that the answers needed back. Tell the user. */
-type SaveAnswersResult = { restoredExerciseIds: ExerciseId[] };
-
 type LeaveOutResult = 'leftOut' | 'tooFewSeatedExercises';
 
-function withoutExclusions(questionnaire: Questionnaire, exerciseIds: string[]): Questionnaire {
+function removeExclusions(questionnaire: Questionnaire, exerciseIds: string[]): Questionnaire {
   const excludedExerciseIds = questionnaire.excludedExerciseIds.filter(
     (id) => !exerciseIds.includes(id),
   );
@@ -41,16 +38,11 @@ export function buildPlan(id: string, questionnaire: Questionnaire, now: Date): 
 }
 
 /** Stores `answers` and a new plan, which replaces the current one. */
-export async function createPlan(
-  transaction: Transaction,
-  answers: Questionnaire,
-): Promise<SaveAnswersResult> {
-  const restoredExerciseIds = getRestoredExerciseIds(answers);
-  const questionnaire = withoutExclusions(answers, restoredExerciseIds);
+export async function createPlan(transaction: Transaction, answers: Questionnaire): Promise<void> {
+  const questionnaire = removeExclusions(answers, getRestoredExerciseIds(answers));
   const id = String(Number((await findCurrentPlan(transaction))?.id ?? 0) + 1);
   await saveSingleton(transaction, 'questionnaire', questionnaire);
   await saveRecord(transaction, 'plan', buildPlan(id, questionnaire, transaction.getNow()));
-  return { restoredExerciseIds };
 }
 
 async function saveRebuiltPlan(
@@ -67,11 +59,13 @@ async function saveRebuiltPlan(
 export async function saveEditedAnswers(
   transaction: Transaction,
   answers: Questionnaire,
-): Promise<SaveAnswersResult> {
+): Promise<void> {
   const view = await requirePlanView(transaction, transaction.getNow());
-  const restoredExerciseIds = getRestoredExerciseIds(answers);
-  await saveRebuiltPlan(transaction, view, withoutExclusions(answers, restoredExerciseIds));
-  return { restoredExerciseIds };
+  await saveRebuiltPlan(
+    transaction,
+    view,
+    removeExclusions(answers, getRestoredExerciseIds(answers)),
+  );
 }
 
 export async function leaveOutExercise(
@@ -79,7 +73,7 @@ export async function leaveOutExercise(
   exerciseId: ExerciseId,
 ): Promise<LeaveOutResult> {
   const view = await requirePlanView(transaction, transaction.getNow());
-  const answers = withoutExclusions(view.questionnaire, [exerciseId]);
+  const answers = removeExclusions(view.questionnaire, [exerciseId]);
   if (!canLeaveOutExercise(exerciseId, answers)) return 'tooFewSeatedExercises';
   const excludedExerciseIds = [...answers.excludedExerciseIds, exerciseId];
   await saveRebuiltPlan(transaction, view, { ...answers, excludedExerciseIds });
@@ -91,5 +85,5 @@ export async function restoreExercise(
   exerciseId: ExerciseId,
 ): Promise<void> {
   const view = await requirePlanView(transaction, transaction.getNow());
-  await saveRebuiltPlan(transaction, view, withoutExclusions(view.questionnaire, [exerciseId]));
+  await saveRebuiltPlan(transaction, view, removeExclusions(view.questionnaire, [exerciseId]));
 }

@@ -39,7 +39,6 @@ export const common = {
   /** date-fns patterns. */
   datePatterns: {
     full: 'EEEE d MMMM',
-    fullWithYear: 'EEEE d MMMM yyyy',
     medium: 'EEE d MMMM',
     dayMonth: 'd MMMM',
     dayMonthYear: 'd MMMM yyyy',
