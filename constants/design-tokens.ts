@@ -153,6 +153,8 @@ export const SIZES = {
 export const WIDE_LAYOUT_WIDTH = 900;
 /** Window width below which labels need a whole row. */
 export const NARROW_LAYOUT_WIDTH = 360;
+/** Window height below which decorative icons are omitted and figures shrink. */
+export const SHORT_LAYOUT_HEIGHT = 700;
 /** Font scale above which columns stack. */
 export const LARGE_TEXT_SCALE = 1.3;
 export const MAX_FONT_SCALE = 2;

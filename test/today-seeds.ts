@@ -1,9 +1,12 @@
 import { addHours } from 'date-fns/addHours';
 
+import type { Seed } from '@/dev/seed';
 import type { CheckInAnswer } from '@/lib/plan/check-in';
+import { CHECKPOINT } from '@/lib/player/checkpoint';
 import type { Plan, Workout } from '@/lib/records';
 
 import { createSeed } from './fixtures';
+import { createTestSession } from './session-builders';
 
 type PlanSeed = ReturnType<typeof createSeed>;
 
@@ -36,6 +39,13 @@ export function createRepeatedWorseSeed(): PlanSeed {
   return changeLastWorkouts(createSeed({ doneCount: 10 }), 2, (workout) =>
     answerAfter(workout, 21, 'worse'),
   );
+}
+
+/** Adds a checkpoint of the next session, at 240 s. */
+export function interruptNextSession(seed: PlanSeed): Seed {
+  const index = seed.workouts.length + 1;
+  const checkpoint = { ...createTestSession(240), plannedSessionId: `1:${index}`, index };
+  return { ...seed, deviceValues: [[CHECKPOINT, checkpoint]] };
 }
 
 /** At `TEST_NOW`, eight comfortable sessions of a fixed duration have their 48-hour answer. */

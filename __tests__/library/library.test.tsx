@@ -6,6 +6,7 @@ import type { Questionnaire } from '@/lib/records';
 import { createSeed, TEST_NOW } from '@/test/fixtures';
 import { renderApp, type TestApp } from '@/test/render-app';
 import { startsWith } from '@/test/starts-with';
+import { createTestServices } from '@/test/test-services';
 
 const LEAVE_OUT = /^Leave out of my plan/;
 
@@ -124,5 +125,40 @@ describe('exercise detail', () => {
     expect(screen.getByText(/^Sessions need at least 5 seated exercises/)).toBeOnTheScreen();
     await app.press('Close');
     expect(screen.getByRole('switch', { name: LEAVE_OUT })).not.toBeChecked();
+  });
+});
+
+describe('when the plan cannot be read', () => {
+  const PLAN_WORKOUTS_STATEMENT = /"planned_session_id" in /;
+
+  async function renderAppWithFailingPlanQuery() {
+    const services = await createTestServices({ seed: createSeed({ doneCount: 1 }) });
+    services.driver.failingStatements = PLAN_WORKOUTS_STATEMENT;
+    return renderApp(services);
+  }
+
+  async function retryWithoutFailure(app: TestApp) {
+    await screen.findByText('This could not be opened');
+    app.services.driver.failingStatements = null;
+    await app.press('Try again');
+  }
+
+  test('the Exercises tab offers to try again', async () => {
+    const app = await renderAppWithFailingPlanQuery();
+    await app.press('Exercises', 'tab');
+    await retryWithoutFailure(app);
+    expect(await screen.findByText('33 in total')).toBeOnTheScreen();
+  });
+
+  test('the exercise detail offers to try again', async () => {
+    const app = await renderAppWithFailingPlanQuery();
+    await app.press('Progress', 'tab');
+    // The workout screen runs the same statement, and must open.
+    app.services.driver.failingStatements = null;
+    await app.press(/Session 1/);
+    app.services.driver.failingStatements = PLAN_WORKOUTS_STATEMENT;
+    await app.press('Shoulder rolls');
+    await retryWithoutFailure(app);
+    expect(await screen.findByRole('heading', { name: 'Shoulder rolls' })).toBeOnTheScreen();
   });
 });

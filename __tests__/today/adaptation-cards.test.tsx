@@ -9,6 +9,7 @@ import {
   createCheckInSeed,
   createOfferSeed,
   createRepeatedWorseSeed,
+  interruptNextSession,
 } from '@/test/today-seeds';
 import { PHONE_WINDOW, setWindow } from '@/test/window';
 
@@ -99,9 +100,7 @@ describe('check-in', () => {
 });
 
 it('gives an interrupted session the card and the primary action', async () => {
-  await renderApp({
-    seed: { ...createCheckInSeed(), deviceValues: createInterruptedSeed(240).deviceValues },
-  });
+  await renderApp({ seed: interruptNextSession(createCheckInSeed()) });
   expect(await screen.findByRole('button', { name: 'Resume session' })).toBeOnTheScreen();
   expect(screen.queryByText(QUESTION)).toBeNull();
   expect(screen.queryByRole('button', { name: 'Start session' })).toBeNull();

@@ -16,6 +16,7 @@ import { QueryFallback } from '@/components/ui/query-fallback';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
+import { useLayout } from '@/hooks/use-layout';
 import { usePlanView } from '@/hooks/use-plan-view';
 import { usePreferences } from '@/hooks/use-preferences';
 import type { RootScreenProps } from '@/hooks/use-root-navigation';
@@ -27,6 +28,7 @@ export function ExerciseScreen({ navigation, route }: RootScreenProps<'Exercise'
   const { exerciseId, draft } = route.params;
   const { t } = useTranslation(['library', 'exercises']);
   const { locale } = usePreferences();
+  const { isLargeText } = useLayout();
   const { view, query } = usePlanView();
   const [isEasier, setIsEasier] = useState(false);
 
@@ -49,7 +51,7 @@ export function ExerciseScreen({ navigation, route }: RootScreenProps<'Exercise'
     <ExerciseDetailLayout
       figure={<ExerciseDemonstration exerciseId={exerciseId} easier={isEasier} />}
     >
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isLargeText ? 'heading' : 'title'}>
         {t(exercise.nameKey)}
       </Text>
       <ExerciseTags exercise={exercise} isLeftOut={isLeftOut} />

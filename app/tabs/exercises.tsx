@@ -27,7 +27,13 @@ export function ExercisesScreen(): ReactElement {
   const total = EXERCISES.length;
   useAnnouncement(count < total ? t('matchesAnnouncement', { count }) : undefined);
 
-  if (!view) return <QueryFallback query={query} />;
+  if (!view) {
+    return (
+      <Screen isTab>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
   return (
     <Screen isTab scrolls={false}>
       <ExerciseList

@@ -13,13 +13,12 @@ import { SoreJointsSheet } from '@/components/today/sore-joints-sheet';
 import { TodayLayout } from '@/components/today/today-layout';
 import { TodayOptions } from '@/components/today/today-options';
 import { UpperCard } from '@/components/today/upper-card';
-import { useIsTablet } from '@/components/today/use-is-tablet';
+import { useTodayLayout } from '@/components/today/use-today-layout';
 import { WeekStrip } from '@/components/today/week-strip';
 import { WorseSheet } from '@/components/today/worse-sheet';
 import { HeadingRow } from '@/components/ui/heading-row';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
 import { QueryFallback } from '@/components/ui/query-fallback';
-import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { type Today, useToday } from '@/hooks/use-today';
@@ -34,21 +33,19 @@ type ContentProps = { today: Today };
 const TodayContent = memo(function TodayContent({ today }: ContentProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = usePreferences();
-  const { isWide } = useLayout();
-  const isTablet = useIsTablet();
+  const { isTablet } = useTodayLayout();
   const navigation = useRootNavigation();
   const [sheet, setSheet] = useState<SheetName | null>(null);
 
   const { view, day, weekDays, session, card, interruptedSession } = today;
   const shownSession = interruptedSession ?? session;
   const closeSheet = (): void => setSheet(null);
-  const listsExercises = isTablet || isWide;
 
   function renderPrimaryAction(): ReactElement | null {
     if (interruptedSession) {
       return (
         <LowEnergyTheme enabled={interruptedSession.lowEnergy}>
-          <InterruptedActions session={interruptedSession} />
+          <InterruptedActions session={interruptedSession} day={day} />
         </LowEnergyTheme>
       );
     }
@@ -76,12 +73,13 @@ const TodayContent = memo(function TodayContent({ today }: ContentProps): ReactE
         mainCard={
           <MainCard
             today={today}
-            onOpenExercises={listsExercises ? undefined : () => setSheet('exercises')}
+            onOpenExercises={isTablet ? undefined : () => setSheet('exercises')}
           />
         }
+        hasSession={shownSession !== null}
         exerciseList={
           shownSession &&
-          listsExercises && (
+          isTablet && (
             <LowEnergyFade enabled={shownSession.lowEnergy}>
               {() => (
                 <SessionExerciseList
@@ -92,22 +90,22 @@ const TodayContent = memo(function TodayContent({ today }: ContentProps): ReactE
             </LowEnergyFade>
           )
         }
+        lowEnergyToggle={
+          session && (
+            <LowEnergyFade enabled={session.lowEnergy}>
+              {(lowEnergy) => (
+                <LowEnergyRow
+                  lowEnergy={lowEnergy}
+                  lowEnergySuggestion={session.lowEnergySuggestion}
+                />
+              )}
+            </LowEnergyFade>
+          )
+        }
         options={
-          <>
-            {session && (
-              <LowEnergyFade enabled={session.lowEnergy}>
-                {(lowEnergy) => (
-                  <LowEnergyRow
-                    lowEnergy={lowEnergy}
-                    lowEnergySuggestion={session.lowEnergySuggestion}
-                  />
-                )}
-              </LowEnergyFade>
-            )}
-            {!interruptedSession && (
-              <TodayOptions today={today} onOpenSoreJoints={() => setSheet('soreJoints')} />
-            )}
-          </>
+          !interruptedSession && (
+            <TodayOptions today={today} onOpenSoreJoints={() => setSheet('soreJoints')} />
+          )
         }
         primaryAction={renderPrimaryAction()}
       />

@@ -2,17 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SIZES, SPACING } from '@/constants/design-tokens';
+import { RADII, SHORT_LAYOUT_HEIGHT, SIZES, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { createStylesHook } from '@/hooks/use-theme';
 
-/** Below this window height, a fixed figure would leave too little room for the text. */
-const FIXED_FIGURE_MIN_HEIGHT = 700;
 const FIGURE_HEIGHT_RATIO = 0.42;
 
 type Props = { figure: ReactNode; children: ReactNode };
 
-/** Where there is room, the figure stays in view while the text scrolls. */
+/** In landscape and in a tall window, the figure is fixed while the text scrolls. */
 export function ExerciseDetailLayout({ figure, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -29,7 +27,7 @@ export function ExerciseDetailLayout({ figure, children }: Props): ReactElement 
     </View>
   );
 
-  const isFigureFixed = isLandscape || (!isLargeText && height >= FIXED_FIGURE_MIN_HEIGHT);
+  const isFigureFixed = isLandscape || (!isLargeText && height >= SHORT_LAYOUT_HEIGHT);
 
   return (
     <View style={[styles.screen, isLandscape && styles.horizontal]}>

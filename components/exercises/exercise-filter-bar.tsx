@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
 import type { ExerciseFilters } from '@/lib/catalog/search';
 
 import { JointFilterSheet } from './joint-filter-sheet';
@@ -21,6 +22,7 @@ type Props = { filters: ExerciseFilters; onChange: (filters: ExerciseFilters) =>
 
 export function ExerciseFilterBar({ filters, onChange }: Props): ReactElement {
   const { t } = useTranslation(['library', 'common']);
+  const { isLargeText } = useLayout();
   const [isJointSheetOpen, setIsJointSheetOpen] = useState(false);
   const jointLabel = filters.joint && t(`common:joints.${filters.joint}`);
 
@@ -29,7 +31,7 @@ export function ExerciseFilterBar({ filters, onChange }: Props): ReactElement {
       <TextField
         hideLabel
         label={t('search')}
-        placeholder={t('search')}
+        placeholder={t(isLargeText ? 'shortSearch' : 'search')}
         value={filters.query}
         onChangeText={(query) => onChange({ ...filters, query })}
         maxLength={MAX_QUERY_LENGTH}

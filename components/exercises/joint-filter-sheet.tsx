@@ -19,7 +19,12 @@ export function JointFilterSheet({ selectedJoint, onSelect, onClose }: Props): R
   const { t } = useTranslation(['library', 'common']);
   const { isLargeText } = useLayout();
   return (
-    <Sheet title={t('filters.jointTitle')} message={t('filters.jointBody')} onClose={onClose}>
+    <Sheet
+      title={t('filters.jointTitle')}
+      message={t('filters.jointBody')}
+      onClose={onClose}
+      footer={<Button variant="neutral" label={t('common:close')} onPress={onClose} />}
+    >
       <View role="radiogroup" style={styles.chips}>
         {[...JOINTS, undefined].map((joint) => (
           <Chip
@@ -32,7 +37,6 @@ export function JointFilterSheet({ selectedJoint, onSelect, onClose }: Props): R
           />
         ))}
       </View>
-      <Button variant="neutral" label={t('common:close')} onPress={onClose} />
     </Sheet>
   );
 }

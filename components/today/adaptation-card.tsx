@@ -36,7 +36,7 @@ type Props = { card: TodayCard; onAnsweredWorse: () => void };
 export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
   const { t } = useTranslation('today');
   const { locale } = usePreferences();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
   const dismiss = useWriteAction(dismissCard);
   const override = useWriteAction(overrideMinutes);
   const pause = useWriteAction(pausePlan);
@@ -61,7 +61,7 @@ export function AdaptationCard({ card, onAnsweredWorse }: Props): ReactElement {
           {CHECK_IN_OPTIONS.map(({ answer, icon }) => (
             <CardButton
               key={answer}
-              icon={isNarrow ? undefined : icon}
+              icon={isNarrow || isLargeText ? undefined : icon}
               label={t(`checkIn.${answer}`)}
               onPress={() => checkIn.run(answer)}
             />

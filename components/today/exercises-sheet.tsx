@@ -15,7 +15,11 @@ export function ExercisesSheet({ content, onClose }: Props): ReactElement {
   const { t } = useTranslation(['common', 'plan', 'today']);
   const navigation = useRootNavigation();
   return (
-    <Sheet title={t(getSessionTitleKey(content.titleKey))} onClose={onClose}>
+    <Sheet
+      title={t(getSessionTitleKey(content.titleKey))}
+      onClose={onClose}
+      footer={<Button variant="neutral" label={t('close')} onPress={onClose} />}
+    >
       <SessionExerciseList
         items={content.items}
         onSelect={(exerciseId) => {
@@ -31,7 +35,6 @@ export function ExercisesSheet({ content, onClose }: Props): ReactElement {
           navigation.navigate('PlanPreview');
         }}
       />
-      <Button variant="neutral" label={t('close')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -4,25 +4,25 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/progress/badge';
 import { StatRow } from '@/components/ui/stat-row';
-import { useLayout } from '@/hooks/use-layout';
 import { createStylesHook } from '@/hooks/use-theme';
 import { getPlanTotals } from '@/lib/plan/plan-totals';
 import type { PlanView } from '@/lib/plan/plan-view';
 
 import { StatusCard } from './status-card';
+import { useTodayLayout } from './use-today-layout';
 
 type Props = { view: PlanView };
 
 export function FinishedCard({ view }: Props): ReactElement {
   const { t } = useTranslation('today');
-  const { isNarrow } = useLayout();
+  const { isShortPhone } = useTodayLayout();
   const styles = useStyles();
   const { sessionCount, minutes, weekCount } = getPlanTotals(view);
   return (
     <StatusCard
       title={t('finished.title')}
       message={t('finished.body')}
-      badge={<Badge code="plan-complete" size={isNarrow ? 'regular' : 'medium'} />}
+      badge={<Badge code="plan-complete" size={isShortPhone ? 'regular' : 'medium'} />}
     >
       <View style={styles.totals}>
         <StatRow

@@ -8,13 +8,17 @@ import { SESSION_COUNT } from '@/lib/plan/ramp';
 import { FinishedCard } from './finished-card';
 import { SessionCard } from './session-card';
 import { StatusCard } from './status-card';
+import { useTodayLayout } from './use-today-layout';
 
 type Props = { today: Today; onOpenExercises?: () => void };
 
 export function MainCard({ today, onOpenExercises }: Props): ReactElement {
-  const { view, day, session, interruptedSession } = today;
+  const { view, day, session, card, interruptedSession } = today;
   const { t } = useTranslation(['today', 'common']);
   const dayNames = useDayNames(view.nextSession?.scheduledDate ?? view.today, view.today);
+  const { isTablet, isShortPhone } = useTodayLayout();
+  // Every card except the check-in has a message, which makes it taller.
+  const isCompact = isShortPhone || (!isTablet && card !== null && card.kind !== 'checkIn');
   const formatPosition = (index: number): string =>
     t('common:sessionOfTotal', { index, total: SESSION_COUNT });
 
@@ -25,6 +29,7 @@ export function MainCard({ today, onOpenExercises }: Props): ReactElement {
         caption={index === undefined ? undefined : formatPosition(index)}
         content={content}
         lowEnergy={lowEnergy}
+        compact={isCompact}
         onOpenExercises={onOpenExercises}
       />
     );
@@ -42,6 +47,7 @@ export function MainCard({ today, onOpenExercises }: Props): ReactElement {
       caption={day.kind === 'due' ? formatPosition(index) : t('next', dayNames)}
       content={session.content}
       lowEnergy={session.lowEnergy}
+      compact={isCompact}
       onOpenExercises={onOpenExercises}
     />
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { useLayout } from '@/hooks/use-layout';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { resumePlan } from '@/lib/plan/plan-actions';
@@ -12,6 +13,7 @@ type Props = { day: DayState; lowEnergy: boolean };
 
 export function PrimaryAction({ day, lowEnergy }: Props): ReactElement {
   const { t } = useTranslation('today');
+  const { isLargeText, isNarrow } = useLayout();
   const navigation = useRootNavigation();
   const resume = useWriteAction(resumePlan);
   const startSession = (): void => navigation.navigate('Player', { kind: 'planned', lowEnergy });
@@ -31,7 +33,8 @@ export function PrimaryAction({ day, lowEnergy }: Props): ReactElement {
     default:
       return (
         <Button
-          icon={Play}
+          // In these cases the label would wrap beside the icon.
+          icon={isLargeText || (isNarrow && lowEnergy) ? undefined : Play}
           iconFilled
           label={t(lowEnergy ? 'startLowEnergy' : 'start')}
           onPress={startSession}

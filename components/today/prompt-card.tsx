@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import type { IconGlyph } from '@/components/ui/icon';
+import { Icon, type IconGlyph } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/design-tokens';
+import { SIZES, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 
 type Props = {
@@ -16,7 +15,7 @@ type Props = {
   icon?: IconGlyph;
   message?: string;
   onDismiss?: () => void;
-  /** Buttons. They share a row, and wrap when their labels need the room. */
+  /** Buttons. They share a row, and wrap when they overflow it. */
   children: ReactNode;
 };
 
@@ -26,31 +25,32 @@ export function PromptCard({ title, icon, message, onDismiss, children }: Props)
   return (
     <Card>
       <View style={styles.header}>
-        {icon && !isLargeText && !isNarrow && <IconTile icon={icon} />}
-        <View style={styles.texts}>
-          <Text role="heading" variant="button">
-            {title}
-          </Text>
-          {message !== undefined && (
-            <Text variant="footnote" color="textBody">
-              {message}
-            </Text>
-          )}
-        </View>
+        {icon && !isLargeText && !isNarrow && (
+          <Icon glyph={icon} color="accentText" size={SIZES.smallIcon} />
+        )}
+        <Text role="heading" variant="button" style={styles.title}>
+          {title}
+        </Text>
         {onDismiss && (
           <View style={styles.dismiss}>
             <IconButton plain icon={X} label={t('dismiss')} onPress={onDismiss} />
           </View>
         )}
       </View>
+      {message !== undefined && (
+        <Text variant="footnote" color="textBody" style={styles.message}>
+          {message}
+        </Text>
+      )}
       <View style={styles.actions}>{children}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: SPACING.sm },
-  texts: { flex: 1, gap: SPACING.xxs },
-  dismiss: { margin: -SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flex: 1 },
+  message: { marginTop: -SPACING.xs },
+  dismiss: { alignSelf: 'flex-start', margin: -SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

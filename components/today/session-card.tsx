@@ -14,15 +14,22 @@ type Props = {
   caption?: string;
   content: SessionContent;
   lowEnergy: boolean;
+  compact: boolean;
   /** Without it, the thumbnails are left out, because the screen lists the exercises itself. */
   onOpenExercises?: () => void;
 };
 
-export function SessionCard({ caption, content, lowEnergy, onOpenExercises }: Props): ReactElement {
+export function SessionCard({
+  caption,
+  content,
+  lowEnergy,
+  compact,
+  onOpenExercises,
+}: Props): ReactElement {
   return (
     <Card flush style={styles.card}>
       <LowEnergyTheme enabled={lowEnergy}>
-        <SessionHero caption={caption} content={content} />
+        <SessionHero caption={caption} content={content} compact={compact} />
       </LowEnergyTheme>
       {onOpenExercises && (
         <LowEnergyFade enabled={lowEnergy}>

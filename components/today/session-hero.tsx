@@ -11,14 +11,14 @@ import type { SessionContent } from '@/lib/plan/duration';
 import { getFeaturedExerciseId } from '@/lib/plan/featured-exercise';
 import { getSessionTitleKey } from '@/lib/plan/session-title';
 
-import { useIsTablet } from './use-is-tablet';
+import { useTodayLayout } from './use-today-layout';
 
 /** Beside the figure the title does not scale, so that no word is wider than this and breaks. */
 const LONGEST_TITLE_WORD_WIDTH = 132;
 
-type LengthProps = { content: SessionContent };
+type LengthProps = { content: SessionContent; compact: boolean };
 
-function SessionLength({ content: { estMinutes, rounds } }: LengthProps): ReactElement {
+function SessionLength({ content: { estMinutes, rounds }, compact }: LengthProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const roundsText = t('rounds', { count: rounds });
@@ -27,10 +27,11 @@ function SessionLength({ content: { estMinutes, rounds } }: LengthProps): ReactE
       accessible
       role="group"
       aria-label={`${t('minutes', { count: estMinutes })}, ${roundsText}`}
+      style={compact && styles.compactLength}
     >
       <View style={styles.minutes}>
-        <Text variant="metric">{estMinutes}</Text>
-        <Text variant="button">{t('minutesUnit')}</Text>
+        <Text variant={compact ? 'heading' : 'metric'}>{estMinutes}</Text>
+        <Text variant={compact ? 'footnoteStrong' : 'button'}>{t('minutesUnit')}</Text>
       </View>
       <Text variant="footnoteStrong" color="textBody">
         {roundsText}
@@ -39,17 +40,22 @@ function SessionLength({ content: { estMinutes, rounds } }: LengthProps): ReactE
   );
 }
 
-type Props = { caption?: string; content: SessionContent };
+type Props = {
+  caption?: string;
+  content: SessionContent;
+  /** Lowers the minimum height: a smaller title, and the minutes and rounds on one line. */
+  compact: boolean;
+};
 
-/** The figure is beside the text on a phone, and below it on a tablet or with large text. */
-export function SessionHero({ caption, content }: Props): ReactElement {
+/** The figure is beside the text, or below it on a wide tablet or with large text. */
+export function SessionHero({ caption, content, compact }: Props): ReactElement {
   const { t } = useTranslation(['plan']);
-  const { isLargeText, isNarrow } = useLayout();
-  const isTablet = useIsTablet();
+  const { isLargeText, isNarrow, isWide } = useLayout();
+  const { isTablet } = useTodayLayout();
   const styles = useStyles();
   const exerciseId = getFeaturedExerciseId(content);
-  const isStacked = isTablet || isLargeText;
-  const phoneTitleVariant = isNarrow ? 'heading' : 'subtitle';
+  const isStacked = (isTablet && isWide) || isLargeText;
+  const phoneTitleVariant = isNarrow || compact ? 'heading' : 'subtitle';
 
   return (
     <View style={styles.hero}>
@@ -77,7 +83,7 @@ export function SessionHero({ caption, content }: Props): ReactElement {
             {t(getSessionTitleKey(content.titleKey))}
           </Text>
         </View>
-        <SessionLength content={content} />
+        <SessionLength content={content} compact={compact || isLargeText} />
       </View>
       {isStacked && (
         <FigureViewport decorative exerciseId={exerciseId} style={styles.stackedFigure} />
@@ -104,6 +110,12 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.xl,
   },
   heading: { flexShrink: 1, gap: SPACING.xxs },
+  compactLength: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
   minutes: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xxs },
   stackedFigure: { minHeight: 160 },
 }));

@@ -30,7 +30,13 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
   const restoredNames = session.restoredExerciseIds.map((id) => t(getExercise(id).nameKey));
 
   return (
-    <Sheet icon={Bone} title={t('options.sore')} message={t('sore.body')} onClose={onClose}>
+    <Sheet
+      icon={Bone}
+      title={t('options.sore')}
+      message={t('sore.body')}
+      onClose={onClose}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
       <View style={styles.chips}>
         {JOINTS.filter((joint) => !painfulJoints.includes(joint)).map((joint) => (
           <Chip
@@ -53,7 +59,6 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
           message={t('sore.restored', { exercises: formatList(restoredNames, locale) })}
         />
       )}
-      <Button label={t('common:done')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,14 +13,17 @@ import type { SessionItem } from '@/lib/records';
 
 const MAX_THUMBNAIL_SIZE = 64;
 const THUMBNAIL_GAP = 6;
-/** The screen's margins, the row's padding and the chevron. */
-const RESERVED_WIDTH = 2 * SPACING.lg + 2 * SPACING.sm + SIZES.smallIcon;
+/** The screen's margins and the card's borders. */
+const OUTER_WIDTH = 2 * (SPACING.lg + 1);
+/** The row's padding and the chevron. */
+const RESERVED_WIDTH = 2 * SPACING.sm + SIZES.smallIcon;
 
 type Props = { items: SessionItem[]; onPress: () => void };
 
 export function ThumbnailRow({ items, onPress }: Props): ReactElement {
   const { t } = useTranslation('today');
-  const { width } = useLayout();
+  // The initial value is exact in a single column, so that launch needs no second render.
+  const [width, setWidth] = useState(useLayout().width - OUTER_WIDTH);
   const fittingSize =
     Math.floor((width - RESERVED_WIDTH) / Math.max(items.length, 5)) - THUMBNAIL_GAP;
   const size = Math.min(MAX_THUMBNAIL_SIZE, fittingSize);
@@ -29,6 +32,7 @@ export function ThumbnailRow({ items, onPress }: Props): ReactElement {
     <Touchable
       aria-label={t('exercises.open', { count: items.length })}
       onPress={onPress}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.row}
     >
       <View style={styles.thumbnails}>

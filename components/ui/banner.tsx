@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/design-tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
 import { createStylesHook } from '@/hooks/use-theme';
 
 import { Icon, type IconGlyph } from './icon';
@@ -20,12 +21,13 @@ type Props = {
 
 export function Banner({ icon, message, title, tone = 'warning', children }: Props): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const isWarning = tone === 'warning';
   useAnnouncement(isWarning ? (title ?? message) : undefined);
   return (
     <View style={[styles.banner, styles[tone]]}>
       <View accessible role={isWarning ? 'alert' : undefined} style={styles.row}>
-        <Icon glyph={icon} color={isWarning ? 'warningText' : 'accentText'} />
+        {!isLargeText && <Icon glyph={icon} color={isWarning ? 'warningText' : 'accentText'} />}
         <View style={styles.texts}>
           {title !== undefined && (
             <Text variant="label" color={isWarning ? 'warningText' : 'textPrimary'}>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '@/constants/design-tokens';
+import { RADII, SHORT_LAYOUT_HEIGHT, SIZES, SPACING } from '@/constants/design-tokens';
+import { useLayout } from '@/hooks/use-layout';
 import { createStylesHook } from '@/hooks/use-theme';
 
 import { Icon, type IconGlyph } from './icon';
@@ -11,11 +12,15 @@ type Props = { icon: IconGlyph; title: string; message: string; children?: React
 
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   const styles = useStyles();
+  const { height, isLargeText } = useLayout();
+  const showsIcon = !isLargeText && height >= SHORT_LAYOUT_HEIGHT;
   return (
     <View style={styles.container}>
-      <View style={styles.circle}>
-        <Icon glyph={icon} color="accentText" size={40} />
-      </View>
+      {showsIcon && (
+        <View style={styles.circle}>
+          <Icon glyph={icon} color="accentText" size={40} />
+        </View>
+      )}
       <Text role="heading" variant="heading" centered>
         {title}
       </Text>
@@ -33,7 +38,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    padding: SPACING.xl,
+    padding: SPACING.md,
   },
   circle: {
     width: 104,

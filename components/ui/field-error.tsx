@@ -25,5 +25,5 @@ export function FieldError({ message }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

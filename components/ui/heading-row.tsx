@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/design-tokens';
+import { LARGE_TEXT_SCALE, MAX_FONT_SCALE, SPACING } from '@/constants/design-tokens';
 
 import { Text } from './text';
 
@@ -15,7 +15,12 @@ type Props = {
 export function HeadingRow({ title, detail, variant = 'heading' }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <Text role="heading" variant={variant} style={styles.text}>
+      <Text
+        role="heading"
+        variant={variant}
+        maxFontSizeMultiplier={variant === 'largeTitle' ? LARGE_TEXT_SCALE : MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {title}
       </Text>
       {detail !== undefined && (

@@ -42,10 +42,10 @@ export function ListRow({
 }: Props): ReactElement {
   const { isLargeText, isNarrow } = useLayout();
   const isSwitch = checked !== undefined;
-  const hasRoomForIcon = !isLargeText && !(isNarrow && isSwitch && description);
+  const showsIcon = !isLargeText && !(isNarrow && isSwitch && description);
   const content = (
     <>
-      {leading ?? (icon && hasRoomForIcon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && showsIcon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text
@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.xs,
   },
-  wrappingText: { flexShrink: 1 },
+  wrappingText: { flexShrink: 1, minWidth: 0 },
 });

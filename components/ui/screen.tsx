@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '@/constants/design-tokens';
+import { SHORT_LAYOUT_HEIGHT, SIZES, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { createStylesHook } from '@/hooks/use-theme';
 
@@ -22,8 +22,8 @@ type Props = {
   maxWidth?: number;
 };
 
-/** Below these window heights, a fixed footer would leave too little room for the content. */
-const FIXED_FOOTER_MIN_HEIGHT = { regularText: 480, largeText: 700 };
+/** Below these window heights, the footer scrolls with the content, except on a tab. */
+const FIXED_FOOTER_MIN_HEIGHT = { regularText: 480, largeText: SHORT_LAYOUT_HEIGHT };
 
 export function Screen({
   children,
@@ -42,8 +42,10 @@ export function Screen({
 
   const bottomInset = isTab && !isWide ? 0 : insets.bottom;
   const paddingBottom = Math.max(bottomInset, SPACING.sm);
-  const hasRoom = height >= FIXED_FOOTER_MIN_HEIGHT[isLargeText ? 'largeText' : 'regularText'];
-  const isFooterFixed = Boolean(footer) && (hasRoom || !scrolls);
+  const canFixFooter = height >= FIXED_FOOTER_MIN_HEIGHT[isLargeText ? 'largeText' : 'regularText'];
+  const isFooterFixed = Boolean(footer) && (isTab || canFixFooter || !scrolls);
+  // A tab's content overflows only in a short window or with large text.
+  const isFooterSeparated = !isTab || isLargeText || height < SHORT_LAYOUT_HEIGHT;
   const columnStyle = [styles.column, { maxWidth }];
   const actions = <View style={[columnStyle, styles.actions, { paddingBottom }]}>{footer}</View>;
 
@@ -90,7 +92,7 @@ export function Screen({
         <KeyboardStickyView offset={{ opened: paddingBottom - SPACING.sm }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={!isTab && styles.footer}
+            style={isFooterSeparated && styles.footer}
           >
             {actions}
           </View>

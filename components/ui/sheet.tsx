@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import Animated, {
   Easing,
@@ -8,7 +8,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/design-tokens';
+import {
+  DURATIONS_MS,
+  RADII,
+  SHORT_LAYOUT_HEIGHT,
+  SIZES,
+  SPACING,
+} from '@/constants/design-tokens';
 import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 import { useLayout } from '@/hooks/use-layout';
 import { useSamePointGuard } from '@/hooks/use-repeat-guard';
@@ -26,16 +32,20 @@ type Props = {
   message?: ReactNode;
   icon?: IconGlyph;
   tone?: IconTileTone;
-  /** Must include a visible control that closes the sheet. */
+  /** These or `footer` must include a visible control that closes the sheet. */
   children: ReactNode;
+  /** Fixed below `children`, for a sheet that is long enough to scroll. */
+  footer?: ReactNode;
 };
 
 const SLIDE_DISTANCE = 96;
 
-function OpenSheet({ title, onClose, message, icon, tone, children }: Props): ReactElement {
+function OpenSheet({ title, onClose, message, icon, tone, children, footer }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isLargeText } = useLayout();
+  const { height, isLargeText } = useLayout();
+  const isShort = height < SHORT_LAYOUT_HEIGHT;
+  const paddingBottom = Math.max(insets.bottom, SPACING.lg);
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATIONS_MS.sheet, easing: Easing.out(Easing.cubic) }));
@@ -45,6 +55,11 @@ function OpenSheet({ title, onClose, message, icon, tone, children }: Props): Re
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
+  const scrollViewRef = useRef<ScrollView>(null);
+  // A new `title` means new content, which starts at offset 0.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
   const handleScrimPress = useSamePointGuard(onClose);
 
   return (
@@ -66,21 +81,28 @@ function OpenSheet({ title, onClose, message, icon, tone, children }: Props): Re
         />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
           <ScrollView
+            ref={scrollViewRef}
             bounces={false}
             contentContainerStyle={[
               styles.content,
-              { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+              isShort && styles.shortContent,
+              !footer && { paddingBottom },
             ]}
           >
             <View style={styles.header}>
-              {icon && !isLargeText && <IconTile large icon={icon} tone={tone} />}
+              {icon && !isLargeText && !isShort && <IconTile large icon={icon} tone={tone} />}
               <Text role="heading" variant={isLargeText ? 'heading' : 'title'} centered>
                 {title}
               </Text>
-              {message !== undefined && <Text centered>{message}</Text>}
+              {message !== undefined && (
+                <Text centered style={styles.message}>
+                  {message}
+                </Text>
+              )}
             </View>
             {children}
           </ScrollView>
+          {Boolean(footer) && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
         </Animated.View>
         <ActionFailureBanner />
       </View>
@@ -114,5 +136,8 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
   },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxl },
+  shortContent: { paddingTop: SPACING.lg },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  message: { maxWidth: '100%' },
   header: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xs },
 }));

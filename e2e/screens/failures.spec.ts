@@ -47,7 +47,7 @@ defineScenario('unexpected error', async ({ page, texts, open, capture }) => {
 });
 
 defineScenario('plan read error', async ({ page, texts, open, capture }) => {
-  const { common, settings } = texts;
+  const { common, exercises, progress, settings } = texts;
   await patchServices(page, ({ database }) => {
     const { read } = database;
     database.read = (query) =>
@@ -57,7 +57,17 @@ defineScenario('plan read error', async ({ page, texts, open, capture }) => {
         return result;
       });
   });
-  await open({ seed: createSeed() });
+  await open({ seed: createSeed({ doneCount: 1 }) });
+  await page.getByText(common.errors.loadTitle).first().waitFor();
+  await capture('today-error');
+  await tap(page, common.tabs.Exercises, 'tab');
+  await capture('exercises-error');
+  await tap(page, common.tabs.Progress, 'tab');
+  await tap(page, new RegExp(progress.history.session.replace('{{index}}', '1')));
+  await tap(page, exercises['shoulder-rolls'].name);
+  await capture('exercise-error');
+  await tap(page, common.back);
+  await tap(page, common.back);
   await tap(page, common.tabs.Settings, 'tab');
   await tap(page, settings.seePlan);
   await page.getByText(common.errors.loadTitle).last().waitFor();

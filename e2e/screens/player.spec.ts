@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createSeed } from '@/test/fixtures';
 import { addAchievements } from '@/test/progress-fixtures';
 import { createInterruptedSeed, createPlayerSeed, createStructure } from '@/test/session-builders';
+import { interruptNextSession } from '@/test/today-seeds';
 
 import { findControl, skipTime, tap, waitUntilSessionRuns } from '../device';
 import { defineScenario } from './scenario';
@@ -92,8 +92,14 @@ defineScenario('player: interrupted session', async ({ page, texts, open, captur
 });
 
 defineScenario('player: outdated session', async ({ page, texts, open, capture }) => {
-  await open({ seed: { ...createInterruptedSeed(240), ...createSeed({ doneCount: 1 }) } });
-  await tap(page, texts.player.interrupted.resume);
+  await open({ seed: interruptNextSession(createPlayerSeed()) });
+  // The pause commits between the tap and the player's transaction, as a synced change can.
+  await findControl(page, texts.player.interrupted.resume).evaluate((button: HTMLElement) => {
+    void window.services.database.write((transaction) =>
+      transaction.run(`UPDATE plans SET pause_intervals = '[{"startDate":"2027-01-27"}]'`),
+    );
+    button.click();
+  });
   await expect(page.getByText(texts.player.outdated.title)).toBeVisible();
   await capture('player-outdated');
 });

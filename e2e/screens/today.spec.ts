@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { JOINTS } from '@/lib/catalog/types';
 import { createSeed } from '@/test/fixtures';
+import { createInterruptedSeed } from '@/test/session-builders';
 import {
   changeLastWorkouts,
   changePlan,
@@ -39,6 +40,7 @@ defineScenario('today: check-in', async ({ page, texts, open, capture }) => {
   await open({ seed: createCheckInSeed() });
   await capture('today-check-in');
   await tap(page, texts.today.checkIn.same);
+  await page.getByText(texts.today.checkIn.change).waitFor();
   await capture('today-answered');
   await tap(page, new RegExp(texts.today.checkIn.change));
   await tap(page, texts.today.checkIn.worse);
@@ -53,6 +55,8 @@ defineScenario('today: pause', async ({ page, texts, open, capture }) => {
   await open({ seed: createRepeatedWorseSeed() });
   await capture('today-pause-suggestion');
   await tap(page, texts.today.pauseSuggestion.pause);
+  await page.getByText(texts.today.paused.title).waitFor();
+  await expect(page.getByText(texts.today.paused.resume)).toHaveCount(1);
   await capture('today-paused');
 });
 
@@ -78,12 +82,19 @@ defineScenario('today: offer', async ({ open, capture }) => {
 defineScenario('today: first day', async ({ page, texts, open, capture }) => {
   await open({ seed: changePlan(createSeed(), { createdOn: '2027-01-28' }) });
   await tap(page, texts.common.notNow);
+  await expect(page.getByText(texts.common.notNow)).toBeHidden();
   await capture('today-first-day');
 });
 
 defineScenario('today: session moved', async ({ open, capture }) => {
   await open({ seed: createSeed({ doneCount: 9 }), now: FRIDAY });
   await capture('today-moved');
+});
+
+defineScenario('today: outdated interrupted session', async ({ page, texts, open, capture }) => {
+  await open({ seed: { ...createInterruptedSeed(240), ...createSeed({ doneCount: 1 }) } });
+  await page.getByText(texts.today.outdated.title).waitFor();
+  await capture('today-outdated');
 });
 
 defineScenario('today: done', async ({ open, capture }) => {

@@ -76,6 +76,11 @@ export function derivePlanView(
   return { plan, questionnaire, history, adaptations, sessions, nextSession, today };
 }
 
+/** The session that can be started on `day`. On a rest day it is the next one. */
+export function getStartableSession(day: DayState): ScheduledSession | null {
+  return day.kind === 'due' || day.kind === 'rest' ? day.session : null;
+}
+
 /** The state of `date`, which is today or later, if no further session is done before it. */
 export function getDayState(view: PlanView, date: LocalDate = view.today): DayState {
   const { plan, history, nextSession: session } = view;

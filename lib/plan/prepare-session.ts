@@ -6,7 +6,7 @@ import { getSoreJoints, readDayChoices } from './day-choices';
 import type { SessionContent } from './duration';
 import { loadPlanView } from './load-plan';
 import { applyLowEnergyMode } from './low-energy';
-import { getDayState } from './plan-view';
+import { getDayState, getStartableSession } from './plan-view';
 import { createTwoMinuteRoutine } from './routine';
 import { addSoreJoints, restrictSession } from './sore-joints';
 
@@ -38,10 +38,10 @@ export async function prepareSession(
     return { content: createTwoMinuteRoutine(questionnaire), lowEnergy: false, questionnaire };
   }
 
-  const day = getDayState(view);
-  if (day.kind !== 'due' && day.kind !== 'rest') return null;
+  const session = getStartableSession(getDayState(view));
+  if (!session) return null;
   const { id, index, titleKey, items, rounds, restSec, estMinutes } = restrictSession(
-    day.session,
+    session,
     questionnaire,
   );
   const content = { titleKey, items, rounds, restSec, estMinutes };

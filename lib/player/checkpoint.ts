@@ -5,6 +5,7 @@ import type { Reader, Transaction } from '@/lib/database';
 import { queueHealthExport } from '@/lib/health/export';
 import type { SessionRequest, SessionResult } from '@/lib/navigation';
 import { isEligible } from '@/lib/plan/eligibility';
+import { type DayState, getStartableSession } from '@/lib/plan/plan-view';
 import { prepareSession } from '@/lib/plan/prepare-session';
 import { listCodesUnlockedBy, unlockAchievements } from '@/lib/progress/achievements';
 
@@ -59,8 +60,18 @@ function shouldRestore(checkpoint: Session, request: SessionRequest): boolean {
 }
 
 /**
- * `checkpoint` under the current answers, without any exercise that they now exclude. Null when its
- * session is no longer the one to do: another device has done it, or the plan has changed.
+ * True when the planned session of `checkpoint` cannot be started on `day`: another device has done
+ * it, or the plan has changed.
+ */
+export function isOutdated(checkpoint: Session, day: DayState): boolean {
+  const { plannedSessionId } = checkpoint;
+  if (plannedSessionId === undefined || isFinished(checkpoint)) return false;
+  return getStartableSession(day)?.id !== plannedSessionId;
+}
+
+/**
+ * `checkpoint` under the current answers, without any exercise that they now exclude. Null when it
+ * is outdated.
  */
 async function restoreSession(
   reader: Reader,

@@ -4,6 +4,7 @@ export const library = {
   matchesAnnouncement_one: '{{count}} exercise found',
   matchesAnnouncement_other: '{{count}} exercises found',
   search: 'Search exercises',
+  shortSearch: 'Search',
   /** Only searched, never shown. */
   positionKeywords: { seated: 'sitting chair', standing: 'upright', floor: 'lying mat' },
   clearSearch: 'Clear search',

@@ -63,6 +63,11 @@ export const today = {
     weeks_other: 'weeks',
     newPlan: 'Build a new plan',
   },
+  outdated: {
+    title: 'This session can’t be resumed',
+    message: 'Your plan has changed since. You can still save what you did.',
+    shortMessage: 'You had just started it, and your plan has changed since.',
+  },
   dismiss: 'Dismiss',
   checkIn: {
     question: 'How have you felt since your last session?',

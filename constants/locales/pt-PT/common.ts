@@ -11,7 +11,7 @@ export const common: typeof english = {
   save: 'Guardar',
   tryAgain: 'Tentar de novo',
   loading: 'A carregar',
-  openPhoneSettings: 'Abrir definições do telemóvel',
+  openPhoneSettings: 'Abrir as definições',
   lowEnergy: 'Pouca energia',
   minutesUnit: 'min',
   minutesShort: '{{count}} min',
@@ -41,7 +41,6 @@ export const common: typeof english = {
   },
   datePatterns: {
     full: "EEEE, d 'de' MMMM",
-    fullWithYear: "EEEE, d 'de' MMMM 'de' yyyy",
     medium: "EEE, d 'de' MMMM",
     dayMonth: "d 'de' MMMM",
     dayMonthYear: "d 'de' MMMM 'de' yyyy",

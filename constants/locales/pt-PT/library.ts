@@ -6,6 +6,7 @@ export const library: typeof english = {
   matchesAnnouncement_one: '{{count}} exercício encontrado',
   matchesAnnouncement_other: '{{count}} exercícios encontrados',
   search: 'Pesquisar exercícios',
+  shortSearch: 'Pesquisar',
   positionKeywords: {
     seated: 'sentado sentada',
     standing: 'em pé',

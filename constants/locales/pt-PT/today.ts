@@ -22,7 +22,7 @@ export const today: typeof english = {
     title: 'Dia de pouca energia',
     description: 'Mais leve e na cadeira',
     suggestions: {
-      worse: 'Sugerido porque se sentiu pior',
+      worse: 'Sugerido por se sentir pior',
       veryHard: 'Sugerido após um treino muito intenso',
       longPause: 'Sugerido após a sua pausa',
       consecutiveDay: 'Sugerido no segundo dia seguido',
@@ -64,6 +64,11 @@ export const today: typeof english = {
     weeks_other: 'semanas',
     newPlan: 'Criar um novo plano',
   },
+  outdated: {
+    title: 'Já não pode retomar este treino',
+    message: 'O seu plano mudou entretanto. Ainda pode guardar o que fez.',
+    shortMessage: 'Tinha acabado de o começar e o seu plano mudou entretanto.',
+  },
   dismiss: 'Dispensar',
   checkIn: {
     question: 'Como se tem sentido desde o último treino?',
@@ -83,7 +88,7 @@ export const today: typeof english = {
   },
   pauseSuggestion: {
     pause: 'Pausar o meu plano',
-    title: 'Talvez seja altura de uma pausa',
+    title: 'Que tal fazer uma pausa?',
     body: 'Sentiu-se pior duas vezes seguidas. O plano pode esperar enquanto fala com um profissional de saúde.',
   },
   change: {
