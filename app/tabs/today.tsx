@@ -13,12 +13,12 @@ import { SoreJointsSheet } from '@/components/today/sore-joints-sheet';
 import { TodayLayout } from '@/components/today/today-layout';
 import { TodayOptions } from '@/components/today/today-options';
 import { UpperCard } from '@/components/today/upper-card';
-import { useTodayLayout } from '@/components/today/use-today-layout';
 import { WeekStrip } from '@/components/today/week-strip';
 import { WorseSheet } from '@/components/today/worse-sheet';
 import { HeadingRow } from '@/components/ui/heading-row';
 import { LowEnergyTheme } from '@/components/ui/low-energy-theme';
 import { QueryFallback } from '@/components/ui/query-fallback';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { type Today, useToday } from '@/hooks/use-today';
@@ -33,7 +33,7 @@ type ContentProps = { today: Today };
 const TodayContent = memo(function TodayContent({ today }: ContentProps): ReactElement {
   const { t } = useTranslation();
   const { locale } = usePreferences();
-  const { isTablet } = useTodayLayout();
+  const isTablet = useIsTablet();
   const navigation = useRootNavigation();
   const [sheet, setSheet] = useState<SheetName | null>(null);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FigureViewport } from '@/components/figure/figure-viewport';
-import { useIsTablet } from '@/components/today/use-is-tablet';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsTablet } from '@/components/today/use-is-tablet';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';

@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { FigureViewport } from '@/components/figure/figure-viewport';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/design-tokens';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { useLayout } from '@/hooks/use-layout';
 import { createStylesHook } from '@/hooks/use-theme';
 import type { SessionContent } from '@/lib/plan/duration';
 import { getFeaturedExerciseId } from '@/lib/plan/featured-exercise';
 import { getSessionTitleKey } from '@/lib/plan/session-title';
-
-import { useTodayLayout } from './use-today-layout';
 
 /** Beside the figure the title does not scale, so that no word is wider than this and breaks. */
 const LONGEST_TITLE_WORD_WIDTH = 132;
@@ -51,7 +50,7 @@ type Props = {
 export function SessionHero({ caption, content, compact }: Props): ReactElement {
   const { t } = useTranslation(['plan']);
   const { isLargeText, isNarrow, isWide } = useLayout();
-  const { isTablet } = useTodayLayout();
+  const isTablet = useIsTablet();
   const styles = useStyles();
   const exerciseId = getFeaturedExerciseId(content);
   const isStacked = (isTablet && isWide) || isLargeText;

@@ -1,4 +1,5 @@
-import { SHORT_LAYOUT_HEIGHT, SIZES } from '@/constants/design-tokens';
+import { SHORT_LAYOUT_HEIGHT } from '@/constants/design-tokens';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { useLayout } from '@/hooks/use-layout';
 
 type TodayLayoutFlags = {
@@ -10,8 +11,8 @@ type TodayLayoutFlags = {
 };
 
 export function useTodayLayout(): TodayLayoutFlags {
-  const { width, height, isLandscape } = useLayout();
-  const isTablet = Math.min(width, height) > SIZES.formWidth;
+  const { height, isLandscape } = useLayout();
+  const isTablet = useIsTablet();
   return {
     isTablet,
     isPhoneLandscape: !isTablet && isLandscape,
