@@ -7,16 +7,15 @@ import { z } from 'zod';
 
 import { COLORS, type ColorScheme } from '@/constants/design-tokens';
 import { getChromiumLaunchOptions } from '@/dev/stack/chromium';
-import { EXERCISE_IDS } from '@/lib/catalog/types';
 import { computeFrame } from '@/lib/figure/frame';
 import { createScene, type Scene } from '@/lib/figure/scene';
 import { formatFitTransform, formatViewBox, renderFigureSvg, renderLayers } from '@/lib/figure/svg';
-import type { FigureOptions } from '@/lib/figure/types';
+import { ANIMATION_IDS, APPEARANCE_NAMES, type FigureOptions } from '@/lib/figure/types';
 import { layOutViewport } from '@/lib/figure/viewport-layout';
 
 const OUTPUT_DIRECTORY = 'screenshots/figure';
-const APPEARANCE_NAMES = ['medium', 'full', 'senior'] as const;
 const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_COLUMN_COUNT = 17;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -27,8 +26,8 @@ const { values, positionals } = parseArgs({
   },
 });
 const exerciseIds = z
-  .array(z.enum(EXERCISE_IDS))
-  .parse(positionals.length > 0 ? positionals : EXERCISE_IDS);
+  .array(z.enum(ANIMATION_IDS))
+  .parse(positionals.length > 0 ? positionals : ANIMATION_IDS);
 const appearance = z.enum(APPEARANCE_NAMES).parse(values.appearance);
 const frameCount = z.coerce.number().int().positive().parse(values.frames);
 const cellSize = z.coerce.number().int().positive().parse(values.size);
@@ -110,7 +109,13 @@ async function writeSheets(): Promise<void> {
         [false, true].map((easier) => renderStrip({ exerciseId, easier, appearance, scheme })),
       );
       await writeSheet(page, 'animations', scheme, 2, strips);
-      await writeSheet(page, 'thumbnails', scheme, 11, renderThumbnails(scheme));
+      await writeSheet(
+        page,
+        'thumbnails',
+        scheme,
+        THUMBNAIL_COLUMN_COUNT,
+        renderThumbnails(scheme),
+      );
     }
   } finally {
     await browser.close();

@@ -1,10 +1,10 @@
 import { scale, transformPoint } from '@/lib/figure/geometry/vector';
 import { BONE_LENGTHS } from '@/lib/figure/rig/proportions';
 import type { Side, Skeleton } from '@/lib/figure/rig/skeleton';
+import { APPEARANCE_NAMES } from '@/lib/figure/types';
 
 import {
   ANIMATION_CASES,
-  APPEARANCE_NAMES,
   getAngle,
   getDistance,
   getPlaneAngle,

@@ -1,4 +1,3 @@
-import { EXERCISE_IDS } from '@/lib/catalog/types';
 import { APPEARANCES } from '@/lib/figure/appearance';
 import { createCycle } from '@/lib/figure/cycle';
 import { IDENTITY_FRAME } from '@/lib/figure/geometry/projection';
@@ -12,13 +11,11 @@ import {
 } from '@/lib/figure/geometry/vector';
 import { samplePose } from '@/lib/figure/rig/clip';
 import { solveSkeleton, type Side, type Skeleton } from '@/lib/figure/rig/skeleton';
-import type { AnimationId, AppearanceName } from '@/lib/figure/types';
+import { ANIMATION_IDS, type AnimationId, type AppearanceName } from '@/lib/figure/types';
 
 const SAMPLE_COUNT = 100;
 
-export const APPEARANCE_NAMES = Object.keys(APPEARANCES) as AppearanceName[];
-
-const GUIDED_CASES = [...EXERCISE_IDS, 'lying-breathing' as const].flatMap((exerciseId) =>
+const GUIDED_CASES = ANIMATION_IDS.flatMap((exerciseId) =>
   [false, true].map((easier) => ({
     exerciseId,
     easier,

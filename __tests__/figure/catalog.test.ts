@@ -7,9 +7,9 @@ import { transformPoint, type Frame } from '@/lib/figure/geometry/vector';
 import { compileClip } from '@/lib/figure/rig/clip';
 import type { Skeleton } from '@/lib/figure/rig/skeleton';
 import { createScene } from '@/lib/figure/scene';
+import { APPEARANCE_NAMES } from '@/lib/figure/types';
 
 import {
-  APPEARANCE_NAMES,
   getAngle,
   getDistance,
   getPlaneAngle,

@@ -17,14 +17,9 @@ import {
   HEEL_OFFSET,
 } from '@/lib/figure/rig/proportions';
 import type { Side, Skeleton } from '@/lib/figure/rig/skeleton';
+import { APPEARANCE_NAMES } from '@/lib/figure/types';
 
-import {
-  ANIMATION_CASES,
-  APPEARANCE_NAMES,
-  getDistance,
-  listSides,
-  sampleSkeletons,
-} from './animation-cases';
+import { ANIMATION_CASES, getDistance, listSides, sampleSkeletons } from './animation-cases';
 
 const ONE_MILLIMETRE = 0.1;
 /** How far flesh may compress against a seat or a mat, in centimetres. */

@@ -1,11 +1,17 @@
+import { APPEARANCES } from '@/lib/figure/appearance';
 import { computeFrame } from '@/lib/figure/frame';
 import { PALETTES } from '@/lib/figure/palette';
 import { createScene, createStill, createThumbnail, type Scene } from '@/lib/figure/scene';
 import { renderFigureSvg } from '@/lib/figure/svg';
-import type { Box, FigureOptions } from '@/lib/figure/types';
+import {
+  APPEARANCE_NAMES,
+  type AnimationId,
+  type Box,
+  type FigureOptions,
+} from '@/lib/figure/types';
 import { layOutViewport } from '@/lib/figure/viewport-layout';
 
-import { ANIMATION_CASES, APPEARANCE_NAMES, listPhases } from './animation-cases';
+import { ANIMATION_CASES, listPhases } from './animation-cases';
 
 const PLAYER_VIEWPORT = {
   width: 390,
@@ -46,6 +52,14 @@ function getTravel(from: string[], to: string[]) {
       : 0;
   });
   return Math.max(...travels);
+}
+
+/** The largest travel of the body during a cycle, in points at player size. */
+function getTravelPoints(scene: Scene) {
+  const pointsPerUnit = layOutViewport(scene, PLAYER_VIEWPORT).figure.width / scene.bounds.width;
+  const firstFrame = computeBodyFrame(scene, 0);
+  const travels = PHASES.map((phase) => getTravel(firstFrame, computeBodyFrame(scene, phase)));
+  return pointsPerUnit * Math.max(...travels);
 }
 
 const GUIDED_CASES = ANIMATION_CASES.filter(({ isGuided }) => isGuided);
@@ -105,15 +119,7 @@ describe.each(GUIDED_CASES)('$name', ({ exerciseId, easier }) => {
   });
 
   test('moves visibly at player size', () => {
-    const travels = guidedScenes.map((scene) => {
-      const pointsPerUnit =
-        layOutViewport(scene, PLAYER_VIEWPORT).figure.width / scene.bounds.width;
-      const firstFrame = computeBodyFrame(scene, 0);
-      return (
-        pointsPerUnit *
-        Math.max(...PHASES.map((phase) => getTravel(firstFrame, computeBodyFrame(scene, phase))))
-      );
-    });
+    const travels = guidedScenes.map(getTravelPoints);
 
     expect(Math.min(...travels)).toBeGreaterThan(MIN_VISIBLE_TRAVEL_POINTS);
   });
@@ -129,17 +135,48 @@ describe.each(GUIDED_CASES)('$name', ({ exerciseId, easier }) => {
   });
 });
 
-test('a close-up of the shoulders has no layers for the shoes', () => {
-  const { layers } = createScene({
-    exerciseId: 'shoulder-rolls',
-    easier: false,
+function createGuidedScene(exerciseId: AnimationId, easier = false): Scene {
+  return createScene({
+    exerciseId,
+    easier,
     appearance: 'medium',
     scheme: 'light',
     guideColor: GUIDE_COLOR,
   });
+}
 
-  expect(layers.map(({ paint }) => paint.fill)).not.toContain(PALETTES.light.shoe);
+function listFills(exerciseId: AnimationId): string[] {
+  return createGuidedScene(exerciseId).layers.map(({ paint }) => paint.fill);
+}
+
+test('a close-up of the shoulders has no layers for the shoes', () => {
+  expect(listFills('shoulder-rolls')).not.toContain(PALETTES.light.shoe);
 });
+
+test.each(['side-steps', 'side-leg-raises'] as const)(
+  '%s draws the chair behind the legs',
+  (id) => {
+    const { chairSeat, trousers } = PALETTES.light;
+
+    const fills = listFills(id);
+
+    expect(fills.lastIndexOf(chairSeat)).toBeLessThan(fills.indexOf(trousers));
+  },
+);
+
+test('a figure that is seen from behind has no face', () => {
+  expect(listFills('side-steps')).not.toContain(APPEARANCES.medium.lips);
+});
+
+test.each([
+  { exerciseId: 'tandem-stand', minTravelPoints: 35 },
+  { exerciseId: 'lying-pelvic-tilts', minTravelPoints: 12 },
+] as const)(
+  'the easier $exerciseId moves by more than $minTravelPoints points at player size',
+  ({ exerciseId, minTravelPoints }) => {
+    expect(getTravelPoints(createGuidedScene(exerciseId, true))).toBeGreaterThan(minTravelPoints);
+  },
+);
 
 describe('thumbnails', () => {
   const optionsList = GUIDED_CASES.filter(({ easier }) => !easier).map(

@@ -5,9 +5,9 @@ import { listSamplePhases } from '@/lib/figure/motion-analysis';
 import { samplePose } from '@/lib/figure/rig/clip';
 import { solveSkeleton } from '@/lib/figure/rig/skeleton';
 import { createScene } from '@/lib/figure/scene';
-import type { FigureOptions } from '@/lib/figure/types';
+import { ANIMATION_IDS, type FigureOptions } from '@/lib/figure/types';
 
-import { ANIMATION_CASES, APPEARANCE_NAMES, listPhases } from './animation-cases';
+import { listPhases } from './animation-cases';
 
 const PHASES = listPhases(13);
 const STYLE = { appearance: 'medium', scheme: 'light', guideColor: '#2563EB' } as const;
@@ -46,16 +46,18 @@ function playScene(options: FigureOptions): string[][] {
   });
 }
 
-test.each(ANIMATION_CASES)(
-  '$name keeps only unchanging paths as constants',
-  ({ exerciseId, easier, isGuided }) => {
-    const guideColor = isGuided ? STYLE.guideColor : undefined;
+const CASES = ANIMATION_IDS.flatMap((exerciseId) => [
+  { exerciseId, easier: false, appearance: 'medium' as const, guideColor: STYLE.guideColor },
+  { exerciseId, easier: true, appearance: 'full' as const, guideColor: STYLE.guideColor },
+  { exerciseId, easier: false, appearance: 'senior' as const, guideColor: undefined },
+]);
 
-    for (const appearance of APPEARANCE_NAMES) {
-      const options = { ...STYLE, exerciseId, easier, appearance, guideColor };
+test.each(CASES)(
+  '$exerciseId (easier: $easier, guides: $guideColor) has only unchanging paths as constants',
+  (overrides) => {
+    const options = { ...STYLE, ...overrides };
 
-      expect(playScene(options)).toEqual(traceEveryPart(options));
-    }
+    expect(playScene(options)).toEqual(traceEveryPart(options));
   },
 );
 

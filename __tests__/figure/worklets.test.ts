@@ -1,9 +1,10 @@
 import { computeFrame, getPhaseOpacity } from '@/lib/figure/frame';
 import { advanceClock, alignClock } from '@/lib/figure/playback-clock';
 import { createScene } from '@/lib/figure/scene';
+import { APPEARANCE_NAMES } from '@/lib/figure/types';
 import { copyToUiRuntime } from '@/test/ui-runtime';
 
-import { ANIMATION_CASES, APPEARANCE_NAMES } from './animation-cases';
+import { ANIMATION_CASES } from './animation-cases';
 
 test.each(ANIMATION_CASES.filter(({ easier }) => !easier))(
   '$name draws the same frames as the UI runtime receives it',

@@ -16,7 +16,7 @@ import { samplePose, type Clip } from './rig/clip';
 import { solveSkeleton, type Rig, type SideName, type Skeleton } from './rig/skeleton';
 import type { PhaseRange } from './types';
 
-/** A group of paths that are traced together. `listInputs` declares what each kind depends on. */
+/** A group of paths that are traced together. `motion-analysis.ts` lists each kind's inputs. */
 export type Part =
   | { kind: 'leg' | 'legWithLap' | 'shoe' | 'bareFoot'; side: SideName }
   | { kind: 'upperArm' | 'sleeve' | 'forearm' | 'forearmShadow'; side: SideName }

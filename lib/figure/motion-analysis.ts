@@ -30,13 +30,14 @@ export function listSamplePhases({ clip, keyPhase }: Cycle): number[] {
   return [keyPhase, ...segmentPhases].filter((phase) => isNew(sampleTracks(clip, phase)));
 }
 
+/** A bone's z axis follows from the other two. */
 function listValues(bones: Frame[], channels: number[] = []): number[] {
   return bones.reduce((values, { origin, x, y }) => values.concat(origin, x, y), channels);
 }
 
 /** Everything that `tracePart` reads from `skeleton` and `phase` for `part`. */
 function listInputs(part: Part, skeleton: Skeleton, phase: number): number[] {
-  const { pelvis, ribs, collar, neck, head, left, right, pose } = skeleton;
+  const { pelvis, lowerBack, waist, ribs, chest, collar, neck, head, left, right, pose } = skeleton;
   const side = 'side' in part ? skeleton[part.side] : right;
   switch (part.kind) {
     case 'leg':
@@ -61,9 +62,8 @@ function listInputs(part: Part, skeleton: Skeleton, phase: number): number[] {
     case 'pelvis':
       return listValues([pelvis]);
     case 'shirt':
-      // The spine's other bones cannot move between a fixed pelvis, ribs and collar.
       return listValues(
-        [pelvis, ribs, collar, left.upperArm, right.upperArm],
+        [pelvis, lowerBack, waist, ribs, chest, collar, left.upperArm, right.upperArm],
         [pose.chestBreath, pose.ribBreath, pose.bellyBreath],
       );
     case 'neck':
@@ -86,7 +86,7 @@ function listInputs(part: Part, skeleton: Skeleton, phase: number): number[] {
   }
 }
 
-/** Those of `pathNames` that differ from `keyPaths`, the paths of the first sample, in another. */
+/** Those of `pathNames` that differ from `keyPaths`, the first sample's paths, in a later sample. */
 export function findMovingPathNames(
   part: Part,
   pathNames: string[],

@@ -1,10 +1,12 @@
 import type { ColorScheme } from '@/constants/design-tokens';
-import type { ExerciseId } from '@/lib/catalog/types';
+import { EXERCISE_IDS } from '@/lib/catalog/types';
 
 /** 'lying-breathing' is belly breathing on the mat, for a rest between floor exercises. */
-export type AnimationId = ExerciseId | 'lying-breathing';
+export const ANIMATION_IDS = [...EXERCISE_IDS, 'lying-breathing'] as const;
+export type AnimationId = (typeof ANIMATION_IDS)[number];
 
-export type AppearanceName = 'medium' | 'full' | 'senior';
+export const APPEARANCE_NAMES = ['medium', 'full', 'senior'] as const;
+export type AppearanceName = (typeof APPEARANCE_NAMES)[number];
 
 /** Start and end, as fractions of one cycle. */
 export type PhaseRange = [start: number, end: number];

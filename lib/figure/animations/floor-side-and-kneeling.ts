@@ -44,9 +44,9 @@ const clamshell: AnimationDefinition = {
     ...cropShot(FOOT_END_SHOT, [-2, 28, 10], 142),
     arrows: [
       [
-        [11, 46],
-        [14, 29],
-        [29, 21],
+        [26, 33],
+        [27, 19],
+        [36, 9],
       ],
     ],
   },
@@ -55,9 +55,9 @@ const clamshell: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     createOutAndBackArrow([
-      [-58, 44, 30],
-      [-55, 57, 28],
-      [-45, 66, 26],
+      [-34, 52, 36],
+      [-32, 64, 32],
+      [-26, 73, 24],
     ]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [-2, 0, 5], radius: 22 }],

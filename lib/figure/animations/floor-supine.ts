@@ -57,7 +57,9 @@ const lyingPelvicTilts: AnimationDefinition = {
   }),
   rig: { ...SUPINE_RIG, leftHand: 'chest', rightHand: 'chest' },
   props: placeMat(72),
-  shot: createFloorSideShot(0, [0, 6, -10]),
+  shot: createFloorSideShot(11),
+  // The camera is level with the mat, which would otherwise fill the gap under the back.
+  closeUp: { ...createFloorSideShot(-1.8, [0, 16, -8]), size: 80, horizon: -16 },
   thumbnail: {
     ...createFloorSideShot(8, [0, 24, -24]),
     size: 112,
@@ -74,13 +76,12 @@ const lyingPelvicTilts: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     createOutAndBackArrow([
-      [0, 43, 4],
-      [0, 45, -9],
-      [0, 35, -17],
+      [0, 41, 6],
+      [0, 43, -7],
+      [0, 30, -14],
     ]),
   ],
-  highlights: [{ bone: 'pelvis', center: [0, 7, 9], radius: 17 }],
-  unguided: { shot: createFloorSideShot(11) },
+  highlights: [{ bone: 'lowerBack', center: [0, 4, 0], radius: 20 }],
   easier: { rangeScale: 0.55 },
 };
 

@@ -176,10 +176,10 @@ const toeLifts: AnimationDefinition = {
   props: placeChair(0),
   shot: createSeatedSideShot(62),
   closeUp: {
-    camera: { yaw: 70, pitch: 19, target: [0, 9, 50] },
+    camera: { yaw: 74, pitch: 30, target: [0, 6, 51] },
     drawOrder: ['leftLeg', 'rightLeg'],
     size: 50,
-    horizon: 4,
+    horizon: 14,
   },
   thumbnail: {
     camera: { yaw: 74, pitch: 10, target: [-11, 11, 53] },

@@ -1,14 +1,6 @@
 import type { Keyframe } from '../rig/clip';
 import { applyPatch, type PosePatch } from '../rig/pose';
-import {
-  BEHIND_CHAIR,
-  CHAIR,
-  createRig,
-  LEFT_ARM,
-  NEAR_BODY,
-  STANDING,
-  SUPPORT_CHAIR,
-} from './staging';
+import { BEHIND_CHAIR, createRig, LEFT_ARM, NEAR_BODY, STANDING, SUPPORT_CHAIR } from './staging';
 import {
   BREATHE_OUT_FIRST,
   BREATHE_STEADILY,
@@ -17,24 +9,26 @@ import {
   moveOutAndBack,
   type Timing,
 } from './timing';
-import type { AnimationDefinition, Shot, Thumbnail } from './types';
+import type { AnimationDefinition, DrawSlot, Shot, Thumbnail } from './types';
 
-const THROUGH_CHAIR: Shot = {
-  camera: { yaw: 22, pitch: 3, target: [0, 88, 10] },
+/** From the front, the chair would hide the legs. */
+const REAR_SHOT: Shot = {
+  camera: { yaw: 157, pitch: 0, target: [0, 88, 10] },
   drawOrder: [
+    'chairSeat',
+    'chairBack',
+    'leftForearm',
+    'rightForearm',
     'leftLeg',
     'pelvis',
     'rightLeg',
-    'torso',
     'leftUpperArm',
+    'torso',
     'rightUpperArm',
-    ...CHAIR,
-    'leftForearm',
-    'rightForearm',
   ],
 };
 
-/** The legs from the front, without the chair that would hide them in a thumbnail. */
+/** The legs from the front, without the chair, for a thumbnail. */
 function createLegsThumbnail(centerX: number, arrows: Thumbnail['arrows']): Thumbnail {
   return {
     camera: { yaw: 0, pitch: 5, target: [centerX, 41, 0] },
@@ -55,7 +49,7 @@ const sideSteps: AnimationDefinition = {
   }),
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
-  shot: THROUGH_CHAIR,
+  shot: REAR_SHOT,
   thumbnail: createLegsThumbnail(0, [
     [
       [24, 42],
@@ -104,10 +98,11 @@ const sideSteps: AnimationDefinition = {
 const OVER_LEFT_FOOT: PosePatch['body'] = { root: [4, 87.15, 2] };
 
 const sideLegRaises: AnimationDefinition = {
-  base: BEHIND_CHAIR,
+  // The hands are wide enough apart to show beside the hips.
+  base: applyPatch(BEHIND_CHAIR, { both: { wrist: [15, 90.6, 27] } }),
   rig: createRig('world'),
   props: SUPPORT_CHAIR,
-  shot: THROUGH_CHAIR,
+  shot: REAR_SHOT,
   thumbnail: createLegsThumbnail(-18, [
     [
       [20, 72],
@@ -120,9 +115,9 @@ const sideLegRaises: AnimationDefinition = {
   breathing: BREATHE_OUT_FIRST,
   arrows: [
     createOutAndBackArrow([
-      [-48, 1, 0],
-      [-60, 7, 0],
-      [-66, 20, 0],
+      [-50, 4, 0],
+      [-62, 11, 0],
+      [-68, 25, 0],
     ]),
   ],
   highlights: [{ side: 'right', bone: 'thigh', center: [-3, 0, 6], radius: 22 }],
@@ -163,6 +158,14 @@ function stepAhead(frontX: number, frontZ: number, hipHeight: number): Keyframe[
   ];
 }
 
+const TANDEM_DRAW_ORDER: DrawSlot[] = [
+  'chairSeat',
+  'chairBack',
+  ...LEFT_ARM,
+  'leftLeg',
+  ...NEAR_BODY,
+];
+
 const tandemStand: AnimationDefinition = {
   base: applyPatch(STANDING, {
     both: { ankle: [7, 7.5, 0], footYaw: 2, kneePole: [0, 0.3, 1] },
@@ -178,7 +181,13 @@ const tandemStand: AnimationDefinition = {
   props: { chair: { position: [53, 0, 24], yaw: 90 } },
   shot: {
     camera: { yaw: 68, pitch: 6, target: [10, 88, 16] },
-    drawOrder: ['chairSeat', 'chairBack', ...LEFT_ARM, 'leftLeg', ...NEAR_BODY],
+    drawOrder: TANDEM_DRAW_ORDER,
+  },
+  closeUp: {
+    camera: { yaw: 80, pitch: 14, target: [0, 47, 20] },
+    drawOrder: TANDEM_DRAW_ORDER,
+    size: 124,
+    horizon: -20,
   },
   thumbnail: {
     camera: { yaw: 84, pitch: 8, target: [7, 30, 18] },
@@ -199,7 +208,7 @@ const tandemStand: AnimationDefinition = {
     ),
   ],
   highlights: [{ side: 'right', bone: 'foot', center: [0, 7, -3], radius: 17 }],
-  easier: { keyframes: stepAhead(3, 15, 86.9) },
+  easier: { keyframes: stepAhead(3, 17, 86.7) },
 };
 
 export const STANDING_BALANCE_ANIMATIONS = {

@@ -84,5 +84,5 @@ export type AnimationDefinition = Animation & {
   /** Overrides for the easier variant. `rangeScale` shrinks every keyframe toward `base`. */
   easier: Partial<Animation> & { rangeScale?: number };
   /** Overrides for pictures without guides, which illustrate rather than instruct. */
-  unguided?: Partial<Pick<Animation, 'base' | 'rig' | 'props' | 'shot'>>;
+  unguided?: Partial<Pick<Animation, 'base' | 'rig' | 'props'>>;
 };

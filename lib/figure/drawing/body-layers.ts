@@ -17,6 +17,8 @@ export type BodyStyle = {
   scheme: ColorScheme;
   /** From 0 to 1: how much darker the left limbs are, being farther away or underneath. */
   farShade: number;
+  /** The camera is behind the figure, so the face is not drawn. */
+  isRearView: boolean;
   showsLap: boolean;
   barefoot: boolean;
   detail: CloseUp['detail'];
@@ -125,32 +127,55 @@ export function createForearmLayers(side: SideName, style: BodyStyle): PartLayer
   ];
 }
 
-export function createTorsoLayers({ appearance, scheme, detail }: BodyStyle): PartLayer[] {
-  const { skin, skinShade, shirt, shirtShade, eyes, lips } = appearance;
-  const { base: hairColor, sheen } = appearance.hair[scheme];
-  const head: Part = { kind: 'head' };
-  const hair: Part = { kind: 'hair' };
-  const face: Part = { kind: detail === 'face' ? 'detailedFace' : 'face' };
-  const lineWidth = detail === 'face' ? 0.32 : 0.5;
-  return [
-    ...bindPaints(
-      { kind: 'shirt' },
-      { shirt: { fill: shirt }, shade: { fill: mixColors(shirt, shirtShade, 0.55) } },
-    ),
-    ...(scheme === 'dark' ? bindPaints(hair, { backHair: createStroke(sheen, 0.9) }) : []),
-    ...bindPaints(hair, { backHair: { fill: hairColor } }),
-    ...bindPaints({ kind: 'neck' }, { skin: { fill: skin }, shade: { fill: skinShade } }),
-    ...bindPaints(head, { skin: { fill: skin } }),
-    ...bindPaints(face, {
+function createFaceLayers({ appearance, detail }: BodyStyle, lineWidth: number): PartLayer[] {
+  const { skin, skinShade, eyes, brows, lips } = appearance;
+  return bindPaints(
+    { kind: detail === 'face' ? 'detailedFace' : 'face' },
+    {
       cheeks: { fill: mixColors(skin, CHEEK_COLOR, 0.2) },
       creases: createStroke(skinShade, lineWidth * 1.1),
       eyes: { fill: eyes },
       glints: { fill: '#FFFFFF' },
       eyelids: createStroke(eyes, lineWidth),
-      brows: createStroke(appearance.brows, 0.52),
+      brows: createStroke(brows, 0.52),
       lips: createStroke(lips, 0.36, lips),
       mouthOpening: { fill: eyes },
-    }),
+    },
+  );
+}
+
+/** The shirt, the neck and the head. */
+export function createTorsoLayers(style: BodyStyle): PartLayer[] {
+  const { appearance, scheme, detail, isRearView } = style;
+  const { skin, skinShade, shirt, shirtShade } = appearance;
+  const { base: hairColor, sheen } = appearance.hair[scheme];
+  const head: Part = { kind: 'head' };
+  const hair: Part = { kind: 'hair' };
+  const lineWidth = detail === 'face' ? 0.32 : 0.5;
+  const shirtLayers = bindPaints(
+    { kind: 'shirt' },
+    { shirt: { fill: shirt }, shade: { fill: mixColors(shirt, shirtShade, 0.55) } },
+  );
+  const backHairLayers = [
+    ...(scheme === 'dark' ? bindPaints(hair, { backHair: createStroke(sheen, 0.9) }) : []),
+    ...bindPaints(hair, { backHair: { fill: hairColor } }),
+  ];
+  const innerLayers = isRearView
+    ? [
+        ...bindPaints(head, { skin: { fill: mixColors(skin, skinShade, 0.6) } }),
+        ...bindPaints({ kind: 'neck' }, { skin: { fill: skin } }),
+        ...shirtLayers,
+        ...backHairLayers,
+      ]
+    : [
+        ...shirtLayers,
+        ...backHairLayers,
+        ...bindPaints({ kind: 'neck' }, { skin: { fill: skin }, shade: { fill: skinShade } }),
+        ...bindPaints(head, { skin: { fill: skin } }),
+        ...createFaceLayers(style, lineWidth),
+      ];
+  return [
+    ...innerLayers,
     ...bindPaints(hair, { hair: { fill: hairColor } }),
     ...bindPaints(
       { kind: 'strands' },

@@ -42,6 +42,7 @@ export type Composition = {
 
 /** The height, in centimetres, that sets the size of the arrows in a whole-body picture. */
 const BODY_PICTURE_SIZE = 150;
+const MIN_REAR_VIEW_YAW = 135;
 
 function createSlotLayers(
   slot: DrawSlot,
@@ -118,6 +119,7 @@ export function composeDrawing(
     palette: PALETTES[scheme],
     scheme,
     farShade: rig.sideLyingHeight ? 1 : getFarShade(shot.camera),
+    isRearView: shot.camera.yaw > MIN_REAR_VIEW_YAW,
     showsLap: shot.showsLap ?? false,
     barefoot,
     detail: closeUp?.detail,

@@ -44,10 +44,14 @@ function toPathBox({ left, right, bottom, top }: Extent): Box {
   };
 }
 
+function projectHeadLimit(head: Frame): Circle {
+  return projectSphere(head, 0, 5, -2.5, 15.5);
+}
+
 /** Circles that together cover the outer limits of the body, for every appearance. */
 function projectBodyLimits({ head, pelvis, ribs, left, right }: Skeleton): Circle[] {
   return [
-    projectSphere(head, 0, 5, -2.5, 15.5),
+    projectHeadLimit(head),
     projectSphere(pelvis, 0, 0, 0, 15),
     projectSphere(ribs, 0, 0, 0, 15),
     ...[left, right].flatMap((side) => [
@@ -74,10 +78,16 @@ function projectFootprint({ left, right }: Skeleton, view: Frame, props: Props):
   return points;
 }
 
-/** Circles that cover a hand, a foot or the feet's shadows. Undefined for any other part. */
+/** Circles that cover a part of the head, a hand or the feet. Undefined for any other part. */
 function projectExtremity(part: Part, skeleton: Skeleton): Circle[] | undefined {
   const projectFoot = ({ foot }: Side): Circle => projectSphere(foot, 0, -5, 7, 18);
   switch (part.kind) {
+    case 'head':
+    case 'earFolds':
+    case 'face':
+    case 'hair':
+    case 'strands':
+      return [projectHeadLimit(skeleton.head)];
     case 'hand':
       return [projectSphere(skeleton[part.side].hand, 0, 0, 8, 12)];
     case 'shoe':

@@ -18,8 +18,7 @@ const EPSILON = 1e-6;
 
 /**
  * Smooth convex hull of `ellipses`: a spline inside their tangents in `directionCount` directions
- * (an even number).
- * The directions turn with `axis`, so the shape does not wobble as it rotates.
+ * (an even number). The directions turn with `axis`, so the shape does not wobble as it rotates.
  */
 export function traceHull(ellipses: Ellipse[], axis: Vector, directionCount: number): string {
   const halfCount = directionCount / 2;
@@ -29,36 +28,25 @@ export function traceHull(ellipses: Ellipse[], axis: Vector, directionCount: num
   const corners = new Array<Point>(directionCount);
   let normalX = (axis[0] + EPSILON) / axisLength;
   let normalY = axis[1] / axisLength;
-  let firstMax = 0;
-  let firstMin = 0;
   let previousX = 0;
   let previousY = 0;
   let previousMax = 0;
   let previousMin = 0;
   // Each direction yields two opposite tangents, at the largest and the smallest distance.
   for (let direction = 0; direction <= halfCount; direction++) {
+    const weightXX = normalX * normalX;
+    const weightXY = 2 * normalX * normalY;
+    const weightYY = normalY * normalY;
     let max = -Infinity;
     let min = Infinity;
-    if (direction === halfCount) {
-      // Half a turn exchanges the first two tangents.
-      max = -firstMin;
-      min = -firstMax;
-    } else {
-      const weightXX = normalX * normalX;
-      const weightXY = 2 * normalX * normalY;
-      const weightYY = normalY * normalY;
-      for (let index = 0; index < ellipses.length; index++) {
-        const { x, y, xx, xy, yy } = ellipses[index]!;
-        const center = x * normalX + y * normalY;
-        const extent = Math.sqrt(xx * weightXX + xy * weightXY + yy * weightYY);
-        if (center + extent > max) max = center + extent;
-        if (center - extent < min) min = center - extent;
-      }
+    for (let index = 0; index < ellipses.length; index++) {
+      const { x, y, xx, xy, yy } = ellipses[index]!;
+      const center = x * normalX + y * normalY;
+      const extent = Math.sqrt(xx * weightXX + xy * weightXY + yy * weightYY);
+      if (center + extent > max) max = center + extent;
+      if (center - extent < min) min = center - extent;
     }
-    if (direction === 0) {
-      firstMax = max;
-      firstMin = min;
-    } else {
+    if (direction > 0) {
       corners[direction - 1] = {
         x: (previousMax * normalY - max * previousY) / stepSin,
         y: (max * previousX - previousMax * normalX) / stepSin,

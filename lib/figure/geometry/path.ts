@@ -15,6 +15,8 @@ const HALF_SCALE = UNITS_PER_CM / 2;
 const HALF_ORIGIN = ORIGIN_UNITS / 2;
 /** Control-point distance at which a cubic Bézier curve approximates a quarter circle. */
 const KAPPA = 0.5523;
+/** The same for a half circle, with an error of less than 2% of the radius. */
+const HALF_CIRCLE_KAPPA = 4 / 3;
 
 export function formatPoint(x: number, y: number): string {
   return (
@@ -74,9 +76,6 @@ export function tracePolyline(points: Point[]): string {
   return path;
 }
 
-/** One cubic curve deviates from a half ellipse by less than 2% of the radius. */
-const HALF_ELLIPSE_CONTROL_SCALE = 4 / 3;
-
 /** From `center` + side to `center` − side through `center` + apex (conjugate semi-diameters). */
 export function continueHalfEllipse(
   center: Point,
@@ -86,8 +85,8 @@ export function continueHalfEllipse(
   apexY: number,
 ): string {
   const { x, y } = center;
-  const controlX = x + apexX * HALF_ELLIPSE_CONTROL_SCALE;
-  const controlY = y + apexY * HALF_ELLIPSE_CONTROL_SCALE;
+  const controlX = x + apexX * HALF_CIRCLE_KAPPA;
+  const controlY = y + apexY * HALF_CIRCLE_KAPPA;
   return (
     'C' +
     formatPoint(controlX + sideX, controlY + sideY) +
@@ -105,15 +104,17 @@ export function traceEllipse({ x, y, xx, xy, yy }: Ellipse): string {
   const sideControlY = sideY * KAPPA;
   const apexControlY = apexY * KAPPA;
   const start = formatPoint(x + sideX, y + sideY);
-  return (
-    'M' +
-    start +
-    ('C' + formatPoint(x + sideX, y + sideY + apexControlY)) +
-    (formatPoint(x + sideControlX, y + apexY + sideControlY) + formatPoint(x, y + apexY)) +
-    ('S' + formatPoint(x - sideX, y - sideY + apexControlY) + formatPoint(x - sideX, y - sideY)) +
-    (formatPoint(x - sideControlX, y - apexY - sideControlY) + formatPoint(x, y - apexY)) +
-    (formatPoint(x + sideX, y + sideY - apexControlY) + start + 'Z')
-  );
+  const curves =
+    formatPoint(x + sideX, y + sideY + apexControlY) +
+    formatPoint(x + sideControlX, y + apexY + sideControlY) +
+    formatPoint(x, y + apexY) +
+    'S' +
+    formatPoint(x - sideX, y - sideY + apexControlY) +
+    formatPoint(x - sideX, y - sideY) +
+    formatPoint(x - sideControlX, y - apexY - sideControlY) +
+    formatPoint(x, y - apexY) +
+    formatPoint(x + sideX, y + sideY - apexControlY);
+  return 'M' + start + 'C' + curves + start + 'Z';
 }
 
 /** Two half circles. Their ends are exactly two radii apart, so rounding cannot shift a centre. */
