@@ -1,4 +1,5 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +10,7 @@ import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
+import { useServices } from '@/hooks/use-services';
 import { formatExclusionReason } from '@/lib/catalog/exclusion-text';
 import type { Exercise } from '@/lib/catalog/types';
 import { getExclusionReason, isEligible } from '@/lib/plan/eligibility';
@@ -17,8 +19,10 @@ import type { Questionnaire } from '@/lib/records';
 import { ExerciseRow } from './exercise-row';
 
 const TWO_COLUMN_MIN_WIDTH = 700;
-/** One phone screen of rows. The others are drawn after the tab has opened. */
+/** One phone screen of rows, and the section's header. */
 const INITIAL_ROW_COUNT = 7;
+/** Longer than the tab takes to open, and shorter than a person takes to start scrolling. */
+const OVERSCAN_DELAY_MS = 200;
 
 type Props = {
   exercises: Exercise[];
@@ -31,6 +35,19 @@ function splitIntoRows(exercises: Exercise[], columnCount: number): Exercise[][]
   return Array.from({ length: Math.ceil(exercises.length / columnCount) }, (_, rowIndex) =>
     exercises.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
+}
+
+/**
+ * The list's `windowSize`, in viewports. Each mounted row adds to the time that the preloaded tab
+ * takes to open, so the rows outside the viewport mount only after its first focus.
+ */
+function useWindowSize(): number {
+  const { clock } = useServices();
+  const [windowSize, setWindowSize] = useState(1);
+  useFocusEffect(
+    useCallback(() => clock.setTimeout(() => setWindowSize(3), OVERSCAN_DELAY_MS), [clock]),
+  );
+  return windowSize;
 }
 
 type CardProps = { exercise: Exercise; answers: Questionnaire };
@@ -55,6 +72,7 @@ export function ExerciseList({ exercises, answers, header, emptyState }: Props):
   const { t } = useTranslation('library');
   const { width, isLargeText, isWide } = useLayout();
   const insets = useSafeAreaInsets();
+  const windowSize = useWindowSize();
   const columnCount = width >= TWO_COLUMN_MIN_WIDTH && !isLargeText ? 2 : 1;
   const sections = useMemo(
     () =>
@@ -95,7 +113,7 @@ export function ExerciseList({ exercises, answers, header, emptyState }: Props):
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={3}
+      windowSize={windowSize}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
