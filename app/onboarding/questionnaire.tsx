@@ -10,19 +10,26 @@ import { usePlanView } from '@/hooks/use-plan-view';
 import type { RootScreenProps } from '@/hooks/use-root-navigation';
 import { readDraft } from '@/lib/questionnaire/draft';
 
+function StoredFirstQuestionnaire(): ReactElement {
+  const query = useDatabaseQuery(['questionnaireDraft'], readDraft);
+  if (query.data) return <FirstQuestionnaire initialDraft={query.data} />;
+  return (
+    <Screen>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}
+
 export function QuestionnaireScreen({
   navigation,
   route,
 }: RootScreenProps<'Questionnaire'>): ReactElement {
-  const { view, query: planQuery } = usePlanView();
-  const draftQuery = useDatabaseQuery(['questionnaireDraft'], readDraft);
-
+  const { view, query } = usePlanView();
   if (view) return <AnswersEditor answers={view.questionnaire} mode={route.params.mode} />;
-  const isPlanLoaded = planQuery.data !== undefined;
-  if (isPlanLoaded && draftQuery.data) return <FirstQuestionnaire initialDraft={draftQuery.data} />;
+  if (query.data === null) return <StoredFirstQuestionnaire />;
   return (
     <Screen header={navigation.canGoBack() && <ScreenHeader />}>
-      <QueryFallback query={isPlanLoaded ? draftQuery : planQuery} />
+      <QueryFallback query={query} />
     </Screen>
   );
 }
