@@ -32,9 +32,9 @@ export function SessionSheet({ session, onSelectExercise, onClose }: Props): Rea
       title={t(getSessionTitleKey(titleKey))}
       message={details.filter(Boolean).join(' · ')}
       onClose={onClose}
+      footer={<Button variant="neutral" label={t('close')} onPress={onClose} />}
     >
       <SessionExerciseList items={items} onSelect={onSelectExercise} />
-      <Button variant="neutral" label={t('close')} onPress={onClose} />
     </Sheet>
   );
 }
