@@ -50,6 +50,7 @@ export function convertWidgetToHtml(node: ReactNode): ReactNode {
       display: '-webkit-box',
       WebkitBoxOrient: 'vertical',
       WebkitLineClamp: maxLines,
+      whiteSpace: 'pre-line',
       overflow: 'hidden',
     };
     return <span style={{ ...(style as CSSProperties), ...clamp }}>{text}</span>;
