@@ -50,9 +50,14 @@ export function LicencesScreen(): ReactElement {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       />
       {selected && (
-        <Sheet title={selected.name} message={selected.licence} onClose={() => setSelected(null)}>
-          {/* First, because a licence can be several screens long. */}
-          <Button variant="neutral" label={t('common:close')} onPress={() => setSelected(null)} />
+        <Sheet
+          title={selected.name}
+          message={selected.licence}
+          onClose={() => setSelected(null)}
+          footer={
+            <Button variant="neutral" label={t('common:close')} onPress={() => setSelected(null)} />
+          }
+        >
           {selected.paragraphIndexes.map((paragraphIndex, index) => (
             <Text key={index} variant="footnote" accessibilityLanguage="en">
               {paragraphs[paragraphIndex]}

@@ -29,9 +29,13 @@ export function SheetRow({ icon, title, value, message, children }: Props): Reac
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={title} message={message} onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={title}
+          message={message}
+          onClose={() => setIsOpen(false)}
+          footer={<Button label={t('done')} onPress={() => setIsOpen(false)} />}
+        >
           {children}
-          <Button label={t('done')} onPress={() => setIsOpen(false)} />
         </Sheet>
       )}
     </>

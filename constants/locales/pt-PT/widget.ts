@@ -7,7 +7,7 @@ export const widget: typeof english = {
   doneToday: 'Feito por hoje',
   next: 'A seguir: {{day}}',
   noPlan: 'Abra a aplicação para criar o seu plano',
-  paused: 'O seu plano está em pausa.\nSem pressa.',
+  paused: 'Plano em pausa.\nSem pressa.',
   finished: 'Plano concluído.\nRecomece quando quiser.',
   outdated: 'Abra a aplicação para ver o próximo treino',
 };
