@@ -13,18 +13,24 @@ type Props = {
 };
 
 export function HeadingRow({ title, detail, variant = 'heading' }: Props): ReactElement {
+  const maxFontScale = variant === 'largeTitle' ? LARGE_TEXT_SCALE : MAX_FONT_SCALE;
   return (
     <View style={styles.row}>
       <Text
         role="heading"
         variant={variant}
-        maxFontSizeMultiplier={variant === 'largeTitle' ? LARGE_TEXT_SCALE : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.text}
       >
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="footnoteStrong" color="textSecondary" style={styles.text}>
+        <Text
+          variant="footnoteStrong"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.text}
+        >
           {detail}
         </Text>
       )}

@@ -86,7 +86,7 @@ function OpenSheet({ title, onClose, message, icon, tone, children, footer }: Pr
             contentContainerStyle={[
               styles.content,
               isShort && styles.shortContent,
-              !footer && { paddingBottom },
+              { paddingBottom: footer ? SPACING.xs : paddingBottom },
             ]}
           >
             <View style={styles.header}>
@@ -102,7 +102,17 @@ function OpenSheet({ title, onClose, message, icon, tone, children, footer }: Pr
             </View>
             {children}
           </ScrollView>
-          {Boolean(footer) && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+          {Boolean(footer) && (
+            <View
+              style={[
+                styles.footer,
+                (isShort || isLargeText) && styles.separatedFooter,
+                { paddingBottom },
+              ]}
+            >
+              {footer}
+            </View>
+          )}
         </Animated.View>
         <ActionFailureBanner />
       </View>
@@ -137,6 +147,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxl },
   shortContent: { paddingTop: SPACING.lg },
+  separatedFooter: { borderTopWidth: 1, borderTopColor: colors.border },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   message: { maxWidth: '100%' },
   header: { alignItems: 'center', gap: SPACING.xs, paddingBottom: SPACING.xs },
