@@ -49,3 +49,9 @@ test('the exercises sheet closes without a scroll on a small phone', async ({ pa
   await tap(page, today.exercises.open_other.replace('{{count}}', '5'));
   await expectUnclipped(findControl(page, common.close));
 });
+
+test('the last sore joint needs no scroll on a phone in landscape', async ({ page }) => {
+  await openToday(page, 'phone-landscape');
+  await tap(page, today.options.sore);
+  await expectUnclipped(findControl(page, common.joints.ankles, 'checkbox'));
+});

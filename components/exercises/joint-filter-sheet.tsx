@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { ChipGrid } from '@/components/ui/chip-grid';
 import { Sheet } from '@/components/ui/sheet';
-import { SPACING } from '@/constants/design-tokens';
-import { useLayout } from '@/hooks/use-layout';
 import { type Joint, JOINTS } from '@/lib/catalog/types';
 
 type Props = {
@@ -17,7 +14,6 @@ type Props = {
 
 export function JointFilterSheet({ selectedJoint, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation(['library', 'common']);
-  const { isLargeText } = useLayout();
   return (
     <Sheet
       title={t('filters.jointTitle')}
@@ -25,24 +21,15 @@ export function JointFilterSheet({ selectedJoint, onSelect, onClose }: Props): R
       onClose={onClose}
       footer={<Button variant="neutral" label={t('common:close')} onPress={onClose} />}
     >
-      <View role="radiogroup" style={styles.chips}>
-        {[...JOINTS, undefined].map((joint) => (
-          <Chip
-            key={joint ?? 'any'}
-            role="radio"
-            label={joint ? t(`common:joints.${joint}`) : t('filters.anyJoint')}
-            selected={joint === selectedJoint}
-            onPress={() => onSelect(joint)}
-            style={isLargeText ? styles.fullRowChip : styles.chip}
-          />
-        ))}
-      </View>
+      <ChipGrid
+        role="radiogroup"
+        chips={[...JOINTS, undefined].map((joint) => ({
+          role: 'radio',
+          label: joint ? t(`common:joints.${joint}`) : t('filters.anyJoint'),
+          selected: joint === selectedJoint,
+          onPress: () => onSelect(joint),
+        }))}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  chip: { flexGrow: 1, flexBasis: '45%' },
-  fullRowChip: { width: '100%' },
-});

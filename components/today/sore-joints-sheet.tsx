@@ -2,15 +2,12 @@ import Bone from 'lucide-react-native/icons/bone';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { ChipGrid } from '@/components/ui/chip-grid';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/design-tokens';
-import { useLayout } from '@/hooks/use-layout';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useWriteAction } from '@/hooks/use-write-action';
 import { formatJoints } from '@/lib/catalog/exclusion-text';
@@ -25,7 +22,6 @@ type Props = { session: TodaySession; painfulJoints: Joint[]; onClose: () => voi
 export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): ReactElement {
   const { t } = useTranslation(['today', 'common', 'exercises']);
   const { locale } = usePreferences();
-  const { isLargeText } = useLayout();
   const toggle = useWriteAction(toggleSoreJoint);
   const restoredNames = session.restoredExerciseIds.map((id) => t(getExercise(id).nameKey));
 
@@ -37,17 +33,13 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
       onClose={onClose}
       footer={<Button label={t('common:done')} onPress={onClose} />}
     >
-      <View style={styles.chips}>
-        {JOINTS.filter((joint) => !painfulJoints.includes(joint)).map((joint) => (
-          <Chip
-            key={joint}
-            label={t(`common:joints.${joint}`)}
-            selected={session.soreJoints.includes(joint)}
-            onPress={() => toggle.run(joint)}
-            style={isLargeText ? styles.fullWidthChip : styles.chip}
-          />
-        ))}
-      </View>
+      <ChipGrid
+        chips={JOINTS.filter((joint) => !painfulJoints.includes(joint)).map((joint) => ({
+          label: t(`common:joints.${joint}`),
+          selected: session.soreJoints.includes(joint),
+          onPress: () => toggle.run(joint),
+        }))}
+      />
       {painfulJoints.length > 0 && (
         <Text variant="footnote" centered>
           {t('sore.alwaysLeftOut', { joints: formatJoints(painfulJoints, locale) })}
@@ -62,9 +54,3 @@ export function SoreJointsSheet({ session, painfulJoints, onClose }: Props): Rea
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, paddingBottom: SPACING.xxs },
-  chip: { flexGrow: 1, flexBasis: '40%' },
-  fullWidthChip: { flexBasis: '100%' },
-});
