@@ -6,18 +6,26 @@ import { openApp, tap } from './device';
 
 const ROW_SELECTOR = '[aria-label*=", Seated,"]';
 
-test('the preloaded list fills the viewport, and mounts more rows once it is open', async ({
-  page,
-}) => {
+test.beforeEach(async ({ page }) => {
   await openApp(page, { seed: createSeed(), now: TEST_NOW.toISOString(), hidePanel: true });
+  await tap(page, 'Exercises', 'tab');
+});
+
+test('the list fills the viewport', async ({ page }) => {
+  const lastRow = page.locator(ROW_SELECTOR).last();
+
+  await expect
+    .poll(() => lastRow.evaluate((row) => row.getBoundingClientRect().bottom))
+    .toBeGreaterThan(page.viewportSize()!.height);
+});
+
+test('a short scroll mounts the rows of two more viewports', async ({ page }) => {
   const rows = page.locator(ROW_SELECTOR);
-  const viewportHeight = page.viewportSize()!.height;
+  await rows.first().hover();
+
+  await page.mouse.wheel(0, 20);
+
   await expect
     .poll(() => rows.last().evaluate((row) => row.getBoundingClientRect().bottom))
-    .toBeGreaterThan(viewportHeight);
-  const preloadedRowCount = await rows.count();
-
-  await tap(page, 'Exercises', 'tab');
-
-  await expect.poll(() => rows.count()).toBeGreaterThan(preloadedRowCount);
+    .toBeGreaterThan(2 * page.viewportSize()!.height);
 });

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,9 +7,9 @@ import { Card } from '@/components/ui/card';
 import { HeadingRow } from '@/components/ui/heading-row';
 import { SPACING } from '@/constants/design-tokens';
 import { useLayout } from '@/hooks/use-layout';
+import { useListWindow } from '@/hooks/use-list-window';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
-import { useServices } from '@/hooks/use-services';
 import { formatExclusionReason } from '@/lib/catalog/exclusion-text';
 import type { Exercise } from '@/lib/catalog/types';
 import { getExclusionReason, isEligible } from '@/lib/plan/eligibility';
@@ -21,8 +20,6 @@ import { ExerciseRow } from './exercise-row';
 const TWO_COLUMN_MIN_WIDTH = 700;
 /** One phone screen of rows, and the section's header. */
 const INITIAL_ROW_COUNT = 7;
-/** Longer than the tab takes to open, and shorter than a person takes to start scrolling. */
-const OVERSCAN_DELAY_MS = 200;
 
 type Props = {
   exercises: Exercise[];
@@ -35,19 +32,6 @@ function splitIntoRows(exercises: Exercise[], columnCount: number): Exercise[][]
   return Array.from({ length: Math.ceil(exercises.length / columnCount) }, (_, rowIndex) =>
     exercises.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
-}
-
-/**
- * The list's `windowSize`, in viewports. Each mounted row adds to the time that the preloaded tab
- * takes to open, so the rows outside the viewport mount only after its first focus.
- */
-function useWindowSize(): number {
-  const { clock } = useServices();
-  const [windowSize, setWindowSize] = useState(1);
-  useFocusEffect(
-    useCallback(() => clock.setTimeout(() => setWindowSize(3), OVERSCAN_DELAY_MS), [clock]),
-  );
-  return windowSize;
 }
 
 type CardProps = { exercise: Exercise; answers: Questionnaire };
@@ -72,7 +56,7 @@ export function ExerciseList({ exercises, answers, header, emptyState }: Props):
   const { t } = useTranslation('library');
   const { width, isLargeText, isWide } = useLayout();
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowSize();
+  const listWindow = useListWindow();
   const columnCount = width >= TWO_COLUMN_MIN_WIDTH && !isLargeText ? 2 : 1;
   const sections = useMemo(
     () =>
@@ -113,7 +97,7 @@ export function ExerciseList({ exercises, answers, header, emptyState }: Props):
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={windowSize}
+      {...listWindow}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -6,6 +6,7 @@ import { HeadingRow } from '@/components/ui/heading-row';
 import { QueryFallback } from '@/components/ui/query-fallback';
 import { SPACING } from '@/constants/design-tokens';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
+import { useListWindow } from '@/hooks/use-list-window';
 import type { LocalDate } from '@/lib/dates';
 import { HISTORY_PAGE_SIZE, listLatestWorkouts } from '@/lib/progress/history';
 
@@ -24,6 +25,7 @@ export function HistoryList({ today, header, contentStyle }: Props): ReactElemen
   const query = useDatabaseQuery(['latestWorkouts', limit], (reader) =>
     listLatestWorkouts(reader, limit),
   );
+  const listWindow = useListWindow();
   const workouts = query.data ?? [];
   return (
     <FlatList
@@ -48,7 +50,7 @@ export function HistoryList({ today, header, contentStyle }: Props): ReactElemen
         if (workouts.length === limit) setLimit(limit + HISTORY_PAGE_SIZE);
       }}
       initialNumToRender={4}
-      windowSize={5}
+      {...listWindow}
       contentContainerStyle={contentStyle}
     />
   );
