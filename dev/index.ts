@@ -1,3 +1,5 @@
+import { enableScreens } from 'react-native-screens';
+
 import { registerApp } from '@/app/register-app';
 import { createCuePlayer } from '@/native/cue-player';
 import { createDeviceDatabase } from '@/native/database';
@@ -48,5 +50,8 @@ async function startPreview(): Promise<void> {
 window.addEventListener('unhandledrejection', (event) => {
   if (['AbortError', 'NotAllowedError'].includes(event.reason?.name)) event.preventDefault();
 });
+
+// Detaches the inactive tabs, as on a phone. In a browser the default is to draw them all.
+enableScreens();
 
 void startPreview();

@@ -32,7 +32,8 @@ export function ThumbnailRow({ items, onPress }: Props): ReactElement {
     <Touchable
       aria-label={t('exercises.open', { count: items.length })}
       onPress={onPress}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      // A hidden screen can lose its layout.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       style={styles.row}
     >
       <View style={styles.thumbnails}>
