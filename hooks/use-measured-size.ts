@@ -1,7 +1,6 @@
-import { type RefObject, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type RefObject, use, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
-
-import { useIsScreenFocused } from '@/hooks/use-is-screen-focused';
 
 export type Size = { width: number; height: number };
 type MeasuredViewProps = { ref: RefObject<View | null>; onLayout(event: LayoutChangeEvent): void };
@@ -12,7 +11,8 @@ type MeasuredViewProps = { ref: RefObject<View | null>; onLayout(event: LayoutCh
  */
 export function useMeasuredSize(): [Size | undefined, MeasuredViewProps] {
   const ref = useRef<View>(null);
-  const isFocused = useIsScreenFocused();
+  // A preloaded screen receives another navigation object when it opens.
+  const navigation = use(NavigationContext);
   const [size, setSize] = useState<Size>();
 
   const updateSize = useCallback(({ width, height }: Size): void => {
@@ -22,8 +22,8 @@ export function useMeasuredSize(): [Size | undefined, MeasuredViewProps] {
   }, []);
 
   useLayoutEffect(() => {
-    if (isFocused && ref.current) updateSize(ref.current.getBoundingClientRect());
-  }, [isFocused, updateSize]);
+    if (ref.current) updateSize(ref.current.getBoundingClientRect());
+  }, [navigation, updateSize]);
 
   return [size, { ref, onLayout: ({ nativeEvent }) => updateSize(nativeEvent.layout) }];
 }

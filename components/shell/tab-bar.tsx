@@ -3,7 +3,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,37 +23,50 @@ const TAB_ICONS: Record<keyof TabParams, IconGlyph> = {
   Settings,
 };
 
-/** A bottom bar, or a sidebar in the wide layout. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+type TabProps = Pick<BottomTabBarProps, 'navigation'> & {
+  name: keyof TabParams;
+  isSelected: boolean;
+};
+
+/** Memoized, so that a change of tab renders only the two that it affects. */
+const Tab = memo(function Tab({ name, isSelected, navigation }: TabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isNarrow, isWide } = useLayout();
-
-  const tabs = state.routes.map((route, index) => {
-    const name = route.name as keyof TabParams;
-    const isSelected = index === state.index;
-    const color = isSelected ? 'accentText' : 'textSecondary';
-    return (
-      <Touchable
-        key={route.key}
-        accessibilityRole="tab"
-        aria-selected={isSelected}
-        onPress={() => navigation.navigate(name)}
-        style={isWide ? [styles.sidebarTab, isSelected && styles.selected] : styles.bottomTab}
+  const color = isSelected ? 'accentText' : 'textSecondary';
+  return (
+    <Touchable
+      accessibilityRole="tab"
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={isWide ? [styles.sidebarTab, isSelected && styles.selected] : styles.bottomTab}
+    >
+      <View style={!isWide && [styles.iconPill, isSelected && styles.selected]}>
+        <Icon glyph={TAB_ICONS[name]} color={color} />
+      </View>
+      <Text
+        variant={isWide ? 'label' : 'caption'}
+        color={color}
+        maxFontSizeMultiplier={isNarrow ? 1.1 : LARGE_TEXT_SCALE}
       >
-        <View style={!isWide && [styles.iconPill, isSelected && styles.selected]}>
-          <Icon glyph={TAB_ICONS[name]} color={color} />
-        </View>
-        <Text
-          variant={isWide ? 'label' : 'caption'}
-          color={color}
-          maxFontSizeMultiplier={isNarrow ? 1.1 : LARGE_TEXT_SCALE}
-        >
-          {t(`tabs.${name}`)}
-        </Text>
-      </Touchable>
-    );
-  });
+        {t(`tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+/** A bottom bar, or a sidebar in the wide layout. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const tabs = state.routes.map(({ key, name }, index) => (
+    <Tab
+      key={key}
+      name={name as keyof TabParams}
+      isSelected={index === state.index}
+      navigation={navigation}
+    />
+  ));
 
   if (isWide) {
     return (
