@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 
 import { FirstSessionNotice } from '@/components/player/first-session-notice';
 import { PlayerNotice } from '@/components/player/player-notice';
@@ -75,12 +75,14 @@ export function PlayerScreen({
   route: { params: request },
 }: RootScreenProps<'Player'>): ReactElement | null {
   const query = useHasReadWarningSigns();
+  // A preloaded player is drawn before its session starts to open.
+  const deferredRequest = useDeferredValue(request);
   if (query.data === undefined) return query.isError ? <QueryFallback query={query} /> : null;
   if (!query.data) return <FirstSessionNotice />;
   return (
     <>
       <PlayerContent request={request} />
-      {request && <SessionLifecycle request={request} />}
+      {deferredRequest && <SessionLifecycle request={deferredRequest} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconGlyph } from '@/components/ui/icon';
@@ -9,7 +9,11 @@ import { usePlayerLayout } from './use-player-layout';
 
 type Props = { icon: IconGlyph; heading: string; detail: string };
 
-export function Instruction({ icon, heading, detail }: Props): ReactElement {
+export const Instruction = memo(function Instruction({
+  icon,
+  heading,
+  detail,
+}: Props): ReactElement {
   const { arrangement, isCompact, isTablet } = usePlayerLayout();
   const isCentered = arrangement === 'column';
   const isDense = isCompact || (arrangement === 'scroll' && !isTablet);
@@ -36,7 +40,7 @@ export function Instruction({ icon, heading, detail }: Props): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   instruction: { gap: SPACING.xxs / 2 },

@@ -1,5 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,29 +12,35 @@ import type { NextBlock } from '@/lib/player/player-view';
 
 import { usePlayerLayout } from './use-player-layout';
 
-type Props = { next: NextBlock | null };
+/** Empty in the last block. */
+type Props = Partial<NextBlock>;
 
-export function NextBlockRow({ next }: Props): ReactElement {
+export const NextBlockRow = memo(function NextBlockRow({
+  exerciseId,
+  isEasier,
+  isRest,
+  durationSec,
+}: Props): ReactElement {
   const { t } = useTranslation(['player', 'common', 'exercises']);
   const { arrangement, isCompact, isTablet } = usePlayerLayout();
   const styles = useStyles();
   const hasPicture = isTablet || (!isCompact && arrangement !== 'scroll');
-  const caption = t(next ? 'next' : 'lastExercise');
-  const name = next ? t(next.isRest ? 'rest' : `exercises:${next.exerciseId}.name`) : t('thenDone');
+  const caption = t(exerciseId ? 'next' : 'lastExercise');
+  const name = exerciseId ? t(isRest ? 'rest' : `exercises:${exerciseId}.name`) : t('thenDone');
   // Outside a scrolling area, a second line would move the controls above it.
   const numberOfLines = arrangement === 'scroll' ? undefined : 1;
 
   if (!hasPicture) {
     return (
       <Text variant="footnoteStrong" color="textSecondary" numberOfLines={numberOfLines}>
-        {next ? `${caption}: ${name}` : caption}
+        {exerciseId ? `${caption}: ${name}` : caption}
       </Text>
     );
   }
   return (
     <View accessible style={[styles.row, isTablet && styles.card]}>
-      {next ? (
-        <FigureThumbnail exerciseId={next.exerciseId} easier={next.isEasier} size={SIZES.target} />
+      {exerciseId ? (
+        <FigureThumbnail exerciseId={exerciseId} easier={isEasier} size={SIZES.target} />
       ) : (
         <IconTile icon={Flag} />
       )}
@@ -44,14 +50,14 @@ export function NextBlockRow({ next }: Props): ReactElement {
           {name}
         </Text>
       </View>
-      {next && (
+      {durationSec !== undefined && (
         <Text variant="footnote" tabular>
-          {t('common:secondsShort', { count: next.durationSec })}
+          {t('common:secondsShort', { count: durationSec })}
         </Text>
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: SIZES.target },

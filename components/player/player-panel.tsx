@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,12 +23,15 @@ const SCROLLING_PANEL_MAX_HEIGHT = 560;
 const TABLET_SIDE_PANEL_WIDTH = '40%';
 
 /** One button serves both phases, so that it keeps its position and a screen reader's focus. */
-function AdjustButton({ view }: Pick<Props, 'view'>): ReactElement {
+const AdjustButton = memo(function AdjustButton({
+  phase,
+  isEasier,
+}: Pick<PlayerView, 'phase' | 'isEasier'>): ReactElement {
   const { t } = useTranslation('player');
   const { applyControl } = useSessionController();
   const { isTablet } = usePlayerLayout();
-  const isRest = view.phase === 'rest';
-  const versionLabel = t(view.isEasier ? 'standardVersion' : 'easierVersion');
+  const isRest = phase === 'rest';
+  const versionLabel = t(isEasier ? 'standardVersion' : 'easierVersion');
   return (
     <Button
       variant="secondary"
@@ -39,7 +42,7 @@ function AdjustButton({ view }: Pick<Props, 'view'>): ReactElement {
       style={styles.adjustButton}
     />
   );
-}
+});
 
 /** Every arrangement is anchored at the bottom: a longer text shrinks the figure. */
 export function PlayerPanel({ view, isRunning }: Props): ReactElement {
@@ -47,8 +50,8 @@ export function PlayerPanel({ view, isRunning }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const ring = <CountdownRing view={view} size={ringSize} />;
   const instruction = <PhaseInstruction view={view} isRunning={isRunning} />;
-  const adjustButton = <AdjustButton view={view} />;
-  const nextRow = <NextBlockRow next={view.next} />;
+  const adjustButton = <AdjustButton phase={view.phase} isEasier={view.isEasier} />;
+  const nextRow = <NextBlockRow {...view.next} />;
   const gap = isCompact || arrangement === 'scroll' ? SPACING.xs : SPACING.md;
   const margin = isTablet ? SPACING.xxl : isCompact ? SPACING.md : SPACING.lg;
 

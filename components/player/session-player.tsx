@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,6 +25,7 @@ export const SessionPlayer = memo(function SessionPlayer({ session, status }: Pr
   const [isSoundOpen, setIsSoundOpen] = useState(false);
   const view = getPlayerView(session);
   const isRunning = status === 'running';
+  const openSound = useCallback(() => setIsSoundOpen(true), []);
   const closeSound = (): void => setIsSoundOpen(false);
 
   return (
@@ -33,7 +34,7 @@ export const SessionPlayer = memo(function SessionPlayer({ session, status }: Pr
         view={view}
         isRunning={isRunning}
         isPreview={status === 'preview'}
-        onOpenSound={() => setIsSoundOpen(true)}
+        onOpenSound={openSound}
       />
       <PlayerPanel view={view} isRunning={isRunning} />
       {status === 'paused' && <PauseSheet session={session} />}
