@@ -6,6 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import { COLORS } from './constants/design-tokens';
 import englishTexts from './constants/locales/en/native.json';
 import portugueseTexts from './constants/locales/pt-PT/native.json';
+import { version } from './package.json';
 import { UNUSED_PERMISSIONS } from './plugins/unused-permissions';
 import { withAccentColor } from './plugins/with-accent-color';
 import { withPlaybackService } from './plugins/with-playback-service';
@@ -38,7 +39,7 @@ const ACCESSED_API_REASONS = {
 const config: ExpoConfig = {
   name: 'Brando',
   slug: 'brando',
-  version: '1.0.0',
+  version,
   scheme: 'brando',
   platforms: ['ios', 'android'],
   orientation: 'default',
