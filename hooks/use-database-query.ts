@@ -43,6 +43,8 @@ async function refetchActiveQueries(client: QueryClient): Promise<void> {
   for (const { queryKey } of client.getQueryCache().findAll({ type: 'active' })) {
     await client.refetchQueries({ queryKey, exact: true, type: 'active' });
   }
+  // These became inactive before their refetch, and still hold a result older than the commit.
+  client.removeQueries({ type: 'inactive', predicate: ({ state }) => state.isInvalidated });
 }
 
 /** The query cache behind `useDatabaseQuery`, invalidated by each commit of `database`. */

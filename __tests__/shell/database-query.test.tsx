@@ -18,12 +18,13 @@ async function renderQueries() {
       </ServicesContext>
     );
   }
-  renderHook(() => [useNamedQuery('first'), useNamedQuery('second'), useNamedQuery('third')], {
-    wrapper: Providers,
-  });
+  const { result, rerender } = renderHook(
+    (lastName) => [useNamedQuery('first'), useNamedQuery('second'), useNamedQuery(lastName)],
+    { wrapper: Providers, initialProps: 'third' },
+  );
   await act(() => services.clock.advance(0));
   runOrder.length = 0;
-  return { ...services, runOrder };
+  return { ...services, result, rerender, runOrder };
 }
 
 test('a commit runs every active query again', async () => {
@@ -47,4 +48,22 @@ test('a read that follows a commit waits for one active query at most', async ()
   });
 
   expect(runOrder).toEqual(['first', 'new', 'second', 'third']);
+});
+
+test('a query that becomes inactive before its refetch keeps no result from before the commit', async () => {
+  const { clock, database, result, rerender } = await renderQueries();
+  const staleResult = result.current[2].data;
+  await act(async () => {
+    const commit = database.write(async () => undefined);
+    void database.read(() => new Promise((resolve) => clock.setTimeout(resolve, 1)));
+    await commit;
+  });
+  rerender('first');
+  await act(() => clock.advance(1));
+
+  rerender('third');
+  const initialResult = result.current[2].data;
+  await act(() => clock.advance(0));
+
+  expect(initialResult).not.toBe(staleResult);
 });
