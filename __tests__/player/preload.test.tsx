@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { TEST_USER } from '@/dev/stand-in-server/fixed-accounts';
 import { readCheckpoint } from '@/lib/player/checkpoint';
+import { applyEvent } from '@/test/account-screens';
 import { getCountdownSec } from '@/test/player-app';
 import { renderApp } from '@/test/render-app';
 import { createPlayerSeed } from '@/test/session-builders';
@@ -36,6 +38,15 @@ test('a preloaded player lets the screen lock', async () => {
   const { services } = await renderPreloadedApp();
 
   expect(services.wakeLock.state.isHeld).toBe(false);
+});
+
+test('a preloaded player does not defer a session expiry', async () => {
+  const app = await renderPreloadedApp();
+
+  await applyEvent(app, () => app.services.server.expireSessions(TEST_USER.email));
+
+  expect(screen.getByRole('heading', { name: 'Please sign in again' })).toBeOnTheScreen();
+  expect(queryHiddenText('Round 1 of 3')).toBeNull();
 });
 
 test('a preloaded player announces nothing', async () => {
