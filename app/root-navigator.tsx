@@ -7,9 +7,8 @@ import { HealthPrivacyRouter } from '@/components/health/health-privacy-router';
 import { ReminderResponseRouter } from '@/components/reminders/reminder-response-router';
 import { TimeZoneReloader } from '@/components/shell/time-zone-reloader';
 import { TodayLinkRouter } from '@/components/shell/today-link-router';
-import { QueryFallback } from '@/components/ui/query-fallback';
+import { useHasPlan } from '@/hooks/use-account';
 import { useAccountStatus } from '@/hooks/use-account-status';
-import { useHasPlan } from '@/hooks/use-has-plan';
 import { useServices } from '@/hooks/use-services';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootStackParams } from '@/lib/navigation';
@@ -39,23 +38,22 @@ export function RootNavigator(): ReactElement | null {
   const { colors, scheme } = useTheme();
   const isMotionReduced = useReducedMotion();
   const accountStatus = useAccountStatus();
-  const planQuery = useHasPlan();
+  const hasPlan = useHasPlan();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, scheme]);
 
-  const isLoading = accountStatus === 'loading' || planQuery.isPending;
+  const isLoading = accountStatus === 'loading';
   useEffect(() => {
     if (!isLoading) systemUi.hideSplashScreen();
   }, [isLoading, systemUi]);
 
   if (isLoading) return null;
-  if (planQuery.data === undefined) return <QueryFallback query={planQuery} />;
 
   const isSignedIn = accountStatus === 'signedIn';
-  const hasTabs = isSignedIn && planQuery.data;
+  const hasTabs = isSignedIn && hasPlan;
   // A change of stage removes the screens that several stages share from the history.
   const stage = hasTabs ? 'tabs' : accountStatus;
 

@@ -21,6 +21,14 @@ async function renderSecondDevice(seed = createSeed()) {
   return renderSignIn({ server: first.server });
 }
 
+function delayStatements({ clock, driver }, delayMs) {
+  const { execute } = driver;
+  driver.execute = async (...args) => {
+    await new Promise((resolve) => clock.setTimeout(resolve, delayMs));
+    return execute(...args);
+  };
+}
+
 beforeEach(() => setWindow(PHONE_WINDOW));
 
 test('an account without a plan continues to the questionnaire', async () => {
@@ -54,6 +62,18 @@ test('scenario 19: a second device waits for its first pull, then opens Today', 
 
   expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   expect(app.services.systemUi.state.colorScheme).toBe('dark');
+});
+
+test('a second device with a slow database shows no screen between its first pull and Today', async () => {
+  const app = await renderSecondDevice();
+  const deliverPage = holdNextResponse(app.services, 'pullRecords');
+  await submitCredentials(app, 'Sign in', TEST_USER);
+  delayStatements(app.services, 1);
+  await applyEvent(app, deliverPage);
+
+  while (screen.queryByText('Getting things ready')) await app.advance(1);
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
 });
 
 test('a failed first pull offers to try again, also after a restart', async () => {

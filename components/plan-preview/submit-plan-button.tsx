@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { SIZES } from '@/constants/design-tokens';
-import { useHasPlan } from '@/hooks/use-has-plan';
+import { useHasPlan } from '@/hooks/use-account';
 import { useRootNavigation } from '@/hooks/use-root-navigation';
 import { useWriteAction } from '@/hooks/use-write-action';
 import type { QuestionnaireMode } from '@/lib/navigation';
@@ -16,7 +16,7 @@ type Props = { draft: Questionnaire; mode: QuestionnaireMode };
 export function SubmitPlanButton({ draft, mode }: Props): ReactElement {
   const { t } = useTranslation('preview');
   const navigation = useRootNavigation();
-  const hadPlan = useHasPlan().data;
+  const hadPlan = useHasPlan();
   const submit = useWriteAction(submitAnswers, () => {
     // After the first plan, the root navigator switches to the tabs itself.
     if (hadPlan) navigation.popTo('Tabs', { screen: 'Today' });
