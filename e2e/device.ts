@@ -4,6 +4,8 @@ import type { PreviewOptions } from '@/dev/preview';
 
 /** Slightly longer than the interval in which the app ignores a repeated tap. */
 const TAP_INTERVAL_MS = 550;
+/** A launch includes storing the seed, which can hold ten years of workouts. */
+const LAUNCH_TIMEOUT_MS = 60_000;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -12,7 +14,11 @@ export async function openApp(page: Page, options: PreviewOptions): Promise<void
     window.previewOptions = previewOptions;
   }, options);
   await page.goto(process.env.PREVIEW_URL ?? '');
-  await page.waitForFunction(() => window.services?.systemUi.state.isSplashVisible === false);
+  await page.waitForFunction(
+    () => window.services?.systemUi.state.isSplashVisible === false,
+    null,
+    { timeout: LAUNCH_TIMEOUT_MS },
+  );
 }
 
 /** A string must equal the whole accessible name. */
