@@ -39,9 +39,13 @@ export const SessionPlayer = memo(function SessionPlayer({ session, status }: Pr
       <PlayerPanel view={view} isRunning={isRunning} />
       {status === 'paused' && <PauseSheet session={session} />}
       {isRunning && isSoundOpen && (
-        <Sheet title={t('sound.title')} message={t('sound.message')} onClose={closeSound}>
+        <Sheet
+          title={t('sound.title')}
+          message={t('sound.message')}
+          onClose={closeSound}
+          footer={<Button label={t('common:done')} onPress={closeSound} />}
+        >
           <SoundSettings />
-          <Button label={t('common:done')} onPress={closeSound} />
         </Sheet>
       )}
     </View>
