@@ -19,6 +19,7 @@ type Proxy struct {
 	// Canceling online closes the open connections and refuses new ones.
 	online       context.Context
 	cancelOnline context.CancelFunc
+	forwarders   sync.WaitGroup
 }
 
 // Start forwards to targetAddress until the test's cleanup.
@@ -39,17 +40,18 @@ func Start(t *testing.T, targetAddress string) *Proxy {
 			if err != nil {
 				return
 			}
-			go proxy.forward(conn, targetAddress)
+			proxy.startForwarder(conn, targetAddress)
 		}
 	}()
 	return proxy
 }
 
-// StartOutage closes all connections, and closes new ones on arrival.
+// StartOutage returns once all connections are closed. New ones are closed on arrival.
 func (p *Proxy) StartOutage() {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
 	p.cancelOnline()
+	p.forwarders.Wait()
 }
 
 // EndOutage resumes forwarding.
@@ -59,11 +61,16 @@ func (p *Proxy) EndOutage() {
 	p.online, p.cancelOnline = context.WithCancel(context.Background())
 }
 
-func (p *Proxy) forward(client net.Conn, targetAddress string) {
-	defer client.Close()
+func (p *Proxy) startForwarder(client net.Conn, targetAddress string) {
 	p.mutex.Lock()
-	ctx, cancel := context.WithCancel(p.online)
-	p.mutex.Unlock()
+	defer p.mutex.Unlock()
+	online := p.online
+	p.forwarders.Go(func() { forwardConnection(online, client, targetAddress) })
+}
+
+func forwardConnection(ctx context.Context, client net.Conn, targetAddress string) {
+	defer client.Close()
+	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 
 	target, err := new(net.Dialer).DialContext(ctx, "tcp", targetAddress)
