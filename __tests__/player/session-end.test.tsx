@@ -161,3 +161,14 @@ describe('after the process is terminated', () => {
     expect(await listNewWorkouts(app.services)).toEqual([]);
   });
 });
+
+test('a notice that replaces the player lets the screen lock', async () => {
+  const app = await openPlayer(
+    createPlayerSeed({ ...createStructure(['seated-march']), rounds: 1 }),
+  );
+
+  await app.press('Skip');
+
+  expect(screen.getByText('That was a short one')).toBeOnTheScreen();
+  expect(app.services.wakeLock.state.isHeld).toBe(false);
+});

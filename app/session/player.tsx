@@ -19,8 +19,9 @@ function SessionLifecycle({ request }: { request: SessionRequest }): null {
   const navigation = useRootNavigation();
   const controller = useSessionController();
   const state = usePlayerState();
+  const isInProgress = ['running', 'paused', 'saving'].includes(state.status);
   useDeferSessionExpiry();
-  useWakeLock();
+  useWakeLock(isInProgress);
 
   useEffect(() => {
     controller.open(request);
@@ -28,7 +29,7 @@ function SessionLifecycle({ request }: { request: SessionRequest }): null {
   }, [controller, request]);
 
   // Android's Back opens the pause sheet.
-  usePreventRemove(['running', 'paused', 'saving'].includes(state.status), controller.pause);
+  usePreventRemove(isInProgress, controller.pause);
 
   useEffect(() => {
     if (state.status === 'saved') navigation.replace('Summary', state.result);
